@@ -1,0 +1,12 @@
+import { createContext, useContext } from 'react';
+import type { DeviceServices } from './DeviceServices';
+
+export const DeviceContext = createContext<DeviceServices | null>(null);
+
+export function useDevice(): DeviceServices {
+  const services = useContext(DeviceContext);
+  if (services === null) {
+    throw new Error('useDevice requires a DeviceContext provider');
+  }
+  return services;
+}

@@ -1,0 +1,36 @@
+import moment from 'moment';
+
+/** A `YYYY-MM-DD` date. It belongs to no time zone, and string order is date order. */
+export type CalendarDate = string;
+
+/** An `HH:mm` wall-clock time. */
+export type TimeOfDay = string;
+
+export const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+/** Returns the date of `instant` in the device's time zone. */
+export function getLocalDate(instant: Date | string): CalendarDate {
+  return moment(instant).format(CALENDAR_DATE_FORMAT);
+}
+
+export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+}
+
+export function countDaysBetween(from: CalendarDate, to: CalendarDate): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+/** Returns 1 for Monday to 7 for Sunday. */
+export function getWeekday(date: CalendarDate): number {
+  return new Date(date).getUTCDay() || 7;
+}
+
+/** Parses a typed date, day first or ISO. A two-digit year is ambiguous and gives null. */
+export function parseTypedDate(text: string): CalendarDate | null {
+  const digitGroups = text.trim().replace(/[\s.,/-]+/g, '.');
+  const formats = ['D.M.YYYY', 'DD.MM.YYYY', 'D.MM.YYYY', 'DD.M.YYYY', 'YYYY.MM.DD', 'DDMMYYYY'];
+  const date = moment.utc(digitGroups, formats, true);
+  return date.isValid() ? date.format(CALENDAR_DATE_FORMAT) : null;
+}

@@ -1,0 +1,4 @@
+declare module 'moment-timezone/moment-timezone' {
+  import moment from 'moment-timezone';
+  export default moment;
+}
