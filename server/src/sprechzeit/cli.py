@@ -1,0 +1,33 @@
+from typing import Annotated
+
+import typer
+
+from sprechzeit.command_line import load_settings, report_errors, require_current_database
+from sprechzeit.main import create_app, run_server
+from sprechzeit.migrations import upgrade_database
+
+app = typer.Typer(
+    help="Runs and administers the Sprechzeit server. Settings are SPRECHZEIT_* variables.",
+    no_args_is_help=True,
+    add_completion=False,
+    pretty_exceptions_enable=False,
+)
+
+
+@app.command("migrate")
+def migrate_database() -> None:
+    """Create or upgrade the database."""
+    settings = load_settings()
+    with report_errors():
+        upgrade_database(settings)
+    typer.echo(f"The database {settings.resolved_database_url} is up to date.")
+
+
+@app.command("serve")
+def serve_api(
+    host: str = "127.0.0.1", port: Annotated[int, typer.Option(min=1, max=65535)] = 8000
+) -> None:
+    """Serve the HTTP API and Socket.IO."""
+    settings = load_settings()
+    require_current_database(settings)
+    run_server(create_app(settings), host, port)

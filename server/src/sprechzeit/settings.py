@@ -1,0 +1,44 @@
+from pathlib import Path
+from typing import Annotated, Literal
+
+from fastapi import Depends, Request
+from pydantic import SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import URL, make_url
+
+
+class Settings(BaseSettings):
+    """Each field is read from the environment variable `SPRECHZEIT_<FIELD>`."""
+
+    model_config = SettingsConfigDict(env_prefix="SPRECHZEIT_", env_ignore_empty=True)
+
+    data_directory: Path = Path("data")
+    database_url: str | None = None
+    redis_url: str | None = None
+    # Comma-separated addresses or networks whose X-Forwarded-For header is believed.
+    trusted_proxies: str = "127.0.0.1"
+
+    smtp_host: str = "localhost"
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    mail_from: str = "noreply@localhost"
+
+    @property
+    def uploads_directory(self) -> Path:
+        return self.data_directory / "uploads"
+
+    @property
+    def resolved_database_url(self) -> URL:
+        if self.database_url is None:
+            return URL.create("sqlite", database=str(self.data_directory / "sprechzeit.db"))
+        return make_url(self.database_url)
+
+
+async def get_settings(request: Request) -> Settings:
+    settings: Settings = request.app.state.settings
+    return settings
+
+
+AppSettings = Annotated[Settings, Depends(get_settings)]

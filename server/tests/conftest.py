@@ -1,0 +1,92 @@
+"""Tests run on SQLite, or on the PostgreSQL server at SPRECHZEIT_TEST_DATABASE_URL."""
+
+import os
+import shutil
+from uuid import uuid4
+
+import pytest
+from fastapi.testclient import TestClient
+from hypothesis import settings as hypothesis_settings
+from sqlalchemy import NullPool, create_engine, make_url
+from typer.testing import CliRunner
+
+from sprechzeit import cli
+from sprechzeit.database import Base, Database
+from sprechzeit.main import create_app
+from sprechzeit.migrations import upgrade_database
+from sprechzeit.settings import Settings
+
+pytest_plugins = ["tests.practices.factories"]
+
+POSTGRESQL_URL = os.environ.get("SPRECHZEIT_TEST_DATABASE_URL")
+
+hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+hypothesis_settings.load_profile("seeded")
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    """A new PostgreSQL database for this test process, or None for SQLite."""
+    if not POSTGRESQL_URL:
+        yield None
+        return
+    name = f"sprechzeit_test_{uuid4().hex}"
+    engine = create_engine(POSTGRESQL_URL, isolation_level="AUTOCOMMIT", poolclass=NullPool)
+    with engine.connect() as connection:
+        connection.exec_driver_sql(f"CREATE DATABASE {name}")
+        yield make_url(POSTGRESQL_URL).set(database=name).render_as_string(hide_password=False)
+        connection.exec_driver_sql(f"DROP DATABASE {name} WITH (FORCE)")
+
+
+@pytest.fixture(scope="session")
+def migrated_data_directory(tmp_path_factory, database_url):
+    data_directory = tmp_path_factory.mktemp("migrated")
+    upgrade_database(Settings(data_directory=data_directory, database_url=database_url))
+    return data_directory
+
+
+@pytest.fixture
+def settings(tmp_path, migrated_data_directory, database_url):
+    """Settings for an empty, migrated database."""
+    data_directory = shutil.copytree(migrated_data_directory, tmp_path / "data")
+    settings = Settings(data_directory=data_directory, database_url=database_url, redis_url=None)
+    if database_url:
+        with create_engine(database_url, poolclass=NullPool).begin() as connection:
+            for table in reversed(Base.metadata.sorted_tables):
+                connection.execute(table.delete())
+    return settings
+
+
+@pytest.fixture
+def session(settings):
+    database = Database(settings)
+    with database.create_session() as session:
+        yield session
+    database.engine.dispose()
+
+
+@pytest.fixture
+def app(settings):
+    return create_app(settings)
+
+
+@pytest.fixture
+def client(app):
+    with TestClient(app) as client:
+        yield client
+
+
+@pytest.fixture
+def run_command(settings):
+    """Run a `sprechzeit` subcommand on the test's database."""
+    environment = {
+        "SPRECHZEIT_DATA_DIRECTORY": str(settings.data_directory),
+        "SPRECHZEIT_DATABASE_URL": settings.database_url,
+    }
+
+    def run(*arguments, **options):
+        return CliRunner(env=environment).invoke(
+            cli.app, [str(argument) for argument in arguments], catch_exceptions=False, **options
+        )
+
+    return run
