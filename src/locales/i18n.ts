@@ -22,9 +22,10 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-export function resolveLanguage(setting: Language | 'system', preferred: string[]): Language {
-  if (setting !== 'system') {
-    return setting;
+export function applyLanguage(setting: Language | 'system', preferredLanguages: string[]): void {
+  const systemLanguage = preferredLanguages.find(code => code === 'de' || code === 'en') ?? 'en';
+  const language = setting === 'system' ? systemLanguage : setting;
+  if (language !== i18n.language) {
+    void i18n.changeLanguage(language);
   }
-  return preferred.find(code => code === 'de' || code === 'en') ?? 'en';
 }

@@ -1,0 +1,53 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from './components/App/ErrorBoundary';
+import { StoreProvider } from './components/App/StoreProvider';
+import { ThemeProvider } from './components/App/ThemeProvider';
+import { ConfirmProvider } from './components/common/ConfirmProvider';
+import { ToastHost } from './components/common/ToastHost';
+import { AppNavigator } from './routes/AppNavigator';
+import { createQueryClient } from './services/api/queryClient';
+import { DeviceContext } from './services/device/DeviceContext';
+import type { DeviceServices } from './services/device/DeviceServices';
+import { useAppSelector } from './shared/redux/hooks';
+import type { StoreLoader } from './shared/redux/store';
+
+interface AppProps {
+  services: DeviceServices;
+  loadStore: StoreLoader;
+}
+
+export function App({ services, loadStore }: AppProps): ReactElement {
+  const [queryClient] = useState(() => createQueryClient(services.network));
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <DeviceContext value={services}>
+          <QueryClientProvider client={queryClient}>
+            <ThemeProvider setting="system">
+              <ErrorBoundary>
+                <StoreProvider loadStore={loadStore}>
+                  <AppContent />
+                </StoreProvider>
+              </ErrorBoundary>
+            </ThemeProvider>
+          </QueryClientProvider>
+        </DeviceContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function AppContent(): ReactElement {
+  const themeSetting = useAppSelector(state => state.settings.theme);
+  return (
+    <ThemeProvider setting={themeSetting}>
+      <ConfirmProvider>
+        <AppNavigator />
+      </ConfirmProvider>
+      <ToastHost />
+    </ThemeProvider>
+  );
+}

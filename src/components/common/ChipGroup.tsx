@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { spacing } from '../../styles/tokens';
+import { Chip, type ChipProps } from './Chip';
+import type { Option } from './option';
+import { Row } from './Row';
+
+interface ChipGroupProps<Value> {
+  label: string;
+  options: Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  /** Chips wrap inside a card, and scroll from edge to edge on the screen. */
+  container?: ChipProps['container'];
+}
+
+export function ChipGroup<Value>({ label, options, value, onChange, container = 'card' }: ChipGroupProps<Value>): ReactElement {
+  const chips = (
+    <Row role="radiogroup" aria-label={label} wrap={container === 'card'}>
+      {options.map(option => (
+        <Chip key={String(option.value)} label={option.label} container={container} isSelected={option.value === value} onPress={() => onChange(option.value)} />
+      ))}
+    </Row>
+  );
+  if (container === 'card') {
+    return chips;
+  }
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.scrollView} contentContainerStyle={styles.scrollContent}>
+      {chips}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, marginHorizontal: -spacing.lg },
+  scrollContent: { paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,51 @@
+import { createContext, useCallback, useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BottomSheet } from './BottomSheet';
+import { Button } from './Button';
+import { Text } from './Text';
+
+interface ConfirmOptions {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+type Confirm = (options: ConfirmOptions) => Promise<boolean>;
+type PendingConfirmation = ConfirmOptions & { resolve: (isConfirmed: boolean) => void };
+
+const ConfirmContext = createContext<Confirm>(() => Promise.reject(new Error('useConfirm requires a ConfirmProvider')));
+
+/** Returns a function that asks the user in a bottom sheet. Closing the sheet answers no. */
+export function useConfirm(): Confirm {
+  return useContext(ConfirmContext);
+}
+
+export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const [queue, setQueue] = useState<PendingConfirmation[]>([]);
+  const confirm = useCallback<Confirm>(
+    options => new Promise(resolve => setQueue(pending => [...pending, { ...options, resolve }])),
+    [],
+  );
+  const current = queue[0];
+
+  function submitAnswer(isConfirmed: boolean): void {
+    setQueue(pending => pending.filter(confirmation => confirmation !== current));
+    current?.resolve(isConfirmed);
+  }
+
+  return (
+    <ConfirmContext value={confirm}>
+      {children}
+      {current && (
+        <BottomSheet title={current.title} onClose={() => submitAnswer(false)}>
+          <Text color="textMuted">{current.message}</Text>
+          <Button label={current.confirmLabel} variant={current.isDestructive ? 'danger' : 'primary'} onPress={() => submitAnswer(true)} />
+          <Button label={current.cancelLabel ?? t('common.cancel')} variant="tonal" onPress={() => submitAnswer(false)} />
+        </BottomSheet>
+      )}
+    </ConfirmContext>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles } from '../../styles/ThemeContext';
+import { radius } from '../../styles/tokens';
+
+interface ProgressBarProps {
+  label: string;
+  /** From 0 to 1. */
+  fraction: number;
+}
+
+export function ProgressBar({ label, fraction }: ProgressBarProps): ReactElement {
+  const styles = useStyles();
+  const percent = Math.round(fraction * 100);
+  return (
+    <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={styles.track}>
+      <View style={[styles.fill, { width: `${percent}%` }]} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  track: { height: 8, borderRadius: radius.pill, overflow: 'hidden', backgroundColor: colors.divider },
+  fill: { height: '100%', backgroundColor: colors.primary },
+}));

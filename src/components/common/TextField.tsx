@@ -1,0 +1,49 @@
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { useTheme } from '../../styles/ThemeContext';
+import { Field, type FieldProps } from './Field';
+import { useInputStyles } from './inputStyles';
+import { Text } from './Text';
+
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInput>;
+  unit?: string;
+  /** A button at the end of the input. */
+  trailing?: ReactNode;
+  /** Shows a counter. Unlike `maxLength`, it does not cut off pasted text. */
+  characterLimit?: number;
+  isLarge?: boolean;
+}
+
+export function TextField({ label, isOptional, hint, error, unit, trailing, characterLimit, isLarge = false, ...inputProps }: TextFieldProps): ReactElement {
+  const styles = useInputStyles();
+  const { colors, colorScheme } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const characterCount = inputProps.value?.length ?? 0;
+  return (
+    <Field label={label} isOptional={isOptional} hint={hint} error={error}>
+      <View style={[styles.box, isFocused && !error && styles.focused, !!error && styles.invalid]}>
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          returnKeyType={inputProps.multiline ? 'default' : 'done'}
+          placeholderTextColor={colors.textMuted}
+          keyboardAppearance={colorScheme}
+          maxFontSizeMultiplier={2}
+          {...inputProps}
+          onFocus={() => setIsFocused(true)}
+          onBlur={event => {
+            setIsFocused(false);
+            inputProps.onBlur?.(event);
+          }}
+          style={[styles.input, inputProps.multiline && styles.multiline, isLarge && styles.large]}
+        />
+        {!!unit && <Text variant="secondary" color="textMuted" style={styles.unit}>{unit}</Text>}
+        {trailing}
+      </View>
+      {characterLimit !== undefined && (
+        <Text variant="caption" align="right" color={characterCount > characterLimit ? 'danger' : 'textMuted'}>{`${characterCount} / ${characterLimit}`}</Text>
+      )}
+    </Field>
+  );
+}

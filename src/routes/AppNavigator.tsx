@@ -1,0 +1,39 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useDevice } from '../services/device/DeviceContext';
+import { useTheme } from '../styles/ThemeContext';
+import { authRoutes } from './AuthRoutes';
+import { consoleRoutes } from './ConsoleRoutes';
+import { dailyRoutes } from './DailyRoutes';
+import { diaryRoutes } from './DiaryRoutes';
+import { emergencyRoutes } from './EmergencyRoutes';
+import { moreRoutes } from './MoreRoutes';
+import { providersRoutes } from './ProvidersRoutes';
+import { receptionRoutes } from './ReceptionRoutes';
+import { navigationRef, RootStack } from './rootStack';
+import { TabNavigator } from './TabNavigator';
+
+export function AppNavigator(): ReactElement {
+  const device = useDevice();
+  const { colors, colorScheme } = useTheme();
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: colorScheme === 'dark',
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
+  return (
+    <NavigationContainer ref={navigationRef} theme={navigationTheme} documentTitle={{ enabled: false }} onReady={() => void device.hideSplashScreen()}>
+      <RootStack.Navigator screenOptions={{ headerShown: false }}>
+        <RootStack.Screen name="Tabs" component={TabNavigator} />
+        {providersRoutes}
+        {emergencyRoutes}
+        {diaryRoutes}
+        {dailyRoutes}
+        {moreRoutes}
+        {authRoutes}
+        {receptionRoutes}
+        {consoleRoutes}
+      </RootStack.Navigator>
+    </NavigationContainer>
+  );
+}
