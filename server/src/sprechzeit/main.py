@@ -11,12 +11,14 @@ from sprechzeit.database import Database
 from sprechzeit.errors import ERROR_RESPONSES, register_error_handlers
 from sprechzeit.limits import MAX_BODY_BYTES, RequestLimitMiddleware
 from sprechzeit.logs import AccessLogMiddleware, configure_logging
+from sprechzeit.practices.router import router as practices_router
 from sprechzeit.settings import Settings
 
 logger = logging.getLogger(__name__)
 
 ROUTERS = [
     health.router,
+    practices_router,
 ]
 
 

@@ -1,5 +1,6 @@
 import pytest
 
+from sprechzeit.practices.indexing import index_practices, index_towns
 from sprechzeit.practices.models import Absence, Practice
 
 WEEKDAY_MORNINGS = [[(8 * 60, 12 * 60)]] * 5 + [[], []]
@@ -23,8 +24,10 @@ def create_practice(session):
             "forms_enabled": True,
             "waiting_room_enabled": True,
         }
-        practice = Practice(**defaults | values, town_key="", specialty_key="")
+        practice = Practice(**defaults | values)
         session.add(practice)
+        index_practices(session, [practice])
+        index_towns(session)
         session.commit()
         return practice
 

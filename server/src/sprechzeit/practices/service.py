@@ -3,7 +3,7 @@ from collections.abc import Collection
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select, update
+from sqlalchemy import Connection, bindparam, func, select, update
 from sqlalchemy.orm import Session
 
 from sprechzeit.error_codes import ErrorCode
@@ -24,6 +24,7 @@ SELECT_ABSENCE_PERIODS = (
         Absence.practice_key.in_(bindparam("practice_keys")),
         Absence.end_date >= bindparam("first_date"),
     )
+    .order_by(Absence.start_date)
 )
 
 
@@ -55,12 +56,12 @@ def lock_practice(session: Session, practice_id: UUID) -> Practice:
 
 
 def load_absence_periods(
-    session: Session, practice_keys: Collection[int], first_date: date
+    connection: Connection, practice_keys: Collection[int], first_date: date
 ) -> dict[int, list[AbsencePeriod]]:
     """Return the absences that end on or after `first_date`, by practice key."""
     periods: dict[int, list[AbsencePeriod]] = defaultdict(list)
     parameters = {"practice_keys": list(practice_keys), "first_date": first_date}
-    rows = session.connection().execute(SELECT_ABSENCE_PERIODS, parameters)
+    rows = connection.execute(SELECT_ABSENCE_PERIODS, parameters)
     for practice_key, start_date, end_date, cover_name in rows:
         periods[practice_key].append(AbsencePeriod(start_date, end_date, cover_name))
     return periods
@@ -68,5 +69,5 @@ def load_absence_periods(
 
 def load_schedule(session: Session, practice: Practice, first_date: date) -> Schedule:
     """Return the schedule of `practice`, valid from `first_date` onwards."""
-    absences = load_absence_periods(session, [practice.key], first_date)[practice.key]
+    absences = load_absence_periods(session.connection(), [practice.key], first_date)[practice.key]
     return Schedule(practice.hours, practice.state, practice.open_on_public_holidays, absences)
