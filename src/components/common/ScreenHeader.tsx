@@ -21,7 +21,7 @@ export function ScreenHeader({ title, isTab, actions }: ScreenHeaderProps): Reac
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.header, { paddingTop: insets.top }]}>
+    <View testID="screen-header" style={[styles.header, { paddingTop: insets.top }]}>
       <Row gap="xs" style={[styles.bar, !isTab && styles.barWithBack]}>
         {!isTab && <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />}
         <Text role="heading" variant={isTab ? 'tabTitle' : 'screenTitle'} maxFontSizeMultiplier={1.4} style={styles.title}>{title}</Text>

@@ -1,0 +1,24 @@
+import { AppRegistry } from 'react-native';
+import { App } from '../../src/App';
+import { createStoreLoader } from '../../src/shared/redux/store';
+import { SimulatedDevice } from '../device/SimulatedDevice';
+import './app.css';
+import { createPreviewServices } from './createPreviewServices';
+import { DEVICE_SETTINGS_KEY } from './previewControls';
+
+const device = new SimulatedDevice(JSON.parse(localStorage.getItem(DEVICE_SETTINGS_KEY) ?? '{}'));
+device.subscribe(() => localStorage.setItem(DEVICE_SETTINGS_KEY, JSON.stringify(device.settings)));
+
+const services = createPreviewServices(device);
+const loadStore = createStoreLoader(services);
+
+window.preview = {
+  device,
+  loadStore,
+  loadSampleData: async () => {
+    await loadStore();
+  },
+};
+
+AppRegistry.registerComponent('Sprechzeit', () => () => <App services={services} loadStore={loadStore} />);
+AppRegistry.runApplication('Sprechzeit', { rootTag: document.getElementById('root') });

@@ -1,0 +1,19 @@
+import type { StoreLoader } from '../../src/shared/redux/store';
+import type { SimulatedDevice } from '../device/SimulatedDevice';
+
+/** localStorage keys. */
+export const DEVICE_SETTINGS_KEY = 'simulatedDevice';
+export const TOKEN_KEY = 'sessionToken';
+
+/** What the app's page offers to the panel around it and to the end-to-end tests. */
+export interface PreviewControls {
+  device: SimulatedDevice;
+  loadStore: StoreLoader;
+  loadSampleData(): Promise<void>;
+}
+
+declare global {
+  interface Window {
+    preview: PreviewControls;
+  }
+}

@@ -1,0 +1,89 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+import type { Phone } from './Phone';
+
+const OUTPUT_DIRECTORY = 'screenshots';
+const PHONE = { width: 390, height: 844 };
+const SMALL_PHONE = { width: 320, height: 640 };
+const TABLET = { width: 820, height: 1180 };
+const MAX_HEIGHT = 5000;
+
+interface Size {
+  width: number;
+  height: number;
+}
+
+/** react-native-web fixes the font scale at 1, so the computed sizes are doubled instead. */
+function enlargeText(): () => void {
+  // The header and the tab bar cap their own scale, and icons do not scale.
+  const getScale = (element: Element): number =>
+    element.closest('[role=tablist]') ? 1.2 : element.closest('[data-testid=screen-header]') ? 1.4 : 2;
+  const originals = [...document.querySelectorAll<HTMLElement>('[dir=auto], span, input, textarea')]
+    .filter(element => !getComputedStyle(element).fontFamily.includes('Ionicons'))
+    .map(element => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      return { element, cssText: element.style.cssText, fontSize, lineHeight };
+    });
+  for (const { element, fontSize, lineHeight } of originals) {
+    element.style.fontSize = `${parseFloat(fontSize) * getScale(element)}px`;
+    element.style.lineHeight = `${parseFloat(lineHeight) * getScale(element)}px`;
+    element.style.hyphens = 'auto';
+  }
+  return () => originals.forEach(({ element, cssText }) => (element.style.cssText = cssText));
+}
+
+function measureHiddenHeight(): number {
+  const scrollViews = [...document.querySelectorAll('div')].filter(
+    element => getComputedStyle(element).overflowY === 'auto' && !element.closest('[aria-hidden=true]'),
+  );
+  return Math.max(0, ...scrollViews.map(element => element.scrollHeight - element.clientHeight));
+}
+
+async function resizePage(page: Page, size: Size): Promise<void> {
+  await page.setViewportSize(size);
+  await page.evaluate(async () => {
+    await document.fonts.ready;
+    await new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+  });
+}
+
+/** Makes the page tall enough to show everything that scrolls. */
+async function savePicture(page: Page, name: string, variant: string, size: Size): Promise<void> {
+  await resizePage(page, size);
+  const height = Math.min(MAX_HEIGHT, size.height + (await page.evaluate(measureHiddenHeight)));
+  await resizePage(page, { ...size, height });
+  await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${variant}/${name}.png` });
+}
+
+async function checkAccessibility(page: Page, name: string): Promise<void> {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().exclude('iframe').options({ resultTypes: ['violations'], runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'] }).analyze();
+  const findings = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html.replace(/ (class|style)="[^"]*"/g, '')}`));
+  expect.soft(findings, `axe findings on ${name}`).toEqual([]);
+}
+
+/**
+ * Saves the current screen in light, in dark, and in German at 320 pt with 200% text,
+ * and fails on a serious accessibility finding.
+ */
+export async function captureScreen(phone: Phone, name: string, { withTablet = false } = {}): Promise<void> {
+  const { page } = phone;
+  await savePicture(page, name, 'light', PHONE);
+  await checkAccessibility(page, name);
+  if (withTablet) {
+    await savePicture(page, name, 'tablet', TABLET);
+  }
+
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await savePicture(page, name, 'dark', PHONE);
+  await page.emulateMedia({ colorScheme: 'light' });
+
+  await phone.updateAppSettings({ language: 'de' });
+  await resizePage(page, SMALL_PHONE);
+  const restoreText = await page.evaluateHandle(enlargeText);
+  await savePicture(page, name, 'large-german', SMALL_PHONE);
+  await restoreText.evaluate(restore => restore());
+  await phone.updateAppSettings({ language: 'system' });
+  await resizePage(page, PHONE);
+}

@@ -1,0 +1,49 @@
+import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import Papa from 'papaparse';
+import { DATA_DIRECTORY, SERVER_URL } from './environment';
+
+export interface TestPractice {
+  id: string;
+  name: string;
+}
+
+/** Runs the operator's command line on the test server's data. */
+export async function runCommand(...commandArguments: string[]): Promise<string> {
+  const env = { ...process.env, SPRECHZEIT_DATA_DIRECTORY: DATA_DIRECTORY };
+  const { stdout } = await promisify(execFile)('server/.venv/bin/sprechzeit', commandArguments, { env });
+  return stdout;
+}
+
+/**
+ * Imports a practice that belongs to one test, far from the demo towns.
+ * `columns` are those of the import file.
+ */
+export async function createPractice(columns: Record<string, string> = {}): Promise<TestPractice> {
+  const reference = randomUUID().slice(0, 8);
+  const row = {
+    reference,
+    name: `Praxis ${reference}`,
+    kind: 'doctor',
+    specialty: 'Allgemeinmedizin',
+    phone: '0461 555010',
+    street: 'Hafenweg 4',
+    postal_code: '24937',
+    town: 'Flensburg',
+    state: 'SH',
+    lat: '54.785',
+    lng: '9.436',
+    mon: '08:00-12:00',
+    features: 'requests booking forms waitingRoom',
+    ...columns,
+  };
+  const filePath = join(DATA_DIRECTORY, `${reference}.csv`);
+  await writeFile(filePath, Papa.unparse([row]));
+  await runCommand('import-practices', filePath);
+  const response = await fetch(`${SERVER_URL}/practices?${new URLSearchParams({ q: row.name })}`);
+  const page: { items: [TestPractice] } = await response.json();
+  return page.items[0];
+}
