@@ -9,6 +9,7 @@ import lock from './lock.json';
 import more from './more.json';
 import providers from './providers.json';
 import reception from './reception.json';
+import records from './records.json';
 
 export const en = {
   auth,
@@ -22,4 +23,5 @@ export const en = {
   more,
   providers,
   reception,
+  records,
 };

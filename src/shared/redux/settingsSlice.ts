@@ -1,23 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { settingsSchema, type Settings } from '../domain/settings';
 
-export interface Settings {
-  language: 'system' | 'de' | 'en';
-  theme: 'system' | 'light' | 'dark';
-  glucoseUnit: 'mg/dL' | 'mmol/L';
-  /** Lets notifications name practices, people, medications and replies. */
-  showNotificationDetails: boolean;
-}
-
-const initialState: Settings = {
-  language: 'system',
-  theme: 'system',
-  glucoseUnit: 'mg/dL',
-  showNotificationDetails: false,
-};
+export type { Settings };
 
 export const settingsSlice = createSlice({
   name: 'settings',
-  initialState,
+  initialState: settingsSchema.parse({}),
   reducers: {
     updateSettings: (state, action: PayloadAction<Partial<Settings>>) => ({
       ...state,

@@ -6,10 +6,17 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type { DeviceServices } from '../../services/device/DeviceServices';
+import { createDiaryQueue, type DiaryQueue } from './diary/diaryQueue';
+import { loadDiary } from './diary/storageThunks';
+import { persistedSlices } from './persistedSlices';
 import { rootReducer, type RootState } from './rootReducer';
+import { createSlicePersistence } from './slicePersistence';
 
 export interface ThunkContext {
   services: DeviceServices;
+  diaryQueue: DiaryQueue;
+  /** Resolves when the persisted slices are on disk, and rejects if a write fails. */
+  flushPersistedSlices: () => Promise<void>;
 }
 
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkContext, UnknownAction>;
@@ -18,9 +25,15 @@ export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 export type StoreLoader = () => Promise<AppStore>;
 
 async function createAppStore(services: DeviceServices): Promise<AppStore> {
-  const context: ThunkContext = { services };
-  return configureStore({
+  const persistence = createSlicePersistence(services.appStorage, persistedSlices);
+  const context: ThunkContext = {
+    services,
+    diaryQueue: createDiaryQueue(),
+    flushPersistedSlices: persistence.flush,
+  };
+  const store = configureStore({
     reducer: rootReducer,
+    preloadedState: await persistence.readState(),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: context },
@@ -28,7 +41,12 @@ async function createAppStore(services: DeviceServices): Promise<AppStore> {
         immutableCheck: false,
         serializableCheck: false,
       }),
+    // The extension would serialise the whole diary on every action.
+    devTools: false,
   });
+  persistence.watchStore(store);
+  await store.dispatch(loadDiary());
+  return store;
 }
 
 /** The interface and the background tasks share one store. A failed load can be retried. */

@@ -1,0 +1,9 @@
+import { settingsSchema } from '../domain/settings';
+import { profileSelectionSchema } from './diary/profileSelectionSlice';
+import type { PersistedSlices } from './slicePersistence';
+
+/** The slices that redux-persist stores. The diary has its own storage. */
+export const persistedSlices: PersistedSlices = {
+  profileSelection: { schema: profileSelectionSchema },
+  settings: { schema: settingsSchema },
+};
