@@ -6,9 +6,7 @@ import {
   type Manifest,
   type StoredDiary,
 } from './diaryStorage';
-
-/** `failed`: the storage rejected a call. `newer`: a later release wrote the data. */
-export type LoadStatus = 'loading' | 'ready' | 'failed' | 'corrupt' | 'newer';
+import type { LoadStatus } from './loadStatus';
 
 export interface DiaryState extends StoredDiary {
   status: LoadStatus;

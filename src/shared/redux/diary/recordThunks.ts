@@ -16,6 +16,7 @@ import type { AppThunk } from '../store';
 import { applyPlan } from './applyPlan';
 import { diaryUpdated } from './diarySlice';
 import { writeChanges } from './diaryStorage';
+import { assertLoaded } from './loadStatus';
 import { selectRecord, selectRecords } from './selectors';
 
 // Each thunk resolves after its change is on disk. If it rejects, nothing has changed.
@@ -36,10 +37,7 @@ function commitChange(options: CommitOptions): AppThunk<Promise<ChangePlan>> {
     return enqueue(async () => {
       const state = getState();
       const { diary } = state;
-      const status = isHistoryNeeded ? diary.historyStatus : diary.status;
-      if (status !== 'ready') {
-        throw new Error(`The diary's load status must be "ready", got "${status}"`);
-      }
+      assertLoaded(isHistoryNeeded ? diary.historyStatus : diary.status);
       const change = createChange(state);
       const plan = await planChange(change, name => selectRecords(state, name), onProgress);
       if (plan.size === 0) {

@@ -11,7 +11,7 @@ import type { SavedProvider } from '../../domain/diary/savedProvider';
 import type { VitalReading, VitalType } from '../../domain/diary/vitalReading';
 import type { RootState } from '../rootReducer';
 import { listRecords } from './chunks';
-import type { LoadStatus } from './diarySlice';
+import type { LoadStatus } from './loadStatus';
 
 // Each list keeps its identity until its collection changes.
 

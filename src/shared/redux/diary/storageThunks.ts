@@ -9,7 +9,7 @@ import { profileSchema } from '../../domain/diary/profile';
 import { updateSettings } from '../settingsSlice';
 import type { AppThunk } from '../store';
 import { applyPlan } from './applyPlan';
-import { diaryUpdated, EMPTY_DIARY, type LoadStatus } from './diarySlice';
+import { diaryUpdated, EMPTY_DIARY } from './diarySlice';
 import {
   overwriteDiary,
   readCollections,
@@ -18,6 +18,7 @@ import {
   writeChanges,
   type Manifest,
 } from './diaryStorage';
+import type { LoadStatus } from './loadStatus';
 
 const CORE_COLLECTION_NAMES = COLLECTION_NAMES.filter(
   name => !HISTORY_COLLECTION_NAMES.includes(name),
