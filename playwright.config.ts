@@ -1,5 +1,13 @@
 import { defineConfig } from '@playwright/test';
-import { DATA_DIRECTORY, findChromium, PREVIEW_PORT, PREVIEW_URL, SERVER_PORT, SERVER_URL, START_TIME } from './e2e/support/environment';
+import {
+  DATA_DIRECTORY,
+  findChromium,
+  PREVIEW_PORT,
+  PREVIEW_URL,
+  SERVER_PORT,
+  SERVER_URL,
+  START_TIME,
+} from './e2e/support/environment';
 
 const VITE_OPTIONS = '--config dev/vite.config.mts --logLevel warn';
 const STARTUP_TIMEOUT_MS = 180_000;

@@ -12,7 +12,10 @@ const workletsPlugin: Plugin = {
   name: 'worklets',
   enforce: 'pre',
   transform: {
-    filter: { id: { include: /\.tsx?$/, exclude: /node_modules/ }, code: /react-native-(reanimated|gesture-handler)/ },
+    filter: {
+      id: { include: /\.tsx?$/, exclude: /node_modules/ },
+      code: /react-native-(reanimated|gesture-handler)/,
+    },
     async handler(code, filename) {
       const result = await transformAsync(code, {
         filename,
@@ -33,7 +36,9 @@ export default defineConfig(({ command }) => ({
   define: {
     __DEV__: command === 'serve',
     global: 'globalThis',
-    'import.meta.env.VITE_SERVER_URL': JSON.stringify(process.env.VITE_SERVER_URL ?? 'http://127.0.0.1:8000'),
+    'import.meta.env.VITE_SERVER_URL': JSON.stringify(
+      process.env.VITE_SERVER_URL ?? 'http://127.0.0.1:8000',
+    ),
   },
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
@@ -48,6 +53,10 @@ export default defineConfig(({ command }) => ({
     minify: false,
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
-    rolldownOptions: { moduleTypes, input: [join(PREVIEW_DIRECTORY, 'index.html'), join(PREVIEW_DIRECTORY, 'app.html')] },
+    rolldownOptions: {
+      moduleTypes,
+      checks: { moduleLevelDirective: false },
+      input: [join(PREVIEW_DIRECTORY, 'index.html'), join(PREVIEW_DIRECTORY, 'app.html')],
+    },
   },
 }));

@@ -1,6 +1,10 @@
 import type { LocalFile } from '../../src/services/device/Files';
 import type { Position } from '../../src/services/device/Location';
-import type { LocalNotification, NotificationData, ScheduledNotification } from '../../src/services/device/Notifications';
+import type {
+  LocalNotification,
+  NotificationData,
+  ScheduledNotification,
+} from '../../src/services/device/Notifications';
 import type { PermissionStatus, Unsubscribe } from '../../src/services/device/types';
 
 export interface DeviceSettings {
@@ -80,7 +84,9 @@ export class SimulatedDevice {
 
   requestPermission(name: 'locationPermission' | 'notificationPermission'): PermissionStatus {
     if (this.settings[name] === 'undetermined' || this.settings[name] === 'denied') {
-      this.updateSettings({ [name]: this.settings.promptAnswer === 'accept' ? 'granted' : 'denied' });
+      this.updateSettings({
+        [name]: this.settings.promptAnswer === 'accept' ? 'granted' : 'denied',
+      });
     }
     return this.settings[name];
   }

@@ -5,7 +5,17 @@ import type { Notifications } from '../../src/services/device/Notifications';
 import type { ShareResult } from '../../src/services/device/Sharing';
 import type { DeviceEvent, SimulatedDevice } from './SimulatedDevice';
 
-type SimulatedServices = Pick<DeviceServices, 'clock' | 'network' | 'location' | 'notifications' | 'externalApps' | 'sharing' | 'authentication' | 'hideSplashScreen'>;
+type SimulatedServices = Pick<
+  DeviceServices,
+  | 'clock'
+  | 'network'
+  | 'location'
+  | 'notifications'
+  | 'externalApps'
+  | 'sharing'
+  | 'authentication'
+  | 'hideSplashScreen'
+>;
 
 const MINUTE_MS = 60_000;
 const CLOCK_POLL_INTERVAL_MS = 1000;

@@ -20,8 +20,19 @@ export function BrowserDatePicker(props: DatePickerProps): ReactElement {
   const pickedTime = Date.parse(initialText.slice(0, start) + text + initialText.slice(end));
   return (
     <BottomSheet title={props.title} onClose={props.onCancel}>
-      <input type={type} aria-label={props.title} data-testid="date-picker" value={text} onChange={event => setText(event.target.value)} style={{ font: '20px Cairo-Regular', padding: 8, colorScheme: props.colorScheme }} />
-      <Button label={props.confirmLabel} disabled={Number.isNaN(pickedTime)} onPress={() => props.onConfirm(new Date(pickedTime - offsetMs))} />
+      <input
+        type={type}
+        aria-label={props.title}
+        data-testid="date-picker"
+        value={text}
+        onChange={event => setText(event.target.value)}
+        style={{ font: '20px Cairo-Regular', padding: 8, colorScheme: props.colorScheme }}
+      />
+      <Button
+        label={props.confirmLabel}
+        disabled={Number.isNaN(pickedTime)}
+        onPress={() => props.onConfirm(new Date(pickedTime - offsetMs))}
+      />
     </BottomSheet>
   );
 }

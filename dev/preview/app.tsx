@@ -20,5 +20,7 @@ window.preview = {
   },
 };
 
-AppRegistry.registerComponent('Sprechzeit', () => () => <App services={services} loadStore={loadStore} />);
+AppRegistry.registerComponent('Sprechzeit', () => () => (
+  <App services={services} loadStore={loadStore} />
+));
 AppRegistry.runApplication('Sprechzeit', { rootTag: document.getElementById('root') });

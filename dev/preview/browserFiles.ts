@@ -17,7 +17,10 @@ async function readBlob(uri: string): Promise<Blob> {
 }
 
 function pickFile(format: string): Promise<PickedFile | null> {
-  const input = Object.assign(document.createElement('input'), { type: 'file', accept: `.${format}` });
+  const input = Object.assign(document.createElement('input'), {
+    type: 'file',
+    accept: `.${format}`,
+  });
   return new Promise(resolve => {
     input.oncancel = () => resolve(null);
     input.onchange = () => {
@@ -33,9 +36,11 @@ export const browserFiles: Files = {
   readText: async file => (await readBlob(file.uri)).text(),
   writeText: async (name, type, text) => createLocalFile(name, new Blob([text], { type })),
   // A page cannot render a PDF, so the preview shows and shares the HTML itself.
-  createPdf: async (name, html) => createLocalFile(name, new Blob([html], { type: 'text/html;charset=utf-8' })),
+  createPdf: async (name, html) =>
+    createLocalFile(name, new Blob([html], { type: 'text/html;charset=utf-8' })),
   downloadPdf: async (name, url) => createLocalFile(name, await readBlob(url)),
-  getUploadPart: async file => new File([await readBlob(file.uri)], file.name, { type: file.mimeType }),
+  getUploadPart: async file =>
+    new File([await readBlob(file.uri)], file.name, { type: file.mimeType }),
   clearTemporaryFiles: async () => {
     temporaryUris.forEach(uri => URL.revokeObjectURL(uri));
     temporaryUris.clear();

@@ -10,7 +10,10 @@ import { TOKEN_KEY } from './previewControls';
 export function createPreviewServices(device: SimulatedDevice): DeviceServices {
   return {
     ...createSimulatedServices(device),
-    buildSettings: { serverUrl: import.meta.env.VITE_SERVER_URL, legalNoticeUrl: 'https://sprechzeit.example/impressum' },
+    buildSettings: {
+      serverUrl: import.meta.env.VITE_SERVER_URL,
+      legalNoticeUrl: 'https://sprechzeit.example/impressum',
+    },
     appStorage: createBrowserStorage('app'),
     diaryStorage: createBrowserStorage('diary', device),
     tokenStore: {

@@ -13,7 +13,10 @@ export class Phone {
   constructor(readonly page: Page) {}
 
   async launchApp({ time = START_TIME, ...settings }: LaunchOptions = {}): Promise<void> {
-    const initialSettings = JSON.stringify({ clockOffsetMs: Date.parse(time) - Date.now(), ...settings });
+    const initialSettings = JSON.stringify({
+      clockOffsetMs: Date.parse(time) - Date.now(),
+      ...settings,
+    });
     await this.page.addInitScript(
       ([key, value]) => localStorage.setItem(key, localStorage.getItem(key) ?? value),
       [DEVICE_SETTINGS_KEY, initialSettings] as const,
@@ -58,7 +61,11 @@ export class Phone {
   }
 
   /** Presses the button that opens the file picker, and picks a file with `content`. */
-  async pickFile(buttonName: string | RegExp, name: string, content: string | Buffer): Promise<void> {
+  async pickFile(
+    buttonName: string | RegExp,
+    name: string,
+    content: string | Buffer,
+  ): Promise<void> {
     const chooser = this.page.waitForEvent('filechooser');
     await this.pressButton(buttonName);
     await (await chooser).setFiles({ name, mimeType: '', buffer: Buffer.from(content) });

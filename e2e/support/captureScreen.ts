@@ -17,7 +17,11 @@ interface Size {
 function enlargeText(): () => void {
   // The header and the tab bar cap their own scale, and icons do not scale.
   const getScale = (element: Element): number =>
-    element.closest('[role=tablist]') ? 1.2 : element.closest('[data-testid=screen-header]') ? 1.4 : 2;
+    element.closest('[role=tablist]')
+      ? 1.2
+      : element.closest('[data-testid=screen-header]')
+        ? 1.4
+        : 2;
   const originals = [...document.querySelectorAll<HTMLElement>('[dir=auto], span, input, textarea')]
     .filter(element => !getComputedStyle(element).fontFamily.includes('Ionicons'))
     .map(element => {
@@ -34,7 +38,8 @@ function enlargeText(): () => void {
 
 function measureHiddenHeight(): number {
   const scrollViews = [...document.querySelectorAll('div')].filter(
-    element => getComputedStyle(element).overflowY === 'auto' && !element.closest('[aria-hidden=true]'),
+    element =>
+      getComputedStyle(element).overflowY === 'auto' && !element.closest('[aria-hidden=true]'),
   );
   return Math.max(0, ...scrollViews.map(element => element.scrollHeight - element.clientHeight));
 }
@@ -56,10 +61,16 @@ async function savePicture(page: Page, name: string, variant: string, size: Size
 }
 
 async function checkAccessibility(page: Page, name: string): Promise<void> {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().exclude('iframe').options({ resultTypes: ['violations'], runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'] }).analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .exclude('iframe')
+    .options({ resultTypes: ['violations'], runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'] })
+    .analyze();
   const findings = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html.replace(/ (class|style)="[^"]*"/g, '')}`));
+    .flatMap(({ id, nodes }) =>
+      nodes.map(node => `${id}: ${node.html.replace(/ (class|style)="[^"]*"/g, '')}`),
+    );
   expect.soft(findings, `axe findings on ${name}`).toEqual([]);
 }
 
@@ -67,7 +78,11 @@ async function checkAccessibility(page: Page, name: string): Promise<void> {
  * Saves the current screen in light, in dark, and in German at 320 pt with 200% text,
  * and fails on a serious accessibility finding.
  */
-export async function captureScreen(phone: Phone, name: string, { withTablet = false } = {}): Promise<void> {
+export async function captureScreen(
+  phone: Phone,
+  name: string,
+  { withTablet = false } = {},
+): Promise<void> {
   const { page } = phone;
   await savePicture(page, name, 'light', PHONE);
   await checkAccessibility(page, name);

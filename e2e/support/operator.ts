@@ -14,7 +14,9 @@ export interface TestPractice {
 /** Runs the operator's command line on the test server's data. */
 export async function runCommand(...commandArguments: string[]): Promise<string> {
   const env = { ...process.env, SPRECHZEIT_DATA_DIRECTORY: DATA_DIRECTORY };
-  const { stdout } = await promisify(execFile)('server/.venv/bin/sprechzeit', commandArguments, { env });
+  const { stdout } = await promisify(execFile)('server/.venv/bin/sprechzeit', commandArguments, {
+    env,
+  });
   return stdout;
 }
 

@@ -5,14 +5,19 @@ import { i18n } from './i18n';
 function getValidationMessage(issue: core.$ZodRawIssue): ValidationMessage {
   switch (issue.code) {
     case 'custom':
-      return (issue.params as ValidationMessage | undefined) ?? { messageKey: 'common.validation.invalid' };
+      return (
+        (issue.params as ValidationMessage | undefined) ?? {
+          messageKey: 'common.validation.invalid',
+        }
+      );
     case 'too_small':
       return issue.origin === 'number'
         ? { messageKey: 'common.validation.tooSmall', values: { minimum: Number(issue.minimum) } }
         : { messageKey: 'common.validation.required' };
     case 'too_big':
       return {
-        messageKey: issue.origin === 'string' ? 'common.validation.tooLong' : 'common.validation.tooBig',
+        messageKey:
+          issue.origin === 'string' ? 'common.validation.tooLong' : 'common.validation.tooBig',
         values: { maximum: Number(issue.maximum) },
       };
     case 'invalid_format':
@@ -24,7 +29,10 @@ function getValidationMessage(issue: core.$ZodRawIssue): ValidationMessage {
       }
       return { messageKey: 'common.validation.invalid' };
     default:
-      return { messageKey: issue.input == null ? 'common.validation.required' : 'common.validation.invalid' };
+      return {
+        messageKey:
+          issue.input == null ? 'common.validation.required' : 'common.validation.invalid',
+      };
   }
 }
 

@@ -24,9 +24,23 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         const isSelected = state.routes[state.index]?.name === name;
         const color = isSelected ? 'primary' : 'textMuted';
         return (
-          <Touchable key={name} role="tab" aria-label={t(labelKey)} aria-selected={isSelected} onPress={() => navigation.navigate(name)} style={styles.tab}>
+          <Touchable
+            key={name}
+            role="tab"
+            aria-label={t(labelKey)}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
             <Icon name={isSelected ? icon : `${icon}-outline`} color={color} size={24} />
-            <Text variant="caption" weight={isSelected ? 'bold' : 'regular'} color={color} maxFontSizeMultiplier={1.2}>{t(labelKey)}</Text>
+            <Text
+              variant="caption"
+              weight={isSelected ? 'bold' : 'regular'}
+              color={color}
+              maxFontSizeMultiplier={1.2}
+            >
+              {t(labelKey)}
+            </Text>
           </Touchable>
         );
       })}
@@ -35,6 +49,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  bar: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.divider, backgroundColor: colors.surface },
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: spacing.sm, paddingBottom: 6 },
 }));

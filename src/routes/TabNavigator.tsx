@@ -6,7 +6,12 @@ import { MoreScreen } from '../screens/MoreStack/MoreScreen';
 import { ProviderListScreen } from '../screens/ProvidersStack/ProviderListScreen';
 import { TabBar } from './TabBar';
 
-export type TabParamList = { Providers: undefined; Emergency: undefined; Diary: undefined; More: undefined };
+export type TabParamList = {
+  Providers: undefined;
+  Emergency: undefined;
+  Diary: undefined;
+  More: undefined;
+};
 
 const Tab = createBottomTabNavigator<TabParamList>();
 

@@ -1,6 +1,9 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import { createNavigationContainerRef } from '@react-navigation/native';
-import { createNativeStackNavigator, type NativeStackScreenProps } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 import type { AuthParamList } from './AuthRoutes';
 import type { ConsoleParamList } from './ConsoleRoutes';
 import type { DailyParamList } from './DailyRoutes';
@@ -12,9 +15,21 @@ import type { ReceptionParamList } from './ReceptionRoutes';
 import type { TabParamList } from './TabNavigator';
 
 /** Every screen but the four tabs is pushed on one stack, so that any area can open any other. */
-export type RootStackParamList = { Tabs: NavigatorScreenParams<TabParamList> | undefined } & AuthParamList & ConsoleParamList & DailyParamList & DiaryParamList & EmergencyParamList & MoreParamList & ProvidersParamList & ReceptionParamList;
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+} & AuthParamList &
+  ConsoleParamList &
+  DailyParamList &
+  DiaryParamList &
+  EmergencyParamList &
+  MoreParamList &
+  ProvidersParamList &
+  ReceptionParamList;
 
-export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<RootStackParamList, Name>;
+export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
 
 export const RootStack = createNativeStackNavigator<RootStackParamList>();
 

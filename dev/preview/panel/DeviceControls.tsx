@@ -2,18 +2,34 @@ import moment from 'moment';
 import { useSyncExternalStore, type ReactElement } from 'react';
 import { POSITIONS, type DeviceSettings, type SimulatedDevice } from '../../device/SimulatedDevice';
 
-const PERMISSIONS = { 'Not asked': 'undetermined', Granted: 'granted', Denied: 'denied', Blocked: 'blocked' } as const;
+const PERMISSIONS = {
+  'Not asked': 'undetermined',
+  Granted: 'granted',
+  Denied: 'denied',
+  Blocked: 'blocked',
+} as const;
 
 export function DeviceControls({ device }: { device: SimulatedDevice }): ReactElement {
   const settings = useSyncExternalStore(device.subscribe, () => device.settings);
 
-  function renderSelect<Key extends keyof DeviceSettings>(label: string, key: Key, options: Record<string, DeviceSettings[Key]>): ReactElement {
+  function renderSelect<Key extends keyof DeviceSettings>(
+    label: string,
+    key: Key,
+    options: Record<string, DeviceSettings[Key]>,
+  ): ReactElement {
     const names = Object.keys(options);
     return (
       <label>
         {label}
-        <select value={names.find(name => JSON.stringify(options[name]) === JSON.stringify(settings[key]))} onChange={event => device.updateSettings({ [key]: options[event.target.value] })}>
-          {names.map(name => <option key={name}>{name}</option>)}
+        <select
+          value={names.find(
+            name => JSON.stringify(options[name]) === JSON.stringify(settings[key]),
+          )}
+          onChange={event => device.updateSettings({ [key]: options[event.target.value] })}
+        >
+          {names.map(name => (
+            <option key={name}>{name}</option>
+          ))}
         </select>
       </label>
     );
@@ -23,7 +39,11 @@ export function DeviceControls({ device }: { device: SimulatedDevice }): ReactEl
     <>
       <label>
         Clock
-        <input type="datetime-local" value={moment(device.getNow()).format('YYYY-MM-DDTHH:mm')} onChange={event => event.target.value && device.setTime(event.target.value)} />
+        <input
+          type="datetime-local"
+          value={moment(device.getNow()).format('YYYY-MM-DDTHH:mm')}
+          onChange={event => event.target.value && device.setTime(event.target.value)}
+        />
       </label>
       <button onClick={() => device.updateSettings({ clockOffsetMs: 0 })}>Use the real time</button>
       {renderSelect('Connection', 'isConnected', { Online: true, 'Airplane mode': false })}
@@ -31,7 +51,11 @@ export function DeviceControls({ device }: { device: SimulatedDevice }): ReactEl
       {renderSelect('Location permission', 'locationPermission', PERMISSIONS)}
       {renderSelect('Notification permission', 'notificationPermission', PERMISSIONS)}
       {renderSelect('System prompts', 'promptAnswer', { Accept: 'accept', Decline: 'decline' })}
-      {renderSelect('Diary storage', 'storageFault', { Working: 'none', Unreadable: 'read', Full: 'write' })}
+      {renderSelect('Diary storage', 'storageFault', {
+        Working: 'none',
+        Unreadable: 'read',
+        Full: 'write',
+      })}
     </>
   );
 }

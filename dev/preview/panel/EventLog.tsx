@@ -4,10 +4,18 @@ import type { DeviceEvent, SimulatedDevice } from '../../device/SimulatedDevice'
 function renderDetails(event: DeviceEvent, device: SimulatedDevice): ReactNode {
   if ('notification' in event) {
     const { notification } = event;
-    return <button onClick={() => device.openNotification(notification)}>{notification.title}: {notification.body}</button>;
+    return (
+      <button onClick={() => device.openNotification(notification)}>
+        {notification.title}: {notification.body}
+      </button>
+    );
   }
   if ('file' in event) {
-    return <a href={event.file.uri} download={event.file.name}>{event.file.name}</a>;
+    return (
+      <a href={event.file.uri} download={event.file.name}>
+        {event.file.name}
+      </a>
+    );
   }
   return 'text' in event && event.text;
 }
@@ -18,7 +26,13 @@ export function EventLog({ device }: { device: SimulatedDevice }): ReactElement 
     <section>
       <h2>Calls, shares and notifications</h2>
       <ul>
-        {events.map((event, index) => <li key={index}><b>{event.type}</b> {renderDetails(event, device)}</li>).reverse()}
+        {events
+          .map((event, index) => (
+            <li key={index}>
+              <b>{event.type}</b> {renderDetails(event, device)}
+            </li>
+          ))
+          .reverse()}
       </ul>
     </section>
   );

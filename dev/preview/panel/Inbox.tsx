@@ -18,7 +18,10 @@ async function fetchMessages(): Promise<InboxMessage[]> {
 export function Inbox(): ReactElement {
   const [messages, setMessages] = useState<InboxMessage[] | null>([]);
   useEffect(() => {
-    const timer = setInterval(() => fetchMessages().then(setMessages, () => setMessages(null)), POLL_INTERVAL_MS);
+    const timer = setInterval(
+      () => fetchMessages().then(setMessages, () => setMessages(null)),
+      POLL_INTERVAL_MS,
+    );
     return () => clearInterval(timer);
   }, []);
   return (
@@ -27,7 +30,11 @@ export function Inbox(): ReactElement {
       <p>Staff: empfang@stadtpark.example. Patient: anna@example.org, or any address.</p>
       {messages === null && <p>The server is not reachable.</p>}
       <ul>
-        {messages?.map((message, index) => <li key={index}><b>{message.code ?? message.subject}</b> {message.to}</li>)}
+        {messages?.map((message, index) => (
+          <li key={index}>
+            <b>{message.code ?? message.subject}</b> {message.to}
+          </li>
+        ))}
       </ul>
     </section>
   );

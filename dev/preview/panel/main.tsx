@@ -10,7 +10,11 @@ function PreviewPage(): ReactElement {
   const [controls, setControls] = useState<PreviewControls>();
   return (
     <main>
-      <iframe title="Sprechzeit" src="app.html" onLoad={event => setControls(event.currentTarget.contentWindow?.preview)} />
+      <iframe
+        title="Sprechzeit"
+        src="app.html"
+        onLoad={event => setControls(event.currentTarget.contentWindow?.preview)}
+      />
       {controls && (
         <aside>
           <h1>Simulated phone</h1>

@@ -17,6 +17,12 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
     if (!this.state.hasError) {
       return this.props.children;
     }
-    return <FailureScreen title={i18n.t('common.crash.title')} message={i18n.t('common.crash.message')} onRetry={() => this.setState({ hasError: false })} />;
+    return (
+      <FailureScreen
+        title={i18n.t('common.crash.title')}
+        message={i18n.t('common.crash.message')}
+        onRetry={() => this.setState({ hasError: false })}
+      />
+    );
   }
 }

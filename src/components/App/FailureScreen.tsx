@@ -19,7 +19,12 @@ interface FailureScreenProps {
 }
 
 /** Replaces the whole app when it cannot run, and keeps the emergency numbers within reach. */
-export function FailureScreen({ title, message, onRetry, children }: FailureScreenProps): ReactElement {
+export function FailureScreen({
+  title,
+  message,
+  onRetry,
+  children,
+}: FailureScreenProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const device = useDevice();
@@ -28,7 +33,11 @@ export function FailureScreen({ title, message, onRetry, children }: FailureScre
     <SafeAreaView style={styles.screen}>
       <ScrollView contentContainerStyle={styles.content}>
         <EmergencyCallButtons />
-        <EmptyState illustration={<Illustration icon="warning" tone="warning" />} title={title} message={message}>
+        <EmptyState
+          illustration={<Illustration icon="warning" tone="warning" />}
+          title={title}
+          message={message}
+        >
           <Button label={t('common.retry')} icon="refresh" onPress={onRetry} />
           {children}
         </EmptyState>
@@ -39,5 +48,11 @@ export function FailureScreen({ title, message, onRetry, children }: FailureScre
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  content: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', gap: spacing.md, padding: spacing.lg },
+  content: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+  },
 }));

@@ -29,7 +29,13 @@ export function StoreProvider({ loadStore, children }: StoreProviderProps): Reac
     return null;
   }
   if (store === 'failed') {
-    return <FailureScreen title={t('common.crash.title')} message={t('common.crash.message')} onRetry={startLoading} />;
+    return (
+      <FailureScreen
+        title={t('common.crash.title')}
+        message={t('common.crash.message')}
+        onRetry={startLoading}
+      />
+    );
   }
   return <Provider store={store}>{children}</Provider>;
 }

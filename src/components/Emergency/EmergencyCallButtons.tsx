@@ -12,8 +12,18 @@ import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
 const BUTTONS = [
-  { phoneNumber: AMBULANCE_NUMBER, textKey: 'emergency.ambulance', fill: 'emergency', color: 'onEmergency' },
-  { phoneNumber: OUT_OF_HOURS_NUMBER, textKey: 'emergency.outOfHours', fill: 'primary', color: 'onPrimary' },
+  {
+    phoneNumber: AMBULANCE_NUMBER,
+    textKey: 'emergency.ambulance',
+    fill: 'emergency',
+    color: 'onEmergency',
+  },
+  {
+    phoneNumber: OUT_OF_HOURS_NUMBER,
+    textKey: 'emergency.outOfHours',
+    fill: 'primary',
+    color: 'onPrimary',
+  },
 ] as const;
 
 /** Needs neither the store nor a navigator, so that failure screens can offer it too. */
@@ -31,10 +41,14 @@ export function EmergencyCallButtons(): ReactElement {
           style={[styles.button, { backgroundColor: colors[fill] }]}
         >
           <Row justify="space-between" gap="xs">
-            <Text variant="emergency" weight="bold" color={color}>{phoneNumber}</Text>
+            <Text variant="emergency" weight="bold" color={color}>
+              {phoneNumber}
+            </Text>
             <Icon name="call" color={color} size={22} />
           </Row>
-          <Text variant="label" color={color}>{t(textKey)}</Text>
+          <Text variant="label" color={color}>
+            {t(textKey)}
+          </Text>
         </Touchable>
       ))}
     </Grid>

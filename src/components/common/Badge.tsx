@@ -16,12 +16,23 @@ export function Badge({ label, tone = 'neutral', hasDot = false }: BadgeProps): 
   return (
     <View style={[styles.badge, { backgroundColor: tints[tone] }]}>
       {hasDot && <View style={[styles.dot, { backgroundColor: colors[tone] }]} />}
-      <Text variant="caption" weight="bold" color={tone}>{label}</Text>
+      <Text variant="caption" weight="bold" color={tone}>
+        {label}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: { alignSelf: 'flex-start', maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: spacing.sm, paddingVertical: 3, borderRadius: radius.badge },
+  badge: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 3,
+    borderRadius: radius.badge,
+  },
   dot: { width: 7, height: 7, borderRadius: radius.pill },
 });

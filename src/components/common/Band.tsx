@@ -13,5 +13,12 @@ export function Band(): ReactElement {
 const OVERHANG = 1000;
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  band: { position: 'absolute', top: -OVERHANG, left: -OVERHANG, right: -OVERHANG, height: OVERHANG + spacing.xxl * 2, backgroundColor: colors.band },
+  band: {
+    position: 'absolute',
+    top: -OVERHANG,
+    left: -OVERHANG,
+    right: -OVERHANG,
+    height: OVERHANG + spacing.xxl * 2,
+    backgroundColor: colors.band,
+  },
 }));

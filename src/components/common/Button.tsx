@@ -26,7 +26,16 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, onPress, variant = 'primary', icon, isLoading = false, disabled = false, accessibilityLabel = label, style }: ButtonProps): ReactElement {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isLoading = false,
+  disabled = false,
+  accessibilityLabel = label,
+  style,
+}: ButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const color = LABEL_COLORS[variant];
@@ -38,21 +47,44 @@ export function Button({ label, onPress, variant = 'primary', icon, isLoading = 
       onPress={() => onPress()}
       style={[styles.button, styles[variant], style]}
     >
-      {isLoading ? <ActivityIndicator aria-hidden color={colors[color]} /> : icon && <Icon name={icon} color={color} />}
-      <Text variant={variant === 'link' ? 'label' : 'cardTitle'} weight="bold" color={color} align="center">{label}</Text>
+      {isLoading ? (
+        <ActivityIndicator aria-hidden color={colors[color]} />
+      ) : (
+        icon && <Icon name={icon} color={color} />
+      )}
+      <Text
+        variant={variant === 'link' ? 'label' : 'cardTitle'}
+        weight="bold"
+        color={color}
+        align="center"
+      >
+        {label}
+      </Text>
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, tints }) => ({
   button: {
-    minHeight: CONTROL_HEIGHT, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm,
-    paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, borderRadius: radius.control,
+    minHeight: CONTROL_HEIGHT,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.control,
   },
   primary: { backgroundColor: colors.primary },
   outline: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.primary },
   tonal: { backgroundColor: colors.tint },
-  link: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, paddingHorizontal: 0, gap: spacing.xs },
+  link: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    paddingHorizontal: 0,
+    gap: spacing.xs,
+  },
   danger: { backgroundColor: colors.emergency },
   dangerTonal: { backgroundColor: tints.danger },
 }));

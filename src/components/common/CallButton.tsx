@@ -9,8 +9,19 @@ interface CallButtonProps {
   variant?: 'tonal' | 'filled';
 }
 
-export function CallButton({ name, phoneNumber, variant = 'tonal' }: CallButtonProps): ReactElement {
+export function CallButton({
+  name,
+  phoneNumber,
+  variant = 'tonal',
+}: CallButtonProps): ReactElement {
   const { t } = useTranslation();
   const { callPhone } = useContactActions();
-  return <IconButton icon="call" variant={variant} label={t('common.callName', { name })} onPress={() => callPhone(phoneNumber)} />;
+  return (
+    <IconButton
+      icon="call"
+      variant={variant}
+      label={t('common.callName', { name })}
+      onPress={() => callPhone(phoneNumber)}
+    />
+  );
 }

@@ -9,5 +9,11 @@ export function Card({ style, ...props }: ViewProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors, cardShadow }) => ({
-  card: { padding: spacing.lg, gap: spacing.md, borderRadius: radius.card, backgroundColor: colors.surface, boxShadow: cardShadow },
+  card: {
+    padding: spacing.lg,
+    gap: spacing.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+    boxShadow: cardShadow,
+  },
 }));

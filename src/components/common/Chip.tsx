@@ -14,7 +14,13 @@ export interface ChipProps {
   container?: 'card' | 'screen';
 }
 
-export function Chip({ label, isSelected = false, onPress, role = 'radio', container = 'card' }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  isSelected = false,
+  onPress,
+  role = 'radio',
+  container = 'card',
+}: ChipProps): ReactElement {
   const { colors } = useTheme();
   const isOnCard = container === 'card';
   const unselectedColor = isOnCard ? colors.tint : colors.surface;
@@ -26,7 +32,9 @@ export function Chip({ label, isSelected = false, onPress, role = 'radio', conta
       onPress={() => onPress()}
       style={[styles.chip, { backgroundColor: isSelected ? colors.primary : unselectedColor }]}
     >
-      <Text variant="label" color={isSelected ? 'onPrimary' : isOnCard ? 'primary' : 'text'}>{label}</Text>
+      <Text variant="label" color={isSelected ? 'onPrimary' : isOnCard ? 'primary' : 'text'}>
+        {label}
+      </Text>
     </Touchable>
   );
 }
@@ -34,5 +42,14 @@ export function Chip({ label, isSelected = false, onPress, role = 'radio', conta
 const CHIP_HEIGHT = 38;
 
 const styles = StyleSheet.create({
-  chip: { minHeight: CHIP_HEIGHT, minWidth: MIN_TOUCH_SIZE, maxWidth: '100%', alignItems: 'center', justifyContent: 'center', paddingHorizontal: 14, paddingVertical: spacing.xs, borderRadius: MIN_TOUCH_SIZE / 2 },
+  chip: {
+    minHeight: CHIP_HEIGHT,
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
+    borderRadius: MIN_TOUCH_SIZE / 2,
+  },
 });

@@ -14,11 +14,23 @@ interface ChipGroupProps<Value> {
   container?: ChipProps['container'];
 }
 
-export function ChipGroup<Value>({ label, options, value, onChange, container = 'card' }: ChipGroupProps<Value>): ReactElement {
+export function ChipGroup<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  container = 'card',
+}: ChipGroupProps<Value>): ReactElement {
   const chips = (
     <Row role="radiogroup" aria-label={label} wrap={container === 'card'}>
       {options.map(option => (
-        <Chip key={String(option.value)} label={option.label} container={container} isSelected={option.value === value} onPress={() => onChange(option.value)} />
+        <Chip
+          key={String(option.value)}
+          label={option.label}
+          container={container}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
       ))}
     </Row>
   );
@@ -26,7 +38,13 @@ export function ChipGroup<Value>({ label, options, value, onChange, container = 
     return chips;
   }
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.scrollView} contentContainerStyle={styles.scrollContent}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+      contentContainerStyle={styles.scrollContent}
+    >
       {chips}
     </ScrollView>
   );

@@ -1,4 +1,11 @@
-import { createContext, useCallback, useContext, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
@@ -15,7 +22,9 @@ interface ConfirmOptions {
 type Confirm = (options: ConfirmOptions) => Promise<boolean>;
 type PendingConfirmation = ConfirmOptions & { resolve: (isConfirmed: boolean) => void };
 
-const ConfirmContext = createContext<Confirm>(() => Promise.reject(new Error('useConfirm requires a ConfirmProvider')));
+const ConfirmContext = createContext<Confirm>(() =>
+  Promise.reject(new Error('useConfirm requires a ConfirmProvider')),
+);
 
 /** Returns a function that asks the user in a bottom sheet. Closing the sheet answers no. */
 export function useConfirm(): Confirm {
@@ -42,8 +51,16 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
       {current && (
         <BottomSheet title={current.title} onClose={() => submitAnswer(false)}>
           <Text color="textMuted">{current.message}</Text>
-          <Button label={current.confirmLabel} variant={current.isDestructive ? 'danger' : 'primary'} onPress={() => submitAnswer(true)} />
-          <Button label={current.cancelLabel ?? t('common.cancel')} variant="tonal" onPress={() => submitAnswer(false)} />
+          <Button
+            label={current.confirmLabel}
+            variant={current.isDestructive ? 'danger' : 'primary'}
+            onPress={() => submitAnswer(true)}
+          />
+          <Button
+            label={current.cancelLabel ?? t('common.cancel')}
+            variant="tonal"
+            onPress={() => submitAnswer(false)}
+          />
         </BottomSheet>
       )}
     </ConfirmContext>

@@ -41,10 +41,22 @@ export function DateField({ value, onChange, ...fieldProps }: DateFieldProps): R
           onChange(convertTextToValue(text));
         }}
         onBlur={() => setTypedText(formattedValue)}
-        trailing={<IconButton icon="calendar-outline" label={t('common.date.pick', { label: fieldProps.label })} onPress={() => setIsPickerOpen(true)} />}
+        trailing={
+          <IconButton
+            icon="calendar-outline"
+            label={t('common.date.pick', { label: fieldProps.label })}
+            onPress={() => setIsPickerOpen(true)}
+          />
+        }
       />
       {isPickerOpen && (
-        <DatePicker mode="date" title={fieldProps.label} value={`${date ?? getLocalDate(clock.getNow())}T12:00`} onChange={pickedValue => onChange(pickedValue.slice(0, 10))} onClose={() => setIsPickerOpen(false)} />
+        <DatePicker
+          mode="date"
+          title={fieldProps.label}
+          value={`${date ?? getLocalDate(clock.getNow())}T12:00`}
+          onChange={pickedValue => onChange(pickedValue.slice(0, 10))}
+          onClose={() => setIsPickerOpen(false)}
+        />
       )}
     </>
   );

@@ -13,7 +13,13 @@ interface DatePickerProps {
 }
 
 /** The device's picker, run in UTC so that no time zone can shift the wall-clock value. */
-export function DatePicker({ mode, title, value, onChange, onClose }: DatePickerProps): ReactElement {
+export function DatePicker({
+  mode,
+  title,
+  value,
+  onChange,
+  onClose,
+}: DatePickerProps): ReactElement {
   const { t, i18n } = useTranslation();
   const { colorScheme } = useTheme();
   const device = useDevice();

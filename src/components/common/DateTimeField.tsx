@@ -13,15 +13,30 @@ interface DateTimeFieldProps extends FieldProps {
   onChange: (value: string) => void;
 }
 
-export function DateTimeField({ value, onChange, ...fieldProps }: DateTimeFieldProps): ReactElement {
+export function DateTimeField({
+  value,
+  onChange,
+  ...fieldProps
+}: DateTimeFieldProps): ReactElement {
   const { formatDateTime } = useFormatter();
   const now = useNow();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <PickerField {...fieldProps} icon="calendar-outline" valueText={capitalize(formatDateTime(value, now))} onPress={() => setIsOpen(true)} />
+      <PickerField
+        {...fieldProps}
+        icon="calendar-outline"
+        valueText={capitalize(formatDateTime(value, now))}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
-        <DatePicker mode="datetime" title={fieldProps.label} value={moment(value).format('YYYY-MM-DDTHH:mm')} onChange={pickedValue => onChange(moment(pickedValue).toISOString())} onClose={() => setIsOpen(false)} />
+        <DatePicker
+          mode="datetime"
+          title={fieldProps.label}
+          value={moment(value).format('YYYY-MM-DDTHH:mm')}
+          onChange={pickedValue => onChange(moment(pickedValue).toISOString())}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

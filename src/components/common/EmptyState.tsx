@@ -13,13 +13,22 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-export function EmptyState({ illustration, title, message, children }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  children,
+}: EmptyStateProps): ReactElement {
   return (
     <Card style={styles.card}>
       <Column align="center" gap="sm">
         {illustration}
-        <Text role="heading" variant="heading" align="center">{title}</Text>
-        <Text color="textMuted" align="center">{message}</Text>
+        <Text role="heading" variant="heading" align="center">
+          {title}
+        </Text>
+        <Text color="textMuted" align="center">
+          {message}
+        </Text>
       </Column>
       {children}
     </Card>

@@ -12,7 +12,11 @@ interface ErrorStateProps {
 export function ErrorState({ message, onRetry }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <EmptyState illustration={<Illustration icon="cloud-offline" tone="neutral" />} title={t('common.loadFailed')} message={message}>
+    <EmptyState
+      illustration={<Illustration icon="cloud-offline" tone="neutral" />}
+      title={t('common.loadFailed')}
+      message={message}
+    >
       <Button label={t('common.retry')} icon="refresh" variant="outline" onPress={onRetry} />
     </EmptyState>
   );

@@ -12,7 +12,9 @@ export function Footnote({ text, icon }: FootnoteProps): ReactElement {
   return (
     <Row justify="center">
       {icon && <Icon name={icon} size={14} color="textMuted" />}
-      <Text variant="caption" color="textMuted" align="center">{text}</Text>
+      <Text variant="caption" color="textMuted" align="center">
+        {text}
+      </Text>
     </Row>
   );
 }

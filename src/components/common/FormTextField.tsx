@@ -7,7 +7,20 @@ export interface ControlledFieldProps<Values extends FieldValues, Output> {
   name: FieldPath<Values>;
 }
 
-export function FormTextField<Values extends FieldValues, Output>({ control, name, ...props }: ControlledFieldProps<Values, Output> & TextFieldProps): ReactElement {
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: ControlledFieldProps<Values, Output> & TextFieldProps): ReactElement {
   const { field, fieldState } = useController({ control, name });
-  return <TextField {...props} ref={field.ref} value={field.value ?? ''} onChangeText={field.onChange} onBlur={field.onBlur} error={fieldState.error?.message} />;
+  return (
+    <TextField
+      {...props}
+      ref={field.ref}
+      value={field.value ?? ''}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      error={fieldState.error?.message}
+    />
+  );
 }

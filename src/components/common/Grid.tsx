@@ -8,11 +8,18 @@ export function Grid({ children }: { children: ReactNode }): ReactElement {
   const isNarrow = useIsNarrow();
   return (
     <Row wrap gap="md" align="stretch">
-      {Children.toArray(children).filter(isValidElement).map(cell => (
-        <View key={cell.key} style={isNarrow ? styles.fullCell : styles.halfCell}>{cell}</View>
-      ))}
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map(cell => (
+          <View key={cell.key} style={isNarrow ? styles.fullCell : styles.halfCell}>
+            {cell}
+          </View>
+        ))}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ halfCell: { flexGrow: 1, width: '45%' }, fullCell: { width: '100%' } });
+const styles = StyleSheet.create({
+  halfCell: { flexGrow: 1, width: '45%' },
+  fullCell: { width: '100%' },
+});

@@ -16,17 +16,35 @@ interface IconButtonProps {
   disabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, variant = 'plain', color = ICON_COLORS[variant], disabled }: IconButtonProps): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'plain',
+  color = ICON_COLORS[variant],
+  disabled,
+}: IconButtonProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} disabled={disabled} onPress={() => onPress()} style={[styles.button, styles[variant]]}>
+    <Touchable
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[styles.button, styles[variant]]}
+    >
       <Icon name={icon} color={color} size={22} />
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  button: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
+  button: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    borderRadius: radius.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   plain: {},
   tonal: { backgroundColor: colors.tint },
   filled: { backgroundColor: colors.primary },

@@ -25,17 +25,37 @@ interface ListRowProps {
   onPress?: () => void;
 }
 
-export function ListRow({ title, titleWeight = 'semibold', titleColor, subtitle, value, leading, trailing, children, onPress }: ListRowProps): ReactElement {
+export function ListRow({
+  title,
+  titleWeight = 'semibold',
+  titleColor,
+  subtitle,
+  value,
+  leading,
+  trailing,
+  children,
+  onPress,
+}: ListRowProps): ReactElement {
   const isNarrow = useIsNarrow();
   const content = (
     <>
       {!isNarrow && leading}
       <Column fill>
         <Row wrap justify="space-between" style={styles.titleLine}>
-          <Text weight={titleWeight} color={titleColor}>{title}</Text>
-          {!!value && <Text variant="secondary" color="textMuted">{value}</Text>}
+          <Text weight={titleWeight} color={titleColor}>
+            {title}
+          </Text>
+          {!!value && (
+            <Text variant="secondary" color="textMuted">
+              {value}
+            </Text>
+          )}
         </Row>
-        {!!subtitle && <Text variant="secondary" color="textMuted">{subtitle}</Text>}
+        {!!subtitle && (
+          <Text variant="secondary" color="textMuted">
+            {subtitle}
+          </Text>
+        )}
         {children}
       </Column>
       {onPress && !trailing && <Icon name="chevron-forward" size={18} color="textMuted" />}
@@ -44,7 +64,9 @@ export function ListRow({ title, titleWeight = 'semibold', titleColor, subtitle,
   return (
     <Row>
       {onPress ? (
-        <Touchable onPress={() => onPress()} style={styles.content}>{content}</Touchable>
+        <Touchable onPress={() => onPress()} style={styles.content}>
+          {content}
+        </Touchable>
       ) : (
         <View style={styles.content}>{content}</View>
       )}
@@ -54,6 +76,13 @@ export function ListRow({ title, titleWeight = 'semibold', titleColor, subtitle,
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, minHeight: CONTROL_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  content: {
+    flex: 1,
+    minHeight: CONTROL_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
   titleLine: { rowGap: 0 },
 });

@@ -24,13 +24,26 @@ interface ListScreenProps<Item> extends Omit<ScreenFrameProps, 'children'>, Scro
 }
 
 /** A screen with a virtualised list. */
-export function ListScreen<Item extends { id: string }>({ items, renderItem, layout = 'cards', getSectionTitle = () => '', listHeader, listFooter, placeholder, onEndReached, hasBand = false, onRefresh, ...frameProps }: ListScreenProps<Item>): ReactElement {
+export function ListScreen<Item extends { id: string }>({
+  items,
+  renderItem,
+  layout = 'cards',
+  getSectionTitle = () => '',
+  listHeader,
+  listFooter,
+  placeholder,
+  onEndReached,
+  hasBand = false,
+  onRefresh,
+  ...frameProps
+}: ListScreenProps<Item>): ReactElement {
   const styles = useStyles();
   const scrollProps = useScrollProps(onRefresh);
 
   function renderCell({ item, index }: { item: Item; index: number }): ReactElement {
     const sectionTitle = getSectionTitle(item);
-    const isInSection = (other?: Item): boolean => other !== undefined && getSectionTitle(other) === sectionTitle;
+    const isInSection = (other?: Item): boolean =>
+      other !== undefined && getSectionTitle(other) === sectionTitle;
     const isFirst = !isInSection(items[index - 1]);
     const isLast = !isInSection(items[index + 1]);
     return (
@@ -63,7 +76,11 @@ export function ListScreen<Item extends { id: string }>({ items, renderItem, lay
         ListHeaderComponent={
           <>
             {hasBand && <Band />}
-            {!!listHeader && <Column gap="md" style={styles.block}>{listHeader}</Column>}
+            {!!listHeader && (
+              <Column gap="md" style={styles.block}>
+                {listHeader}
+              </Column>
+            )}
           </>
         }
         ListEmptyComponent={placeholder && <View style={styles.block}>{placeholder}</View>}
@@ -77,5 +94,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   block: { marginBottom: spacing.md },
   row: { paddingHorizontal: spacing.lg, backgroundColor: colors.surface },
   firstRow: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  lastRow: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card, marginBottom: spacing.md },
+  lastRow: {
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+    marginBottom: spacing.md,
+  },
 }));

@@ -8,7 +8,11 @@ import { Column } from './Column';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-const DEFAULT_ICONS: Partial<Record<Tone, IconName>> = { danger: 'alert-circle', warning: 'warning', success: 'checkmark-circle' };
+const DEFAULT_ICONS: Partial<Record<Tone, IconName>> = {
+  danger: 'alert-circle',
+  warning: 'warning',
+  success: 'checkmark-circle',
+};
 
 interface NoticeProps {
   message: string;
@@ -18,14 +22,29 @@ interface NoticeProps {
   action?: Omit<ButtonProps, 'variant' | 'style'>;
 }
 
-export function Notice({ message, title, tone = 'neutral', icon, action }: NoticeProps): ReactElement {
+export function Notice({
+  message,
+  title,
+  tone = 'neutral',
+  icon,
+  action,
+}: NoticeProps): ReactElement {
   const { tints } = useTheme();
   return (
-    <View role={tone === 'danger' ? 'alert' : undefined} style={[styles.notice, { backgroundColor: tints[tone] }]}>
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: tints[tone] }]}
+    >
       <Icon name={icon ?? DEFAULT_ICONS[tone] ?? 'information-circle'} color={tone} />
       <Column fill align="flex-start">
-        {!!title && <Text variant="label" weight="bold" color={tone}>{title}</Text>}
-        <Text variant="secondary" color={tone}>{message}</Text>
+        {!!title && (
+          <Text variant="label" weight="bold" color={tone}>
+            {title}
+          </Text>
+        )}
+        <Text variant="secondary" color={tone}>
+          {message}
+        </Text>
         {action && <Button {...action} variant="link" style={styles.action} />}
       </Column>
     </View>
@@ -33,6 +52,12 @@ export function Notice({ message, title, tone = 'neutral', icon, action }: Notic
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm, padding: spacing.md, borderRadius: radius.control },
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radius.control,
+  },
   action: { marginBottom: -spacing.sm },
 });

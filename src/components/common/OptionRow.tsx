@@ -19,18 +19,38 @@ interface OptionRowProps {
   onPress: () => void;
 }
 
-export function OptionRow({ role, label, description, isChecked, onPress }: OptionRowProps): ReactElement {
+export function OptionRow({
+  role,
+  label,
+  description,
+  isChecked,
+  onPress,
+}: OptionRowProps): ReactElement {
   return (
     <Touchable role={role} aria-checked={isChecked} onPress={() => onPress()} style={styles.row}>
-      <Icon name={ICONS[role][isChecked ? 'checked' : 'unchecked']} color={isChecked ? 'primary' : 'inputBorder'} size={24} />
+      <Icon
+        name={ICONS[role][isChecked ? 'checked' : 'unchecked']}
+        color={isChecked ? 'primary' : 'inputBorder'}
+        size={24}
+      />
       <Column fill>
         <Text weight={isChecked ? 'semibold' : 'regular'}>{label}</Text>
-        {!!description && <Text variant="secondary" color="textMuted">{description}</Text>}
+        {!!description && (
+          <Text variant="secondary" color="textMuted">
+            {description}
+          </Text>
+        )}
       </Column>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: CONTROL_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
+  row: {
+    minHeight: CONTROL_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
 });

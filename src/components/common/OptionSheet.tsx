@@ -12,12 +12,28 @@ interface OptionSheetProps<Value> {
   onClose: () => void;
 }
 
-export function OptionSheet<Value>({ title, options, value, onChange, onClose }: OptionSheetProps<Value>): ReactElement {
+export function OptionSheet<Value>({
+  title,
+  options,
+  value,
+  onChange,
+  onClose,
+}: OptionSheetProps<Value>): ReactElement {
   return (
     <BottomSheet title={title} onClose={onClose}>
       <Column role="radiogroup" aria-label={title}>
         {options.map(option => (
-          <OptionRow key={String(option.value)} role="radio" label={option.label} description={option.description} isChecked={option.value === value} onPress={() => { onClose(); onChange(option.value); }} />
+          <OptionRow
+            key={String(option.value)}
+            role="radio"
+            label={option.label}
+            description={option.description}
+            isChecked={option.value === value}
+            onPress={() => {
+              onClose();
+              onChange(option.value);
+            }}
+          />
         ))}
       </Column>
     </BottomSheet>

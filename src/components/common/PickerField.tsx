@@ -15,14 +15,25 @@ interface PickerFieldProps extends FieldProps {
 }
 
 /** Looks like an input, and opens a picker. */
-export function PickerField({ valueText, icon, onPress, ...fieldProps }: PickerFieldProps): ReactElement {
+export function PickerField({
+  valueText,
+  icon,
+  onPress,
+  ...fieldProps
+}: PickerFieldProps): ReactElement {
   const { t } = useTranslation();
   const inputStyles = useInputStyles();
   const text = valueText ?? t('common.select');
   return (
     <Field {...fieldProps}>
-      <Touchable aria-label={`${fieldProps.label}: ${text}`} onPress={() => onPress()} style={[inputStyles.box, styles.box, !!fieldProps.error && inputStyles.invalid]}>
-        <Text variant="cardTitle" weight="regular" color={valueText ? 'text' : 'textMuted'}>{text}</Text>
+      <Touchable
+        aria-label={`${fieldProps.label}: ${text}`}
+        onPress={() => onPress()}
+        style={[inputStyles.box, styles.box, !!fieldProps.error && inputStyles.invalid]}
+      >
+        <Text variant="cardTitle" weight="regular" color={valueText ? 'text' : 'textMuted'}>
+          {text}
+        </Text>
         <Icon name={icon} color="text" />
       </Touchable>
     </Field>
@@ -30,5 +41,10 @@ export function PickerField({ valueText, icon, onPress, ...fieldProps }: PickerF
 }
 
 const styles = StyleSheet.create({
-  box: { justifyContent: 'space-between', gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  box: {
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
 });

@@ -13,13 +13,26 @@ export function ProgressBar({ label, fraction }: ProgressBarProps): ReactElement
   const styles = useStyles();
   const percent = Math.round(fraction * 100);
   return (
-    <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={styles.track}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
       <View style={[styles.fill, { width: `${percent}%` }]} />
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  track: { height: 8, borderRadius: radius.pill, overflow: 'hidden', backgroundColor: colors.divider },
+  track: {
+    height: 8,
+    borderRadius: radius.pill,
+    overflow: 'hidden',
+    backgroundColor: colors.divider,
+  },
   fill: { height: '100%', backgroundColor: colors.primary },
 }));

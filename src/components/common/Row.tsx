@@ -9,7 +9,20 @@ interface RowProps extends ViewProps {
   wrap?: boolean;
 }
 
-export function Row({ gap = 'sm', align = 'center', justify, wrap = false, style, ...props }: RowProps): ReactElement {
-  const layout: ViewStyle = { flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap', alignItems: align, justifyContent: justify, gap: spacing[gap] };
+export function Row({
+  gap = 'sm',
+  align = 'center',
+  justify,
+  wrap = false,
+  style,
+  ...props
+}: RowProps): ReactElement {
+  const layout: ViewStyle = {
+    flexDirection: 'row',
+    flexWrap: wrap ? 'wrap' : 'nowrap',
+    alignItems: align,
+    justifyContent: justify,
+    gap: spacing[gap],
+  };
   return <View {...props} style={[layout, style]} />;
 }

@@ -5,7 +5,12 @@ import { Column } from './Column';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { useScrollProps, type ScrollingScreenProps } from './useScrollProps';
 
-export function Screen({ hasBand = false, onRefresh, children, ...frameProps }: ScreenFrameProps & ScrollingScreenProps): ReactElement {
+export function Screen({
+  hasBand = false,
+  onRefresh,
+  children,
+  ...frameProps
+}: ScreenFrameProps & ScrollingScreenProps): ReactElement {
   const scrollProps = useScrollProps(onRefresh);
   return (
     <ScreenFrame {...frameProps}>

@@ -15,11 +15,20 @@ export interface ScreenFrameProps {
 }
 
 /** The header, background and footer of every screen, around content that scrolls by itself. */
-export function ScreenFrame({ title, headerActions, footer, children }: ScreenFrameProps): ReactElement {
+export function ScreenFrame({
+  title,
+  headerActions,
+  footer,
+  children,
+}: ScreenFrameProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
-  const safeArea = { paddingLeft: insets.left, paddingRight: insets.right, paddingBottom: isTab ? 0 : insets.bottom };
+  const safeArea = {
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: isTab ? 0 : insets.bottom,
+  };
   return (
     <View style={[styles.screen, !!footer && styles.screenWithFooter, safeArea]}>
       {/* Android draws edge to edge and does not resize the window, so both platforms pad. */}
@@ -36,5 +45,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   screenWithFooter: { backgroundColor: colors.surface },
   fill: { flex: 1 },
-  footer: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  footer: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
 }));

@@ -23,8 +23,17 @@ export function ScreenHeader({ title, isTab, actions }: ScreenHeaderProps): Reac
   return (
     <View testID="screen-header" style={[styles.header, { paddingTop: insets.top }]}>
       <Row gap="xs" style={[styles.bar, !isTab && styles.barWithBack]}>
-        {!isTab && <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />}
-        <Text role="heading" variant={isTab ? 'tabTitle' : 'screenTitle'} maxFontSizeMultiplier={1.4} style={styles.title}>{title}</Text>
+        {!isTab && (
+          <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />
+        )}
+        <Text
+          role="heading"
+          variant={isTab ? 'tabTitle' : 'screenTitle'}
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
+          {title}
+        </Text>
         {actions}
       </Row>
     </View>
@@ -33,7 +42,12 @@ export function ScreenHeader({ title, isTab, actions }: ScreenHeaderProps): Reac
 
 const useStyles = createThemedStyles(({ colors }) => ({
   header: { backgroundColor: colors.surface },
-  bar: { minHeight: 56, paddingLeft: spacing.lg, paddingRight: spacing.md, paddingVertical: spacing.xs },
+  bar: {
+    minHeight: 56,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+    paddingVertical: spacing.xs,
+  },
   barWithBack: { paddingLeft: spacing.xs },
   title: { flexGrow: 1 },
 }));

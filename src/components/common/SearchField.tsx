@@ -35,7 +35,14 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactEl
         {...inputProps}
         style={inputStyles.input}
       />
-      {inputProps.value !== '' && <IconButton icon="close-circle" color="textMuted" label={t('common.clear')} onPress={() => inputProps.onChangeText('')} />}
+      {inputProps.value !== '' && (
+        <IconButton
+          icon="close-circle"
+          color="textMuted"
+          label={t('common.clear')}
+          onPress={() => inputProps.onChangeText('')}
+        />
+      )}
     </View>
   );
 }

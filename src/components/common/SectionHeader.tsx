@@ -13,7 +13,9 @@ interface SectionHeaderProps {
 export function SectionHeader({ title, action }: SectionHeaderProps): ReactElement {
   return (
     <Row wrap justify="space-between" style={styles.header}>
-      <Text role="heading" weight="bold">{title}</Text>
+      <Text role="heading" weight="bold">
+        {title}
+      </Text>
       {action && <Button {...action} variant="link" style={styles.action} />}
     </Row>
   );

@@ -10,12 +10,30 @@ export interface SelectFieldProps<Value> extends FieldProps {
   onChange: (value: Value) => void;
 }
 
-export function SelectField<Value>({ options, value, onChange, ...fieldProps }: SelectFieldProps<Value>): ReactElement {
+export function SelectField<Value>({
+  options,
+  value,
+  onChange,
+  ...fieldProps
+}: SelectFieldProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <PickerField {...fieldProps} icon="chevron-down" valueText={options.find(option => option.value === value)?.label} onPress={() => setIsOpen(true)} />
-      {isOpen && <OptionSheet title={fieldProps.label} options={options} value={value} onChange={onChange} onClose={() => setIsOpen(false)} />}
+      <PickerField
+        {...fieldProps}
+        icon="chevron-down"
+        valueText={options.find(option => option.value === value)?.label}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <OptionSheet
+          title={fieldProps.label}
+          options={options}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </>
   );
 }

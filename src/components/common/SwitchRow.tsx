@@ -11,7 +11,13 @@ interface SwitchRowProps {
   disabled?: boolean;
 }
 
-export function SwitchRow({ label, description, value, onChange, disabled }: SwitchRowProps): ReactElement {
+export function SwitchRow({
+  label,
+  description,
+  value,
+  onChange,
+  disabled,
+}: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
   return (
     <ListRow

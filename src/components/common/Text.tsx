@@ -11,7 +11,14 @@ interface TextProps extends NativeTextProps {
   align?: 'center' | 'right';
 }
 
-export function Text({ variant = 'body', color = 'text', weight, align, style, ...props }: TextProps): ReactElement {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  style,
+  ...props
+}: TextProps): ReactElement {
   const { colors } = useTheme();
   return (
     <NativeText

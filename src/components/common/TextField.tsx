@@ -15,7 +15,17 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
   isLarge?: boolean;
 }
 
-export function TextField({ label, isOptional, hint, error, unit, trailing, characterLimit, isLarge = false, ...inputProps }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  isOptional,
+  hint,
+  error,
+  unit,
+  trailing,
+  characterLimit,
+  isLarge = false,
+  ...inputProps
+}: TextFieldProps): ReactElement {
   const styles = useInputStyles();
   const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -38,11 +48,19 @@ export function TextField({ label, isOptional, hint, error, unit, trailing, char
           }}
           style={[styles.input, inputProps.multiline && styles.multiline, isLarge && styles.large]}
         />
-        {!!unit && <Text variant="secondary" color="textMuted" style={styles.unit}>{unit}</Text>}
+        {!!unit && (
+          <Text variant="secondary" color="textMuted" style={styles.unit}>
+            {unit}
+          </Text>
+        )}
         {trailing}
       </View>
       {characterLimit !== undefined && (
-        <Text variant="caption" align="right" color={characterCount > characterLimit ? 'danger' : 'textMuted'}>{`${characterCount} / ${characterLimit}`}</Text>
+        <Text
+          variant="caption"
+          align="right"
+          color={characterCount > characterLimit ? 'danger' : 'textMuted'}
+        >{`${characterCount} / ${characterLimit}`}</Text>
       )}
     </Field>
   );

@@ -19,18 +19,34 @@ interface TileProps {
   onPress: () => void;
 }
 
-export function Tile({ icon, tone, title, summary, summaryColor, onPress }: TileProps): ReactElement {
+export function Tile({
+  icon,
+  tone,
+  title,
+  summary,
+  summaryColor,
+  onPress,
+}: TileProps): ReactElement {
   return (
     <Touchable onPress={() => onPress()} style={styles.touchable}>
       <Card style={styles.card}>
         <IconCircle icon={icon} tone={tone} size={36} />
         <Column>
           <Text variant="cardTitle">{title}</Text>
-          <Text variant="caption" color={summaryColor ?? 'textMuted'} weight={summaryColor && 'bold'}>{summary}</Text>
+          <Text
+            variant="caption"
+            color={summaryColor ?? 'textMuted'}
+            weight={summaryColor && 'bold'}
+          >
+            {summary}
+          </Text>
         </Column>
       </Card>
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({ touchable: { flexGrow: 1 }, card: { flexGrow: 1, padding: 14, gap: spacing.sm } });
+const styles = StyleSheet.create({
+  touchable: { flexGrow: 1 },
+  card: { flexGrow: 1, padding: 14, gap: spacing.sm },
+});

@@ -13,9 +13,20 @@ export function TimeField({ value, onChange, ...fieldProps }: TimeFieldProps): R
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <PickerField {...fieldProps} icon="time-outline" valueText={value} onPress={() => setIsOpen(true)} />
+      <PickerField
+        {...fieldProps}
+        icon="time-outline"
+        valueText={value}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
-        <DatePicker mode="time" title={fieldProps.label} value={`2000-01-01T${value}`} onChange={pickedValue => onChange(pickedValue.slice(11))} onClose={() => setIsOpen(false)} />
+        <DatePicker
+          mode="time"
+          title={fieldProps.label}
+          value={`2000-01-01T${value}`}
+          onChange={pickedValue => onChange(pickedValue.slice(11))}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

@@ -14,7 +14,13 @@ type ToastProps = ToastConfigParams<{ action?: ToastAction }>;
 /** Clears a tab bar or a footer button. */
 const BOTTOM_OFFSET = 84;
 
-function ToastMessage({ type, text1, props: { action }, isVisible, hide }: ToastProps): ReactElement | null {
+function ToastMessage({
+  type,
+  text1,
+  props: { action },
+  isVisible,
+  hide,
+}: ToastProps): ReactElement | null {
   const styles = useStyles();
   if (!isVisible) {
     return null;
@@ -25,10 +31,20 @@ function ToastMessage({ type, text1, props: { action }, isVisible, hide }: Toast
     <Row role="status" style={[styles.toast, isError && styles.error]}>
       <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} color={color} />
       <Row wrap justify="space-between" style={styles.content}>
-        <Text variant="label" color={color}>{text1}</Text>
+        <Text variant="label" color={color}>
+          {text1}
+        </Text>
         {action && (
-          <Touchable style={styles.action} onPress={() => { hide(); action.onPress(); }}>
-            <Text weight="bold" color={color} style={styles.actionLabel}>{action.label}</Text>
+          <Touchable
+            style={styles.action}
+            onPress={() => {
+              hide();
+              action.onPress();
+            }}
+          >
+            <Text weight="bold" color={color} style={styles.actionLabel}>
+              {action.label}
+            </Text>
           </Touchable>
         )}
       </Row>
@@ -45,7 +61,15 @@ export function ToastHost(): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  toast: { width: '92%', maxWidth: MAX_CONTENT_WIDTH, minHeight: 52, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, borderRadius: radius.card, backgroundColor: colors.text },
+  toast: {
+    width: '92%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    minHeight: 52,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.card,
+    backgroundColor: colors.text,
+  },
   error: { backgroundColor: colors.emergency },
   content: { flex: 1 },
   action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', marginVertical: -spacing.xs },

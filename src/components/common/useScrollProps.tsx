@@ -24,11 +24,22 @@ export function useScrollProps(onRefresh: ScrollingScreenProps['onRefresh']): Sc
     contentContainerStyle: styles.content,
     keyboardShouldPersistTaps: 'handled',
     refreshControl: onRefresh && (
-      <RefreshControl refreshing={isRefreshing} onRefresh={refreshContent} tintColor={colors.text} colors={[colors.band]} />
+      <RefreshControl
+        refreshing={isRefreshing}
+        onRefresh={refreshContent}
+        tintColor={colors.text}
+        colors={[colors.band]}
+      />
     ),
   };
 }
 
 const styles = StyleSheet.create({
-  content: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', padding: spacing.lg, paddingBottom: spacing.xl },
+  content: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    padding: spacing.lg,
+    paddingBottom: spacing.xl,
+  },
 });

@@ -20,7 +20,10 @@ export function configureApiClient(services: DeviceServices): void {
 }
 
 /** Sends every call of the generated client, and rejects with an `ApiError`. */
-export async function sendRequest<Body>(config: AxiosRequestConfig, options?: AxiosRequestConfig): Promise<Body> {
+export async function sendRequest<Body>(
+  config: AxiosRequestConfig,
+  options?: AxiosRequestConfig,
+): Promise<Body> {
   if (!network?.isConnected()) {
     throw new ApiError('connection');
   }

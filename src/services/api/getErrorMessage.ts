@@ -10,5 +10,7 @@ export function getErrorMessage(error: unknown): string {
     return i18n.t('common.noConnection');
   }
   const fallback = i18n.t(error.kind === 'rejected' ? 'errors.unexpected' : `errors.${error.kind}`);
-  return error.body ? i18n.t(`errors.codes.${error.body.code}`, { defaultValue: fallback }) : fallback;
+  return error.body
+    ? i18n.t(`errors.codes.${error.body.code}`, { defaultValue: fallback })
+    : fallback;
 }

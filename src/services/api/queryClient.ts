@@ -8,7 +8,9 @@ export function createQueryClient(network: Network): QueryClient {
     return network.subscribe(() => setOnline(network.isConnected()));
   });
   focusManager.setEventListener(setFocused => {
-    const subscription = AppState.addEventListener('change', state => setFocused(state === 'active'));
+    const subscription = AppState.addEventListener('change', state =>
+      setFocused(state === 'active'),
+    );
     return () => subscription.remove();
   });
   return new QueryClient({

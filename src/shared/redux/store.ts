@@ -5,9 +5,11 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import { configureApiClient } from '../../services/api/apiClient';
 import type { DeviceServices } from '../../services/device/DeviceServices';
 import { createDiaryQueue, type DiaryQueue } from './diary/diaryQueue';
 import { loadDiary } from './diary/storageThunks';
+import { followLanguageSetting } from './followLanguageSetting';
 import { persistedSlices } from './persistedSlices';
 import { rootReducer, type RootState } from './rootReducer';
 import { createSlicePersistence } from './slicePersistence';
@@ -45,12 +47,14 @@ async function createAppStore(services: DeviceServices): Promise<AppStore> {
     devTools: false,
   });
   persistence.watchStore(store);
+  followLanguageSetting(store, services);
   await store.dispatch(loadDiary());
   return store;
 }
 
 /** The interface and the background tasks share one store. A failed load can be retried. */
 export function createStoreLoader(services: DeviceServices): StoreLoader {
+  configureApiClient(services);
   let storePromise: Promise<AppStore> | undefined;
   return () => {
     storePromise ??= createAppStore(services).catch((error: unknown) => {
