@@ -6,6 +6,7 @@ const untranspiledPackages = [
   'immer',
   'react-redux',
   'standard-navigation',
+  'uuid',
 ];
 
 module.exports = {

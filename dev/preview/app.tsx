@@ -2,6 +2,7 @@ import { AppRegistry } from 'react-native';
 import { App } from '../../src/App';
 import { createStoreLoader } from '../../src/shared/redux/store';
 import { SimulatedDevice } from '../device/SimulatedDevice';
+import { loadSampleDiary } from '../sampleDiary';
 import './app.css';
 import { createPreviewServices } from './createPreviewServices';
 import { DEVICE_SETTINGS_KEY } from './previewControls';
@@ -15,9 +16,7 @@ const loadStore = createStoreLoader(services);
 window.preview = {
   device,
   loadStore,
-  loadSampleData: async () => {
-    await loadStore();
-  },
+  loadSampleData: async () => loadSampleDiary(await loadStore(), device.getNow()),
 };
 
 AppRegistry.registerComponent('Sprechzeit', () => () => (
