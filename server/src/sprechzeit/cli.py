@@ -3,8 +3,10 @@ from typing import Annotated
 import typer
 
 from sprechzeit.command_line import load_settings, report_errors, require_current_database
+from sprechzeit.feedback.commands import list_feedback
 from sprechzeit.main import create_app, run_server
 from sprechzeit.migrations import upgrade_database
+from sprechzeit.staff.commands import add_staff
 
 app = typer.Typer(
     help="Runs and administers the Sprechzeit server. Settings are SPRECHZEIT_* variables.",
@@ -31,3 +33,7 @@ def serve_api(
     settings = load_settings()
     require_current_database(settings)
     run_server(create_app(settings), host, port)
+
+
+app.command("add-staff")(add_staff)
+app.command("list-feedback")(list_feedback)

@@ -1,12 +1,13 @@
 import asyncio
 import sqlite3
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Callable
 from datetime import UTC, datetime
 from enum import Enum
-from typing import Annotated, Any, ClassVar
+from typing import Annotated, Any, ClassVar, TypeVar, TypeVarTuple
 
 import sqlalchemy
 from fastapi import Depends, Request
+from fastapi.concurrency import run_in_threadpool
 from pydantic_core import from_json, to_json
 from sqlalchemy import DateTime, Dialect, MetaData, TypeDecorator, create_engine, event
 from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
@@ -15,7 +16,6 @@ from sprechzeit.settings import Settings
 
 MAX_CONCURRENT_READS = 2
 MAX_CONCURRENT_WRITES = 2
-# Sign-in, sockets and scheduled jobs open short sessions outside of the two limits above.
 POOL_SIZE = 10
 SQLITE_PRAGMAS = (
     "busy_timeout = 5000",
@@ -25,6 +25,9 @@ SQLITE_PRAGMAS = (
     "secure_delete = ON",
     "mmap_size = 268435456",
 )
+
+Arguments = TypeVarTuple("Arguments")
+Result = TypeVar("Result")
 
 
 class UtcDateTime(TypeDecorator[datetime]):
@@ -84,6 +87,25 @@ class Database:
         # Separate semaphores keep writers that wait for a lock from blocking readers.
         self.read_semaphore = asyncio.Semaphore(MAX_CONCURRENT_READS)
         self.write_semaphore = asyncio.Semaphore(MAX_CONCURRENT_WRITES)
+
+    async def run_read(
+        self, operation: Callable[[Session, *Arguments], Result], *arguments: *Arguments
+    ) -> Result:
+        """Run `operation` in a thread, for async code that has no `DatabaseSession`."""
+        async with self.read_semaphore:
+            return await run_in_threadpool(lambda: self.call_with_session(operation, *arguments))
+
+    async def run_write(
+        self, operation: Callable[[Session, *Arguments], Result], *arguments: *Arguments
+    ) -> Result:
+        async with self.write_semaphore:
+            return await run_in_threadpool(lambda: self.call_with_session(operation, *arguments))
+
+    def call_with_session(
+        self, operation: Callable[[Session, *Arguments], Result], *arguments: *Arguments
+    ) -> Result:
+        with self.create_session() as session:
+            return operation(session, *arguments)
 
 
 async def get_database(request: Request) -> Database:

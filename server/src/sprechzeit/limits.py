@@ -6,7 +6,7 @@ from sprechzeit.errors import build_error_response
 
 # A route that takes more declares its own `max_body_size`.
 MAX_BODY_BYTES = 64 * 1024
-MAX_QUERY_STRING_BYTES = 2048
+MAX_QUERY_STRING_BYTES = 8192
 
 
 class RequestLimitMiddleware:

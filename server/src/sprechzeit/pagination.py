@@ -1,6 +1,6 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import Annotated, Generic, TypeVar
+from typing import Annotated, Any, Generic, TypeVar
 
 from fastapi import Depends, Query
 from sqlalchemy import Select
@@ -53,3 +53,19 @@ def fetch_page(
     """Return one page of `statement`, which must have a total order, and the next cursor."""
     rows = session.scalars(statement.offset(page.offset).limit(page.limit + 1)).all()
     return page.split_rows(rows)
+
+
+PageType = TypeVar("PageType", bound=Page[Any])
+
+
+def load_page(
+    session: Session, page_type: type[PageType], statement: Select[Item], page: PageRequest
+) -> PageType:
+    """Return one page of `statement`, with its rows converted to the items of `page_type`."""
+    items, next_cursor = fetch_page(session, statement, page)
+    return page_type(items=items, next_cursor=next_cursor)
+
+
+def slice_page(page_type: type[PageType], all_items: Sequence[Item], page: PageRequest) -> PageType:
+    items, next_cursor = page.split_rows(all_items[page.offset :])
+    return page_type(items=items, next_cursor=next_cursor)

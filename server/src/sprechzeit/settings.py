@@ -2,7 +2,7 @@ from pathlib import Path
 from typing import Annotated, Literal
 
 from fastapi import Depends, Request
-from pydantic import SecretStr
+from pydantic import PositiveFloat, PositiveInt, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import URL, make_url
 
@@ -23,7 +23,12 @@ class Settings(BaseSettings):
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
+    smtp_timeout_seconds: PositiveFloat = 10
     mail_from: str = "noreply@localhost"
+
+    sign_in_codes_per_minute: PositiveInt = 1
+    sign_in_codes_per_hour: PositiveInt = 5
+    sign_in_codes_per_client_hour: PositiveInt = 100
 
     @property
     def uploads_directory(self) -> Path:

@@ -1,7 +1,10 @@
 from datetime import datetime
 from uuid import UUID
 
-from sprechzeit.schemas import Schema
+from pydantic import Field
+
+from sprechzeit.pagination import Page
+from sprechzeit.schemas import RequestSchema, Schema
 
 
 class NewsItemResponse(Schema):
@@ -10,3 +13,12 @@ class NewsItemResponse(Schema):
     title: str
     body: str
     published_at: datetime
+
+
+class NewsPage(Page[NewsItemResponse]):
+    pass
+
+
+class NewsItemInput(RequestSchema):
+    title: str = Field(min_length=1, max_length=120)
+    body: str = Field(min_length=1, max_length=4000)

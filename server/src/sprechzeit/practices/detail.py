@@ -3,9 +3,10 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, select, true
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.orm import Session
 
+from sprechzeit.auth.models import User
 from sprechzeit.clock import get_today
 from sprechzeit.forms.models import Form
 from sprechzeit.news.models import NewsItem
@@ -20,7 +21,7 @@ LATEST_NEWS_COUNT = 10
 # The flags save a query for each kind of child row that the practice does not have.
 SELECT_PRACTICE_ROW = select(
     Practice.__table__,
-    true().label("has_staff"),
+    exists().where(User.practice_id == Practice.id).label("has_staff"),
     exists().where(Absence.practice_key == Practice.key).label("has_absences"),
     exists().where(ContactPerson.practice_id == Practice.id).label("has_contacts"),
     exists().where(NewsItem.practice_id == Practice.id).label("has_news"),

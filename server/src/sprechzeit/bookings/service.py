@@ -1,0 +1,207 @@
+"""Bookings. Every change to a practice's slots or bookings holds the lock of that practice."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, delete, func, select, update
+from sqlalchemy.orm import Session
+
+from sprechzeit.alerts.models import AlertKind
+from sprechzeit.alerts.outbox import add_alerts
+from sprechzeit.auth.models import User
+from sprechzeit.auth.users import list_staff_ids
+from sprechzeit.bookings.availability import (
+    find_availability_error,
+    match_days,
+    require_booking_feature,
+)
+from sprechzeit.bookings.models import Booking, BookingParty, BookingStatus, Slot
+from sprechzeit.bookings.schemas import (
+    BookingCreate,
+    BookingPage,
+    BookingResponse,
+    CancellationResult,
+    DateRange,
+    PracticeBookingPage,
+)
+from sprechzeit.clock import get_now
+from sprechzeit.error_codes import ErrorCode
+from sprechzeit.errors import ConflictError, NotFoundError
+from sprechzeit.pagination import PageRequest, fetch_page, load_page
+from sprechzeit.patients import RECORD_RETENTION, insert_record, require_same_values
+from sprechzeit.practices.models import Practice
+from sprechzeit.practices.service import load_schedule, lock_practice
+from sprechzeit.realtime.events import EventPublisher
+
+MAX_UPCOMING_BOOKINGS = 5
+
+
+class SlotTakenError(ConflictError):
+    def __init__(self, slot_id: UUID) -> None:
+        super().__init__(ErrorCode.SLOT_TAKEN, f"the slot {slot_id} is no longer free")
+
+
+def match_upcoming(practice_id: UUID) -> ColumnElement[bool]:
+    return and_(
+        Booking.practice_id == practice_id,
+        Booking.status == BookingStatus.BOOKED,
+        Booking.start > get_now(),
+    )
+
+
+def count_bookings(session: Session, *conditions: ColumnElement[bool]) -> int:
+    return session.scalars(select(func.count()).select_from(Booking).where(*conditions)).one()
+
+
+def require_bookable(session: Session, practice: Practice, slot: Slot, user: User) -> None:
+    require_booking_feature(session, practice)
+    schedule = load_schedule(session, practice, slot.day)
+    if error := find_availability_error(slot, schedule, get_now()):
+        raise error
+    booking_count = count_bookings(session, match_upcoming(practice.id), Booking.user_id == user.id)
+    if booking_count >= MAX_UPCOMING_BOOKINGS:
+        raise ConflictError(
+            ErrorCode.BOOKING_LIMIT_REACHED,
+            f"an account holds at most {MAX_UPCOMING_BOOKINGS} future bookings per practice",
+        )
+
+
+def book_slot(
+    session: Session, events: EventPublisher, user: User, slot_id: UUID, body: BookingCreate
+) -> BookingResponse:
+    values = {**body.model_dump(by_alias=False), "user_id": user.id, "slot_id": slot_id}
+    practice_id = session.scalar(select(Slot.practice_id).where(Slot.id == slot_id))
+    practice = lock_practice(session, practice_id) if practice_id else None
+    if existing_booking := session.get(Booking, body.id):
+        require_same_values(existing_booking, values)
+        return BookingResponse.model_validate(existing_booking)
+
+    slot = session.get(Slot, slot_id)
+    if practice is None or slot is None or slot.booking_id:
+        raise SlotTakenError(slot_id)
+    require_bookable(session, practice, slot, user)
+    booking = Booking(
+        **values, practice_id=practice.id, start=slot.start, minutes=slot.minutes, label=slot.label
+    )
+    insert_record(session, booking)
+    slot.booking_id = booking.id
+    commit_changes(session, events, practice.id, [booking], AlertKind.BOOKING_NEW)
+    return BookingResponse.model_validate(booking)
+
+
+def commit_changes(
+    session: Session,
+    events: EventPublisher,
+    practice_id: UUID,
+    bookings: Sequence[Booking],
+    alert_kind: AlertKind,
+) -> None:
+    """Commit with an alert per booking for the other party, and publish the new state to both."""
+    staff_ids = list_staff_ids(session, practice_id)
+    alerts_patient = alert_kind is AlertKind.BOOKING_CANCELLED_BY_PRACTICE
+    for booking in bookings:
+        add_alerts(
+            session,
+            [booking.user_id] if alerts_patient else staff_ids,
+            alert_kind,
+            practice_id=practice_id,
+            subject_id=booking.id,
+            start=booking.start,
+        )
+    session.commit()
+    for booking in bookings:
+        response = BookingResponse.model_validate(booking)
+        events.publish_booking_update(response, [booking.user_id, *staff_ids])
+    events.publish_slots_update(practice_id)
+
+
+def cancel_bookings(
+    session: Session,
+    events: EventPublisher,
+    practice_id: UUID,
+    condition: ColumnElement[bool],
+    party: BookingParty,
+) -> int:
+    """Cancel the upcoming bookings that match `condition`, free their slots and commit."""
+    condition = and_(match_upcoming(practice_id), condition)
+    bookings = session.scalars(select(Booking).where(condition)).all()
+    session.execute(
+        update(Slot)
+        .where(Slot.booking_id.in_(select(Booking.id).where(condition)))
+        .values(booking_id=None)
+    )
+    session.execute(
+        update(Booking).where(condition).values(status=BookingStatus.CANCELLED, cancelled_by=party)
+    )
+    alert_kind = (
+        AlertKind.BOOKING_CANCELLED_BY_PATIENT
+        if party is BookingParty.PATIENT
+        else AlertKind.BOOKING_CANCELLED_BY_PRACTICE
+    )
+    commit_changes(session, events, practice_id, bookings, alert_kind)
+    return len(bookings)
+
+
+def cancel_booking(
+    session: Session, events: EventPublisher, user: User, booking_id: UUID
+) -> BookingResponse:
+    booking = session.get(Booking, booking_id)
+    if booking is None or not booking.is_visible_to(user):
+        raise NotFoundError(ErrorCode.NOT_FOUND, f"no booking has the id {booking_id}")
+    lock_practice(session, booking.practice_id)
+    party = BookingParty.PATIENT if booking.user_id == user.id else BookingParty.PRACTICE
+    cancel_bookings(session, events, booking.practice_id, Booking.id == booking_id, party)
+    session.refresh(booking)
+    if booking.status is BookingStatus.BOOKED:
+        raise ConflictError(ErrorCode.SLOT_IN_PAST, f"the booking {booking_id} has already started")
+    return BookingResponse.model_validate(booking)
+
+
+def cancel_practice_bookings(
+    session: Session, events: EventPublisher, practice_id: UUID, days: DateRange
+) -> CancellationResult:
+    lock_practice(session, practice_id)
+    condition = match_days(Booking.start, days.first_day, days.last_day)
+    booking_count = cancel_bookings(session, events, practice_id, condition, BookingParty.PRACTICE)
+    return CancellationResult(cancelled_booking_count=booking_count)
+
+
+def list_user_bookings(
+    session: Session,
+    user: User,
+    booking_ids: list[UUID],
+    practice_id: UUID | None,
+    page: PageRequest,
+    *,
+    is_upcoming: bool,
+) -> BookingPage:
+    statement = select(Booking).filter_by(user_id=user.id).order_by(Booking.start, Booking.id)
+    if practice_id:
+        statement = statement.filter_by(practice_id=practice_id)
+    if is_upcoming:
+        statement = statement.where(Booking.start > get_now())
+    if booking_ids:
+        statement = statement.where(Booking.id.in_(booking_ids))
+        # The app takes a missing id for a deleted booking, so the reply is never cut short.
+        page = PageRequest(limit=len(booking_ids))
+    return load_page(session, BookingPage, statement, page)
+
+
+def list_practice_bookings(
+    session: Session, practice_id: UUID, condition: ColumnElement[bool], page: PageRequest
+) -> PracticeBookingPage:
+    condition = and_(match_upcoming(practice_id), condition)
+    statement = select(Booking).where(condition).order_by(Booking.start, Booking.id)
+    bookings, next_cursor = fetch_page(session, statement, page)
+    return PracticeBookingPage(
+        items=[BookingResponse.model_validate(booking) for booking in bookings],
+        next_cursor=next_cursor,
+        total_count=count_bookings(session, condition),
+    )
+
+
+def delete_expired_bookings(session: Session) -> None:
+    cutoff = get_now() - RECORD_RETENTION
+    session.execute(delete(Slot).where(Slot.start < cutoff))
+    session.execute(delete(Booking).where(Booking.start < cutoff))
+    session.commit()

@@ -1,0 +1,126 @@
+from pathlib import Path
+from uuid import UUID
+
+from fastapi import UploadFile
+from fastapi.responses import FileResponse
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+from sprechzeit.auth.sessions import authenticate_token
+from sprechzeit.error_codes import ErrorCode
+from sprechzeit.errors import ConflictError, NotFoundError
+from sprechzeit.features import FeatureDisabledError
+from sprechzeit.forms.files import get_download_name, store_pdf
+from sprechzeit.forms.models import Form
+from sprechzeit.forms.schemas import FormPage, FormResponse, FormUpdate, FormUpload
+from sprechzeit.pagination import PageRequest, load_page
+from sprechzeit.practices.service import get_practice, lock_practice
+from sprechzeit.realtime.events import EventPublisher
+
+MAX_FORMS_PER_PRACTICE = 50
+
+
+def get_form(session: Session, practice_id: UUID, form_id: UUID) -> Form:
+    form = session.scalar(select(Form).filter_by(id=form_id, practice_id=practice_id))
+    if form is None:
+        raise NotFoundError(ErrorCode.NOT_FOUND, f"the practice has no form with the id {form_id}")
+    return form
+
+
+def count_forms(session: Session, practice_id: UUID) -> int:
+    return session.scalars(select(func.count()).where(Form.practice_id == practice_id)).one()
+
+
+def list_forms(session: Session, practice_id: UUID, page: PageRequest) -> FormPage:
+    statement = select(Form).filter_by(practice_id=practice_id).order_by(Form.title, Form.id)
+    return load_page(session, FormPage, statement, page)
+
+
+def get_form_file(
+    session: Session, uploads_directory: Path, practice_id: UUID, form_id: UUID, token: str | None
+) -> FileResponse:
+    """While the practice has forms turned off, only a `token` of its staff gets the file."""
+    practice = get_practice(session, practice_id)
+    if not practice.forms_enabled:
+        user_session = authenticate_token(session, token) if token else None
+        if user_session is None or user_session.user.practice_id != practice_id:
+            raise FeatureDisabledError(practice, "forms")
+    form = get_form(session, practice_id, form_id)
+    return FileResponse(
+        uploads_directory / form.file_name,
+        media_type="application/pdf",
+        filename=get_download_name(form.title),
+        headers={"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"},
+    )
+
+
+def create_form(
+    session: Session,
+    events: EventPublisher,
+    uploads_directory: Path,
+    practice_id: UUID,
+    body: FormUpload,
+) -> FormResponse:
+    with store_pdf(uploads_directory, body.file) as path:
+        lock_practice(session, practice_id)
+        if count_forms(session, practice_id) >= MAX_FORMS_PER_PRACTICE:
+            raise ConflictError(
+                ErrorCode.FORM_LIMIT_REACHED,
+                f"a practice has at most {MAX_FORMS_PER_PRACTICE} forms",
+            )
+        form = Form(
+            practice_id=practice_id,
+            title=body.title,
+            description=body.description,
+            file_name=path.name,
+            file_size=path.stat().st_size,
+        )
+        session.add(form)
+        session.commit()
+    events.publish_practice_update(practice_id)
+    return FormResponse.model_validate(form)
+
+
+def update_form(
+    session: Session, events: EventPublisher, practice_id: UUID, form_id: UUID, body: FormUpdate
+) -> FormResponse:
+    lock_practice(session, practice_id)
+    form = get_form(session, practice_id, form_id)
+    form.title, form.description = body.title, body.description
+    session.commit()
+    events.publish_practice_update(practice_id)
+    return FormResponse.model_validate(form)
+
+
+def replace_form_file(
+    session: Session,
+    events: EventPublisher,
+    uploads_directory: Path,
+    practice_id: UUID,
+    form_id: UUID,
+    upload: UploadFile,
+) -> FormResponse:
+    with store_pdf(uploads_directory, upload) as path:
+        lock_practice(session, practice_id)
+        form = get_form(session, practice_id, form_id)
+        previous_path = uploads_directory / form.file_name
+        form.file_name, form.file_size = path.name, path.stat().st_size
+        session.commit()
+    previous_path.unlink(missing_ok=True)
+    events.publish_practice_update(practice_id)
+    return FormResponse.model_validate(form)
+
+
+def delete_form(
+    session: Session,
+    events: EventPublisher,
+    uploads_directory: Path,
+    practice_id: UUID,
+    form_id: UUID,
+) -> None:
+    lock_practice(session, practice_id)
+    form = get_form(session, practice_id, form_id)
+    session.delete(form)
+    session.commit()
+    (uploads_directory / form.file_name).unlink(missing_ok=True)
+    events.publish_practice_update(practice_id)

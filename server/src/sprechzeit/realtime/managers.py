@@ -1,0 +1,34 @@
+from typing import Any
+
+import socketio
+
+SESSION_END_EVENT = "session:end"
+REDIS_TIMEOUT_SECONDS = 5
+
+
+class SessionManager(socketio.AsyncManager):
+    """Disconnects the sockets to which it delivers `session:end`."""
+
+    server: socketio.AsyncServer
+
+    async def emit(
+        self, event: str, data: object, namespace: str, room: Any = None, *args: Any, **kwargs: Any
+    ) -> None:
+        await super().emit(event, data, namespace, room, *args, **kwargs)
+        if event == SESSION_END_EVENT:
+            for sid, _engine_sid in list(self.get_participants(namespace, room)):
+                await self.server.disconnect(sid, namespace, ignore_queue=True)
+
+
+class RedisSessionManager(socketio.AsyncRedisManager, SessionManager):
+    """On every instance, the Redis manager passes each event on to `SessionManager.emit`."""
+
+
+def create_manager(redis_url: str | None) -> SessionManager:
+    if redis_url is None:
+        return SessionManager()
+    return RedisSessionManager(
+        redis_url,
+        channel="sprechzeit",
+        redis_options={"socket_connect_timeout": REDIS_TIMEOUT_SECONDS},
+    )
