@@ -65,19 +65,21 @@ export const readingInputSchema = readingFieldsSchema.check(({ value: reading, i
   };
 
   if (!GLUCOSE_UNITS.some(glucoseUnit => getVitalUnit(type, glucoseUnit) === unit)) {
-    addIssue('unit', createIssueParams('records.validation.unit', { unit }));
+    addIssue('unit', createIssueParams('records.validation.unit', { unitLabel: unit }));
     return;
   }
   const range = VITAL_RANGES[unit];
   if (!isInRange(value1, range)) {
-    addIssue('value1', createIssueParams(`records.validation.range.${type}`, { ...range, unit }));
+    // i18next passes values to Intl.NumberFormat as options, where `unit` has a meaning.
+    const values = { ...range, unitLabel: unit };
+    addIssue('value1', createIssueParams(`records.validation.range.${type}`, values));
   }
   if (type !== 'bp') {
     if (value2 !== null) {
       addIssue('value2', createIssueParams('common.validation.invalid'));
     }
   } else if (value2 === null || !isInRange(value2, DIASTOLIC_RANGE)) {
-    const values = { ...DIASTOLIC_RANGE, unit };
+    const values = { ...DIASTOLIC_RANGE };
     addIssue('value2', createIssueParams('records.validation.range.diastolic', values));
   } else if (value2 >= value1 && isInRange(value1, range)) {
     addIssue('value2', createIssueParams('records.validation.diastolicBelowSystolic'));

@@ -20,7 +20,7 @@ const MAX_KEYS_PER_WRITE = 998;
 
 const manifestSchema = z.object({
   formatVersion: z.literal(STORAGE_FORMAT_VERSION),
-  chunkCounts: z.record(z.enum(COLLECTION_NAMES), z.int().min(0).max(MAX_KEYS_PER_WRITE)),
+  chunkCounts: z.record(z.enum(COLLECTION_NAMES), z.int().min(0)),
   lastBackupAt: instantSchema.nullable(),
   /** The time of the oldest change that is in no backup file. */
   changedSince: instantSchema.nullable(),
