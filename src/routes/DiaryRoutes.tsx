@@ -10,7 +10,6 @@ export type DiaryParamList = {
   AppointmentDetail: { appointmentId: string };
   AppointmentForm: { profileId: string; appointmentId?: string; providerId?: string };
   MedicationList: { profileId: string };
-  MedicationDetail: { medicationId: string };
   MedicationForm: { profileId: string; medicationId?: string };
   VaccinationList: { profileId: string };
   VaccinationForm: { profileId: string; vaccinationId?: string };

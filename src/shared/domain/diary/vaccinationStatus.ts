@@ -1,0 +1,33 @@
+import { countDaysBetween, type CalendarDate } from '../calendarDate';
+import type { Vaccination } from './vaccination';
+
+const DUE_SOON_DAY_COUNT = 90;
+
+export type DueStatus = 'overdue' | 'dueSoon' | 'dueLater';
+export type PendingVaccination = Vaccination & { nextDue: CalendarDate };
+
+function isSuperseded(vaccination: Vaccination, vaccinations: readonly Vaccination[]): boolean {
+  return vaccinations.some(
+    other =>
+      other.profileId === vaccination.profileId &&
+      other.date > vaccination.date &&
+      other.vaccine.toLowerCase() === vaccination.vaccine.toLowerCase(),
+  );
+}
+
+/** Returns those with a `nextDue` and no later dose of the same vaccine, earliest due first. */
+export function listPendingVaccinations(
+  vaccinations: readonly Vaccination[],
+): PendingVaccination[] {
+  return vaccinations
+    .filter((vaccination): vaccination is PendingVaccination => vaccination.nextDue !== null)
+    .filter(vaccination => !isSuperseded(vaccination, vaccinations))
+    .sort((first, second) => first.nextDue.localeCompare(second.nextDue));
+}
+
+export function getDueStatus(nextDue: CalendarDate, today: CalendarDate): DueStatus {
+  if (nextDue < today) {
+    return 'overdue';
+  }
+  return countDaysBetween(today, nextDue) <= DUE_SOON_DAY_COUNT ? 'dueSoon' : 'dueLater';
+}
