@@ -1,0 +1,30 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Card } from '../../../components/common/Card';
+import type { IconName } from '../../../components/common/Icon';
+import { IconCircle } from '../../../components/common/IconCircle';
+import { Row } from '../../../components/common/Row';
+import { Text } from '../../../components/common/Text';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
+
+interface InfoCardProps {
+  icon: IconName;
+  title: string;
+  text: string;
+  children?: ReactNode;
+}
+
+export function InfoCard({ icon, title, text, children }: InfoCardProps): ReactElement {
+  const isNarrow = useIsNarrow();
+  return (
+    <Card>
+      <Row gap="md">
+        {!isNarrow && <IconCircle icon={icon} />}
+        <Text role="heading" variant="cardTitle">
+          {title}
+        </Text>
+      </Row>
+      <Text color="textMuted">{text}</Text>
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListCard } from '../../../components/common/ListCard';
+import { SectionHeader } from '../../../components/common/SectionHeader';
+import { GLUCOSE_UNITS } from '../../../shared/domain/diary/vitalReading';
+import { SettingRow } from './SettingRow';
+
+export function SettingsSection(): ReactElement {
+  const { t } = useTranslation();
+  const systemOption = { value: 'system', label: t('more.settings.system') } as const;
+  return (
+    <>
+      <SectionHeader title={t('more.settings.title')} />
+      <ListCard>
+        <SettingRow
+          name="language"
+          icon="language-outline"
+          label={t('more.settings.language')}
+          options={[
+            systemOption,
+            { value: 'de', label: 'Deutsch' },
+            { value: 'en', label: 'English' },
+          ]}
+        />
+        <SettingRow
+          name="theme"
+          icon="contrast-outline"
+          label={t('more.settings.theme')}
+          options={[
+            systemOption,
+            { value: 'light', label: t('more.settings.light') },
+            { value: 'dark', label: t('more.settings.dark') },
+          ]}
+        />
+        <SettingRow
+          name="glucoseUnit"
+          icon="water-outline"
+          label={t('more.settings.glucoseUnit')}
+          options={GLUCOSE_UNITS.map(unit => ({ value: unit, label: unit }))}
+        />
+      </ListCard>
+    </>
+  );
+}
