@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { DiaryGate } from './components/App/DiaryGate';
 import { ErrorBoundary } from './components/App/ErrorBoundary';
 import { StoreProvider } from './components/App/StoreProvider';
 import { ThemeProvider } from './components/App/ThemeProvider';
@@ -45,7 +46,9 @@ function AppContent(): ReactElement {
   return (
     <ThemeProvider setting={themeSetting}>
       <ConfirmProvider>
-        <AppNavigator />
+        <DiaryGate>
+          <AppNavigator />
+        </DiaryGate>
       </ConfirmProvider>
       <ToastHost />
     </ThemeProvider>
