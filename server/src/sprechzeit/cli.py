@@ -7,6 +7,7 @@ from sprechzeit.feedback.commands import list_feedback
 from sprechzeit.main import create_app, run_server
 from sprechzeit.migrations import upgrade_database
 from sprechzeit.staff.commands import add_staff
+from sprechzeit.practices import commands as practice_commands
 
 app = typer.Typer(
     help="Runs and administers the Sprechzeit server. Settings are SPRECHZEIT_* variables.",
@@ -37,3 +38,6 @@ def serve_api(
 
 app.command("add-staff")(add_staff)
 app.command("list-feedback")(list_feedback)
+app.command()(practice_commands.import_practices)
+app.command()(practice_commands.list_practices)
+app.command()(practice_commands.remove_practice)

@@ -20,6 +20,11 @@ def exit_with_error(message: str) -> NoReturn:
     raise typer.Exit(1)
 
 
+def to_printable(text: str) -> str:
+    """Replace control characters, which would break a table or drive the terminal."""
+    return "".join(character if character.isprintable() else " " for character in text)
+
+
 def load_settings() -> Settings:
     try:
         return Settings()

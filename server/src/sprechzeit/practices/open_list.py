@@ -65,7 +65,7 @@ def get_time_block(weekday_index: int, minute: int) -> int:
     return minute // 60 + (24 if weekday_index >= SATURDAY_INDEX else 0)
 
 
-def build_open_blocks(practice: Practice) -> Iterator[dict[str, int | str]]:
+def build_open_blocks(practice: Practice) -> Iterator[dict[str, object]]:
     if practice.kind in UNLISTED_KINDS:
         return
     weekday_masks: dict[tuple[int, int, int], int] = defaultdict(int)

@@ -3,7 +3,7 @@ from collections.abc import Collection
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Connection, bindparam, func, select, update
+from sqlalchemy import Connection, bindparam, func, literal, select, update
 from sqlalchemy.orm import Session
 
 from sprechzeit.error_codes import ErrorCode
@@ -11,6 +11,7 @@ from sprechzeit.errors import NotFoundError
 from sprechzeit.practices.models import Absence, Practice
 from sprechzeit.practices.schedule import AbsencePeriod, Schedule
 
+STAFF_COUNT = literal(0)
 SELECT_PRACTICE = select(Practice).where(Practice.id == bindparam("practice_id"))
 SELECT_ABSENCE_PERIODS = (
     select(

@@ -40,7 +40,7 @@ def load_summaries(
     day, minute = to_local_time(open_at)
     result = connection.execute(SELECT_SUMMARIES, {"practice_keys": practice_keys, "day": day})
     column_names = list(result.keys())
-    rows = [dict(zip(column_names, row, strict=True)) for row in result.all()]
+    rows: list[dict[str, Any]] = [dict(zip(column_names, row, strict=True)) for row in result.all()]
     absent_keys = [row["key"] for row in rows if row["has_absences"]]
     absences = load_absence_periods(connection, absent_keys, day) if absent_keys else {}
 

@@ -1,0 +1,57 @@
+"""The development server, with demo data: `python -m dev --port 8000`."""
+
+import argparse
+from datetime import UTC, datetime
+from pathlib import Path
+
+import time_machine
+from fastapi.middleware.cors import CORSMiddleware
+from sqlalchemy import select
+
+from dev.demo_practices import seed_practices
+from sprechzeit.main import create_app, run_server
+from sprechzeit.migrations import upgrade_database
+from sprechzeit.practices.models import Practice
+from sprechzeit.settings import Settings
+
+DEFAULT_DATA_DIRECTORY = Path(__file__).resolve().parents[1] / ".data"
+LOCAL_ORIGINS = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
+
+
+def parse_arguments() -> argparse.Namespace:
+    parser = argparse.ArgumentParser(prog="python -m dev", description=__doc__)
+    parser.add_argument("--host", default="127.0.0.1")
+    parser.add_argument("--port", type=int, default=8000)
+    parser.add_argument("--data-directory", type=Path, default=DEFAULT_DATA_DIRECTORY)
+    parser.add_argument(
+        "--start-time", type=datetime.fromisoformat, help="ISO 8601 instant the clock starts from"
+    )
+    return parser.parse_args()
+
+
+def main() -> None:
+    arguments = parse_arguments()
+    if arguments.start_time:
+        time_machine.travel(arguments.start_time.astimezone(UTC).timestamp(), tick=True).start()
+
+    # The demo data must not reach a database that the environment names.
+    settings = Settings(data_directory=arguments.data_directory, database_url=None, redis_url=None)
+    upgrade_database(settings)
+    app = create_app(settings)
+    with app.state.database.create_session() as session:
+        if session.scalar(select(Practice.key).limit(1)) is None:
+            seed_practices(session)
+            session.commit()
+
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origin_regex=LOCAL_ORIGINS,
+        allow_methods=["*"],
+        allow_headers=["*"],
+        expose_headers=["ETag", "Retry-After"],
+    )
+    run_server(app, arguments.host, arguments.port)
+
+
+if __name__ == "__main__":
+    main()

@@ -1,0 +1,48 @@
+"""The operator's tasks on the directory."""
+
+from collections.abc import Iterator
+from uuid import UUID
+
+from sqlalchemy import func, select, update
+from sqlalchemy.orm import Session
+
+from sprechzeit.forms.models import Form
+from sprechzeit.practices.indexing import index_towns
+from sprechzeit.practices.models import Absence, Practice
+from sprechzeit.practices.search import find_practice_keys
+from sprechzeit.practices.service import STAFF_COUNT, lock_practice
+from sprechzeit.practices.text import split_words
+from sprechzeit.settings import Settings
+
+BATCH_SIZE = 1000
+
+
+def find_practices(session: Session, query: str) -> Iterator[tuple[Practice, int]]:
+    """Yield every practice that matches `query`, with its staff count."""
+    practice_count = session.execute(select(func.count(Practice.key))).scalar_one()
+    keys = find_practice_keys(session.connection(), split_words(query), None, practice_count)
+    for start in range(0, len(keys), BATCH_SIZE):
+        in_batch = Practice.key.in_(keys[start : start + BATCH_SIZE])
+        statement = select(Practice, STAFF_COUNT).where(in_batch).order_by(Practice.key)
+        yield from session.execute(statement)
+
+
+def remove_practice(session: Session, settings: Settings, practice_id: UUID) -> str:
+    """Delete the practice and its files, and return its name."""
+    practice = lock_practice(session, practice_id)
+    file_names = session.scalars(
+        select(Form.file_name).where(Form.practice_id == practice_id)
+    ).all()
+    # Patients of an absent practice still need to know who covers for it.
+    cover_text = ", ".join(filter(None, [practice.name, practice.phone]))
+    session.execute(
+        update(Absence)
+        .where(Absence.cover_practice_key == practice.key)
+        .values(cover_text=func.coalesce(Absence.cover_text, cover_text))
+    )
+    session.delete(practice)
+    index_towns(session, [practice.town_key])
+    session.commit()
+    for file_name in file_names:
+        (settings.uploads_directory / file_name).unlink(missing_ok=True)
+    return practice.name
