@@ -6,8 +6,8 @@ from sprechzeit.command_line import load_settings, report_errors, require_curren
 from sprechzeit.feedback.commands import list_feedback
 from sprechzeit.main import create_app, run_server
 from sprechzeit.migrations import upgrade_database
-from sprechzeit.staff.commands import add_staff
 from sprechzeit.practices import commands as practice_commands
+from sprechzeit.staff.commands import add_staff
 
 app = typer.Typer(
     help="Runs and administers the Sprechzeit server. Settings are SPRECHZEIT_* variables.",

@@ -25,6 +25,7 @@ from sprechzeit.logs import AccessLogMiddleware, configure_logging
 from sprechzeit.mail import Mailer
 from sprechzeit.news.router import router as news_router
 from sprechzeit.practices.router import router as practices_router
+from sprechzeit.practices.staff_router import router as practices_staff_router
 from sprechzeit.realtime.openapi import add_socket_schemas
 from sprechzeit.realtime.server import create_socket_server
 from sprechzeit.requests.router import router as requests_router
@@ -36,6 +37,7 @@ logger = logging.getLogger(__name__)
 ROUTERS = [
     health.router,
     practices_router,
+    practices_staff_router,
     auth_router,
     alerts_router,
     staff_router,

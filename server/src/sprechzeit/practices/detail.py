@@ -6,14 +6,13 @@ from uuid import UUID
 from sqlalchemy import bindparam, exists, select
 from sqlalchemy.orm import Session
 
-from sprechzeit.auth.models import User
 from sprechzeit.clock import get_today
 from sprechzeit.forms.models import Form
 from sprechzeit.news.models import NewsItem
 from sprechzeit.practices.hours import to_opening_rows
 from sprechzeit.practices.models import Absence, ContactPerson, Practice
 from sprechzeit.practices.schemas import AbsenceResponse, CoverPractice, PracticeDetail
-from sprechzeit.practices.service import PracticeNotFoundError, load_absence_periods
+from sprechzeit.practices.service import STAFF_COUNT, PracticeNotFoundError, load_absence_periods
 from sprechzeit.practices.specialties import get_english_label
 
 LATEST_NEWS_COUNT = 10
@@ -21,7 +20,7 @@ LATEST_NEWS_COUNT = 10
 # The flags save a query for each kind of child row that the practice does not have.
 SELECT_PRACTICE_ROW = select(
     Practice.__table__,
-    exists().where(User.practice_id == Practice.id).label("has_staff"),
+    STAFF_COUNT.label("staff_count"),
     exists().where(Absence.practice_key == Practice.key).label("has_absences"),
     exists().where(ContactPerson.practice_id == Practice.id).label("has_contacts"),
     exists().where(NewsItem.practice_id == Practice.id).label("has_news"),
@@ -70,7 +69,7 @@ def load_practice_fields(session: Session, practice_id: UUID) -> dict[str, Any]:
 
 def load_public_fields(session: Session, practice_id: UUID) -> dict[str, Any]:
     fields = load_practice_fields(session, practice_id)
-    if not fields["has_staff"]:
+    if fields["staff_count"] == 0:
         fields["features"] |= {"requests": False, "booking": False, "feedback": False}
     return fields
 

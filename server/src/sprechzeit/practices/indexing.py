@@ -2,13 +2,13 @@
 
 from collections.abc import Collection, Sequence
 
-from sqlalchemy import delete, insert
+from sqlalchemy import delete, insert, select
 from sqlalchemy.orm import Session
 
 from sprechzeit.practices.models import OpenBlock, Practice, SearchDocument, Town
 from sprechzeit.practices.open_list import build_open_blocks
 from sprechzeit.practices.search import build_search_document
-from sprechzeit.practices.towns import SELECT_TOWN_AGGREGATES, TOWN_AGGREGATES
+from sprechzeit.practices.towns import SELECT_TOWN_AGGREGATES
 
 
 def index_practices(session: Session, practices: Sequence[Practice]) -> None:
@@ -31,10 +31,13 @@ def index_practices(session: Session, practices: Sequence[Practice]) -> None:
 def index_towns(session: Session, town_keys: Collection[str] | None = None) -> None:
     """Recompute the towns with `town_keys`, or all of them."""
     session.flush()
-    delete_towns, select_towns = delete(Town), SELECT_TOWN_AGGREGATES
+    select_towns, select_aggregates = select(Town), SELECT_TOWN_AGGREGATES
     if town_keys is not None:
-        delete_towns = delete_towns.where(Town.key.in_(town_keys))
-        select_towns = select_towns.where(Practice.town_key.in_(town_keys))
-    column_names = [column.name for column in TOWN_AGGREGATES]
-    session.execute(delete_towns)
-    session.execute(insert(Town).from_select(column_names, select_towns))
+        select_towns = select_towns.where(Town.key.in_(town_keys))
+        select_aggregates = select_aggregates.where(Practice.town_key.in_(town_keys))
+
+    stale_towns = set(session.scalars(select_towns))
+    for aggregates in session.execute(select_aggregates).all():
+        stale_towns.discard(session.merge(Town(**aggregates._asdict())))
+    for town in stale_towns:
+        session.delete(town)

@@ -3,15 +3,17 @@ from collections.abc import Collection
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Connection, bindparam, func, literal, select, update
+from sqlalchemy import Connection, bindparam, func, select, update
 from sqlalchemy.orm import Session
 
+from sprechzeit.auth.models import User
+from sprechzeit.clock import get_today
 from sprechzeit.error_codes import ErrorCode
 from sprechzeit.errors import NotFoundError
 from sprechzeit.practices.models import Absence, Practice
 from sprechzeit.practices.schedule import AbsencePeriod, Schedule
 
-STAFF_COUNT = literal(0)
+STAFF_COUNT = select(func.count()).where(User.practice_id == Practice.id).scalar_subquery()
 SELECT_PRACTICE = select(Practice).where(Practice.id == bindparam("practice_id"))
 SELECT_ABSENCE_PERIODS = (
     select(
@@ -54,6 +56,16 @@ def lock_practice(session: Session, practice_id: UUID) -> Practice:
     if practice is None:
         raise PracticeNotFoundError(practice_id)
     return practice
+
+
+def list_affected_practice_ids(session: Session, practice: Practice) -> set[UUID]:
+    """Return the id of `practice` and of those whose detail embeds it as a cover."""
+    statement = (
+        select(Practice.id)
+        .join(Absence, Absence.practice_key == Practice.key)
+        .where(Absence.cover_practice_key == practice.key, Absence.end_date >= get_today())
+    )
+    return {practice.id, *session.scalars(statement)}
 
 
 def load_absence_periods(

@@ -7,8 +7,7 @@ from sprechzeit.practices.schemas import TownPage
 from sprechzeit.practices.text import build_match_key
 
 POSTAL_CODE_LENGTH = 5
-# The columns of `towns`, in its order, as aggregates over the practices of one town.
-TOWN_AGGREGATES = (
+SELECT_TOWN_AGGREGATES = select(
     Practice.town_key.label("key"),
     Practice.state,
     func.max(Practice.town).label("name"),
@@ -16,8 +15,7 @@ TOWN_AGGREGATES = (
     func.avg(Practice.lat).label("lat"),
     func.avg(Practice.lng).label("lng"),
     func.count().label("practice_count"),
-)
-SELECT_TOWN_AGGREGATES = select(*TOWN_AGGREGATES).group_by(Practice.town_key, Practice.state)
+).group_by(Practice.town_key, Practice.state)
 
 
 def find_postal_code(town_key: str) -> str | None:
