@@ -1,5 +1,13 @@
+import type { CalendarDate } from '../shared/domain/calendarDate';
 import { RootStack } from './rootStack';
 
-export type ConsoleParamList = Record<never, never>;
+/** Every screen works on the signed-in staff member's practice. */
+export type ConsoleParamList = {
+  Console: undefined;
+  ConsoleInbox: undefined;
+  ConsoleRequest: { requestId: string };
+  /** `date` is a day in Europe/Berlin; the default is today. */
+  ConsoleSchedule: { date?: CalendarDate } | undefined;
+};
 
 export const consoleRoutes = <RootStack.Group>{null}</RootStack.Group>;
