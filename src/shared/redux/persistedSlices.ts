@@ -1,9 +1,11 @@
 import { settingsSchema } from '../domain/settings';
 import { profileSelectionSchema } from './diary/profileSelectionSlice';
+import { practiceCacheSchema } from './practices/practiceCacheSlice';
 import type { PersistedSlices } from './slicePersistence';
 
 /** The slices that redux-persist stores. The diary has its own storage. */
 export const persistedSlices: PersistedSlices = {
+  practiceCache: { schema: practiceCacheSchema },
   profileSelection: { schema: profileSelectionSchema },
   settings: { schema: settingsSchema },
 };

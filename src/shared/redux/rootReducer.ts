@@ -1,8 +1,16 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { diarySlice } from './diary/diarySlice';
 import { profileSelectionSlice } from './diary/profileSelectionSlice';
+import { practiceCacheSlice } from './practices/practiceCacheSlice';
+import { practiceRefreshSlice } from './practices/practiceRefreshSlice';
 import { settingsSlice } from './settingsSlice';
 
-export const rootReducer = combineSlices(diarySlice, profileSelectionSlice, settingsSlice);
+export const rootReducer = combineSlices(
+  diarySlice,
+  practiceCacheSlice,
+  practiceRefreshSlice,
+  profileSelectionSlice,
+  settingsSlice,
+);
 
 export type RootState = ReturnType<typeof rootReducer>;

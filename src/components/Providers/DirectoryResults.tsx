@@ -1,0 +1,96 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { PracticeSummary } from '../../services/api/generated/api.schemas';
+import { getErrorMessage } from '../../services/api/getErrorMessage';
+import type { ProviderKind } from '../../shared/domain/diary/savedProvider';
+import { formatAddress } from '../../shared/domain/practice/provider';
+import { Button } from '../common/Button';
+import { EmptyState } from '../common/EmptyState';
+import { ErrorState } from '../common/ErrorState';
+import { Illustration } from '../common/Illustration';
+import { ListCard } from '../common/ListCard';
+import { ListRow } from '../common/ListRow';
+import { Notice } from '../common/Notice';
+import { Skeleton } from '../common/Skeleton';
+import { Text } from '../common/Text';
+import { describeKind } from './describeProvider';
+import { KindIcon } from './KindIcon';
+import { StatusLine } from './StatusLine';
+import { useDirectorySearch } from './useDirectorySearch';
+
+export interface DirectoryResultOptions {
+  onSelect: (practice: PracticeSummary) => void;
+  excludedPracticeId?: string;
+  /** A control at the end of each row, in place of the chevron. */
+  renderTrailing?: (practice: PracticeSummary) => ReactNode;
+  /** The action to offer when nothing matches `query`. */
+  renderNoResultAction?: (query: string) => ReactNode;
+}
+
+interface DirectoryResultsProps extends DirectoryResultOptions {
+  query: string;
+  kind: ProviderKind | null;
+}
+
+export function DirectoryResults({
+  query,
+  kind,
+  onSelect,
+  excludedPracticeId,
+  renderTrailing,
+  renderNoResultAction,
+}: DirectoryResultsProps): ReactElement {
+  const { t } = useTranslation();
+  const search = useDirectorySearch(query, kind);
+  const practices = search.data?.filter(practice => practice.id !== excludedPracticeId);
+
+  if (practices === undefined || (practices.length === 0 && search.isPlaceholderData)) {
+    return search.error ? (
+      <ErrorState message={getErrorMessage(search.error)} onRetry={search.refetch} />
+    ) : (
+      <Skeleton />
+    );
+  }
+  if (practices.length === 0) {
+    return (
+      <EmptyState
+        illustration={<Illustration icon="search" tone="neutral" />}
+        title={t('providers.search.noResultTitle')}
+        message={t('providers.search.noResultMessage')}
+      >
+        {renderNoResultAction?.(query)}
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      <ListCard>
+        {practices.map(practice => (
+          <ListRow
+            key={practice.id}
+            title={practice.name}
+            titleWeight="bold"
+            subtitle={describeKind(practice)}
+            leading={<KindIcon kind={practice.kind} size={40} />}
+            trailing={renderTrailing?.(practice)}
+            onPress={() => onSelect(practice)}
+          >
+            <Text variant="secondary" color="textMuted">
+              {formatAddress(practice)}
+            </Text>
+            {!search.isRefetchError && <StatusLine status={practice.openStatus} />}
+          </ListRow>
+        ))}
+      </ListCard>
+      {search.error && <Notice icon="cloud-offline" message={getErrorMessage(search.error)} />}
+      {search.hasNextPage && (
+        <Button
+          label={t('common.showMore')}
+          variant="outline"
+          isLoading={search.isFetchingNextPage}
+          onPress={search.fetchNextPage}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import type { PracticeDetail } from '../../../services/api/generated/api.schemas';
+import type { SavedProvider } from '../diary/savedProvider';
+import { isNewsUnread } from './news';
+import { getOpenStatus, UNKNOWN_STATUS, type OpenStatus } from './openStatus';
+import type { CachedPractice } from './practiceCache';
+
+export type Address = Pick<SavedProvider, 'street' | 'postalCode' | 'town'>;
+
+export interface ContactDetails
+  extends
+    Address,
+    Pick<SavedProvider, 'name' | 'kind' | 'specialty' | 'phone' | 'email' | 'state'> {
+  specialtyEn?: string;
+}
+
+/** What the screens show of a manual provider, a linked provider or an unsaved practice. */
+export interface Provider {
+  details: ContactDetails;
+  status: OpenStatus;
+  /** Null for a manual provider, and for a practice that is not cached or has been removed. */
+  practice: PracticeDetail | null;
+  /** True if the practice has left the directory. */
+  isRemoved: boolean;
+  fetchedAt: string | null;
+  unreadNewsCount: number;
+}
+
+/** `fallback` supplies what the cache lacks: a manual provider's data, or a linked one's copy. */
+export function resolveProvider(
+  fallback: SavedProvider | PracticeDetail,
+  cached: CachedPractice | undefined,
+  now: Date,
+): Provider {
+  const practice = cached && !cached.isRemoved ? cached.practice : null;
+  const isManual = 'practiceId' in fallback && fallback.practiceId === null;
+  const schedule = isManual ? fallback : practice;
+  const unreadNews = practice?.news.filter(item =>
+    isNewsUnread(item, cached?.newsReadUntil ?? null, now),
+  );
+  return {
+    details: cached?.practice ?? fallback,
+    status: schedule ? getOpenStatus(schedule, now) : UNKNOWN_STATUS,
+    practice,
+    isRemoved: cached?.isRemoved ?? false,
+    fetchedAt: cached?.fetchedAt ?? null,
+    unreadNewsCount: unreadNews?.length ?? 0,
+  };
+}
+
+/** "Parkstraße 12, 50667 Köln", or empty without an address. */
+export function formatAddress({ street, postalCode, town }: Address): string {
+  return [street, `${postalCode} ${town}`.trim()].filter(Boolean).join(', ');
+}
+
+export function getSpecialtyLabel(
+  details: Pick<ContactDetails, 'specialty' | 'specialtyEn'>,
+  language: string,
+): string {
+  return (language === 'en' && details.specialtyEn) || details.specialty;
+}
