@@ -78,7 +78,7 @@ export default defineConfig(
   },
   {
     files: ['**/*.{js,mjs}', ...testFiles],
-    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    languageOptions: { globals: { ...globals.node, ...globals.jest, setTimeZone: 'readonly' } },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   restrictImports(['src/**'], [developmentImports, nativeImports]),

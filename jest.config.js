@@ -13,6 +13,7 @@ module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/scripts'],
+  testEnvironment: '<rootDir>/dev/testing/TestEnvironment.js',
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.js'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${untranspiledPackages.join('|')})/)`],
