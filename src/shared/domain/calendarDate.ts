@@ -14,6 +14,11 @@ export function getLocalDate(instant: Date | string): CalendarDate {
   return moment(instant).format(CALENDAR_DATE_FORMAT);
 }
 
+/** A time that a clock change skips moves an hour later; a repeated one is its first occurrence. */
+export function getLocalInstant(date: CalendarDate, time: TimeOfDay): Date {
+  return new Date(`${date}T${time}:00`);
+}
+
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
   return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }

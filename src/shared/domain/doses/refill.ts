@@ -1,0 +1,52 @@
+import { addDays, type CalendarDate } from '../calendarDate';
+import type { Medication } from '../diary/medication';
+import { getRunOutDate } from './stock';
+
+const REFILL_NOTICE_DAYS = 7;
+
+export interface DateRange {
+  from: CalendarDate;
+  to: CalendarDate;
+}
+
+export interface Refill {
+  medication: Medication;
+  runOutDate: CalendarDate;
+  /** The first date on which the app warns. */
+  warningDate: CalendarDate;
+  /** The prescriber's absence in the days before `runOutDate`. */
+  absence: DateRange | null;
+}
+
+function mergeAdjacentRanges(ranges: readonly DateRange[]): DateRange[] {
+  const merged: DateRange[] = [];
+  for (const { from, to } of [...ranges].sort((a, b) => a.from.localeCompare(b.from))) {
+    const previous = merged.at(-1);
+    if (previous && from <= addDays(previous.to, 1)) {
+      previous.to = to;
+    } else {
+      merged.push({ from, to });
+    }
+  }
+  return merged;
+}
+
+/** Returns null if the stock does not run out. `absences` are those of the prescriber. */
+export function getRefill(
+  medication: Medication,
+  absences: readonly DateRange[],
+  today: CalendarDate,
+): Refill | null {
+  const runOutDate = getRunOutDate(medication);
+  if (runOutDate === null) {
+    return null;
+  }
+  const noticeStart = addDays(runOutDate, -REFILL_NOTICE_DAYS);
+  const noticeEnd = runOutDate > today ? runOutDate : today;
+  const absence = mergeAdjacentRanges(absences).find(
+    ({ from, to }) => from <= noticeEnd && to >= noticeStart && to >= today,
+  );
+  const deadline = absence && absence.from < runOutDate ? absence.from : runOutDate;
+  const warningDate = addDays(deadline, -REFILL_NOTICE_DAYS);
+  return { medication, runOutDate, warningDate, absence: absence ?? null };
+}
