@@ -37,6 +37,11 @@ export default defineConfig({
       cwd: 'server',
       command: `rm -rf "${DATA_DIRECTORY}" && .venv/bin/python -m dev --port ${SERVER_PORT} --data-directory "${DATA_DIRECTORY}" --start-time ${START_TIME}`,
       url: `${SERVER_URL}/health`,
+      env: {
+        SPRECHZEIT_SIGN_IN_CODES_PER_MINUTE: '1000',
+        SPRECHZEIT_SIGN_IN_CODES_PER_HOUR: '1000',
+        SPRECHZEIT_SIGN_IN_CODES_PER_CLIENT_HOUR: '10000',
+      },
       timeout: STARTUP_TIMEOUT_MS,
       stderr: 'ignore',
     },

@@ -21,7 +21,7 @@ export interface DeviceSettings {
 }
 
 export type DeviceEvent =
-  | { type: 'call' | 'route' | 'url' | 'shareText'; text: string }
+  | { type: 'call' | 'route' | 'url' | 'shareText' | 'alert'; text: string }
   | { type: 'shareFile' | 'saveFile'; file: LocalFile }
   | { type: 'notification'; notification: LocalNotification }
   | { type: 'systemSettings' };

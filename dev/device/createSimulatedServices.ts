@@ -3,6 +3,7 @@ import type { DeviceServices } from '../../src/services/device/DeviceServices';
 import type { Location } from '../../src/services/device/Location';
 import type { Notifications } from '../../src/services/device/Notifications';
 import type { ShareResult } from '../../src/services/device/Sharing';
+import { createFakePushGateway } from './createFakePushGateway';
 import type { DeviceEvent, SimulatedDevice } from './SimulatedDevice';
 
 type SimulatedServices = Pick<
@@ -11,6 +12,7 @@ type SimulatedServices = Pick<
   | 'network'
   | 'location'
   | 'notifications'
+  | 'pushGateway'
   | 'externalApps'
   | 'sharing'
   | 'authentication'
@@ -95,6 +97,7 @@ export function createSimulatedServices(device: SimulatedDevice): SimulatedServi
     network: { isConnected: () => device.settings.isConnected, subscribe: device.subscribe },
     location: createLocation(device),
     notifications: createNotifications(device),
+    pushGateway: createFakePushGateway(device),
     externalApps: {
       callPhone: async text => device.recordEvent({ type: 'call', text }),
       openRoute: async text => device.recordEvent({ type: 'route', text }),

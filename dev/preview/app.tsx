@@ -1,5 +1,6 @@
 import { AppRegistry } from 'react-native';
 import { App } from '../../src/App';
+import { startSession } from '../../src/shared/redux/account/sessionThunks';
 import { createStoreLoader } from '../../src/shared/redux/store';
 import { SimulatedDevice } from '../device/SimulatedDevice';
 import { loadSampleDiary } from '../sampleDiary';
@@ -17,6 +18,7 @@ window.preview = {
   device,
   loadStore,
   loadSampleData: async () => loadSampleDiary(await loadStore(), device.getNow()),
+  startSession: async session => (await loadStore()).dispatch(startSession(session)),
 };
 
 AppRegistry.registerComponent('Sprechzeit', () => () => (

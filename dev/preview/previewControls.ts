@@ -1,3 +1,4 @@
+import type { SessionResponse } from '../../src/services/api/generated/api.schemas';
 import type { StoreLoader } from '../../src/shared/redux/store';
 import type { SimulatedDevice } from '../device/SimulatedDevice';
 
@@ -10,6 +11,7 @@ export interface PreviewControls {
   device: SimulatedDevice;
   loadStore: StoreLoader;
   loadSampleData(): Promise<void>;
+  startSession(session: SessionResponse): Promise<void>;
 }
 
 declare global {

@@ -1,5 +1,22 @@
+import type { RequestType } from '../services/api/generated/api.schemas';
 import { RootStack } from './rootStack';
 
-export type ReceptionParamList = Record<never, never>;
+export type ReceptionParamList = {
+  NewRequest: {
+    practiceId: string;
+    type?: RequestType;
+    profileId?: string;
+    medicationIds?: string[];
+  };
+  MyRequests: { practiceId?: string } | undefined;
+  RequestDetail: { requestId: string };
+  BookAppointment: { practiceId: string };
+  MyBookings: undefined;
+  PracticeForms: { practiceId: string };
+  FormViewer: { practiceId: string; formId: string };
+  PracticeFeedback: { practiceId: string };
+  AppFeedback: undefined;
+  NotificationSettings: undefined;
+};
 
 export const receptionRoutes = <RootStack.Group>{null}</RootStack.Group>;

@@ -12,11 +12,26 @@ export const apiClient = axios.create({
   paramsSerializer: { indexes: null },
 });
 
+interface ApiSession {
+  token: string;
+  /** Called when the server answers 401 to `token`. */
+  onRejected: () => void;
+}
+
 let network: Network | undefined;
+let session: ApiSession | null = null;
 
 export function configureApiClient(services: DeviceServices): void {
   apiClient.defaults.baseURL = services.buildSettings.serverUrl;
   network = services.network;
+}
+
+export function setApiSession(newSession: ApiSession | null): void {
+  session = newSession;
+}
+
+export function getApiToken(): string | null {
+  return session?.token ?? null;
 }
 
 /** Sends every call of the generated client, and rejects with an `ApiError`. */
@@ -27,10 +42,20 @@ export async function sendRequest<Body>(
   if (!network?.isConnected()) {
     throw new ApiError('connection');
   }
+  const callSession = session;
+  const headers = {
+    ...(callSession && { Authorization: `Bearer ${callSession.token}` }),
+    ...config.headers,
+    ...options?.headers,
+  };
   try {
-    const response = await apiClient.request<Body>({ ...config, ...options });
+    const response = await apiClient.request<Body>({ ...config, ...options, headers });
     return response.data;
   } catch (error) {
+    // A late reply to an earlier session must not end the current one.
+    if (isAxiosError(error) && error.response?.status === 401 && callSession === session) {
+      callSession?.onRejected();
+    }
     throw isAxiosError(error) && !isCancel(error) ? convertToApiError(error) : error;
   }
 }

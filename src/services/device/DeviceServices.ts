@@ -7,6 +7,7 @@ import type { KeyValueStorage } from './KeyValueStorage';
 import type { Location } from './Location';
 import type { Network } from './Network';
 import type { Notifications } from './Notifications';
+import type { PushGateway } from './PushGateway';
 import type { Sharing } from './Sharing';
 import type { TokenStore } from './TokenStore';
 import type { DatePickerProps, PdfViewerProps } from './views';
@@ -29,6 +30,7 @@ export interface DeviceServices {
   location: Location;
   externalApps: ExternalApps;
   notifications: Notifications;
+  pushGateway: PushGateway;
   files: Files;
   sharing: Sharing;
   authentication: DeviceAuthentication;

@@ -2,6 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import BootSplash from 'react-native-bootsplash';
 import { getLocales } from 'react-native-localize';
 import type { DeviceServices } from '../device/DeviceServices';
+import { socketPushGateway } from '../realtime/socketPushGateway';
 import { authentication } from './authentication';
 import { readBuildSettings } from './buildSettings';
 import { clock } from './clock';
@@ -28,6 +29,7 @@ export function createNativeServices(notificationEvents: NotificationEvents): De
     location: createLocation(),
     externalApps,
     notifications: createNotifications(notificationEvents),
+    pushGateway: socketPushGateway,
     files,
     sharing,
     authentication,

@@ -1,4 +1,5 @@
 import { settingsSchema } from '../domain/settings';
+import { accountSchema } from './account/accountSlice';
 import { profileSelectionSchema } from './diary/profileSelectionSlice';
 import { practiceCacheSchema } from './practices/practiceCacheSlice';
 import type { PersistedSlices } from './slicePersistence';
@@ -6,6 +7,7 @@ import type { PersistedSlices } from './slicePersistence';
 /** The slices that redux-persist stores. The diary has its own storage. */
 export const persistedSlices: PersistedSlices = {
   practiceCache: { schema: practiceCacheSchema },
+  account: { schema: accountSchema },
   profileSelection: { schema: profileSelectionSchema },
   settings: { schema: settingsSchema },
 };

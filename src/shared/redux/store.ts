@@ -7,6 +7,7 @@ import {
 } from '@reduxjs/toolkit';
 import { configureApiClient } from '../../services/api/apiClient';
 import type { DeviceServices } from '../../services/device/DeviceServices';
+import { restoreSession } from './account/sessionThunks';
 import { createDiaryQueue, type DiaryQueue } from './diary/diaryQueue';
 import { loadDiary } from './diary/storageThunks';
 import { followLanguageSetting } from './followLanguageSetting';
@@ -48,7 +49,7 @@ async function createAppStore(services: DeviceServices): Promise<AppStore> {
   });
   persistence.watchStore(store);
   followLanguageSetting(store, services);
-  await store.dispatch(loadDiary());
+  await Promise.all([store.dispatch(loadDiary()), store.dispatch(restoreSession())]);
   return store;
 }
 
