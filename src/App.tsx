@@ -6,6 +6,7 @@ import { DiaryGate } from './components/App/DiaryGate';
 import { ErrorBoundary } from './components/App/ErrorBoundary';
 import { StoreProvider } from './components/App/StoreProvider';
 import { ThemeProvider } from './components/App/ThemeProvider';
+import { AppLockProvider } from './components/AppLock/AppLockProvider';
 import { ConfirmProvider } from './components/common/ConfirmProvider';
 import { ToastHost } from './components/common/ToastHost';
 import { AppNavigator } from './routes/AppNavigator';
@@ -45,11 +46,13 @@ function AppContent(): ReactElement {
   const themeSetting = useAppSelector(state => state.settings.theme);
   return (
     <ThemeProvider setting={themeSetting}>
-      <ConfirmProvider>
-        <DiaryGate>
-          <AppNavigator />
-        </DiaryGate>
-      </ConfirmProvider>
+      <AppLockProvider>
+        <ConfirmProvider>
+          <DiaryGate>
+            <AppNavigator />
+          </DiaryGate>
+        </ConfirmProvider>
+      </AppLockProvider>
       <ToastHost />
     </ThemeProvider>
   );

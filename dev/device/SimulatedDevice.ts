@@ -17,6 +17,7 @@ export interface DeviceSettings {
   notificationPermission: PermissionStatus;
   /** How the simulated user answers permission prompts, share sheets and authentication. */
   promptAnswer: 'accept' | 'decline';
+  screenLock: 'set' | 'none';
   storageFault: 'none' | 'read' | 'write';
 }
 
@@ -39,6 +40,7 @@ const DEFAULT_SETTINGS: DeviceSettings = {
   locationPermission: 'undetermined',
   notificationPermission: 'undetermined',
   promptAnswer: 'accept',
+  screenLock: 'set',
   storageFault: 'none',
 };
 

@@ -109,7 +109,10 @@ export function createSimulatedServices(device: SimulatedDevice): SimulatedServi
       shareFile: file => showShareSheet({ type: 'shareFile', file }),
       saveFile: file => showShareSheet({ type: 'saveFile', file }),
     },
-    authentication: { isAvailable: async () => true, authenticate: async () => isAccepted() },
+    authentication: {
+      isAvailable: async () => device.settings.screenLock === 'set',
+      authenticate: async () => isAccepted(),
+    },
     hideSplashScreen: async () => undefined,
   };
 }

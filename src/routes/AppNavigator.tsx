@@ -1,7 +1,9 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { renderLockGate } from '../components/AppLock/LockGate';
 import { useDevice } from '../services/device/DeviceContext';
 import { useTheme } from '../styles/ThemeContext';
+import { appLockRoutes } from './AppLockRoutes';
 import { authRoutes } from './AuthRoutes';
 import { consoleRoutes } from './ConsoleRoutes';
 import { dailyRoutes } from './DailyRoutes';
@@ -28,13 +30,14 @@ export function AppNavigator(): ReactElement {
       documentTitle={{ enabled: false }}
       onReady={() => void device.hideSplashScreen()}
     >
-      <RootStack.Navigator screenOptions={{ headerShown: false }}>
+      <RootStack.Navigator screenLayout={renderLockGate} screenOptions={{ headerShown: false }}>
         <RootStack.Screen name="Tabs" component={TabNavigator} />
         {providersRoutes}
         {emergencyRoutes}
         {diaryRoutes}
         {dailyRoutes}
         {moreRoutes}
+        {appLockRoutes}
         {authRoutes}
         {receptionRoutes}
         {consoleRoutes}

@@ -4,6 +4,7 @@ import {
   createNativeStackNavigator,
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { AppLockParamList } from './AppLockRoutes';
 import type { AuthParamList } from './AuthRoutes';
 import type { ConsoleParamList } from './ConsoleRoutes';
 import type { DailyParamList } from './DailyRoutes';
@@ -17,7 +18,8 @@ import type { TabParamList } from './TabNavigator';
 /** Every screen but the four tabs is pushed on one stack, so that any area can open any other. */
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-} & AuthParamList &
+} & AppLockParamList &
+  AuthParamList &
   ConsoleParamList &
   DailyParamList &
   DiaryParamList &

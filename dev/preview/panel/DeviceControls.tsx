@@ -51,6 +51,7 @@ export function DeviceControls({ device }: { device: SimulatedDevice }): ReactEl
       {renderSelect('Location permission', 'locationPermission', PERMISSIONS)}
       {renderSelect('Notification permission', 'notificationPermission', PERMISSIONS)}
       {renderSelect('System prompts', 'promptAnswer', { Accept: 'accept', Decline: 'decline' })}
+      {renderSelect('Screen lock', 'screenLock', { Set: 'set', None: 'none' })}
       {renderSelect('Diary storage', 'storageFault', {
         Working: 'none',
         Unreadable: 'read',

@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../styles/ThemeContext';
 import { MAX_CONTENT_WIDTH, radius, spacing } from '../../styles/tokens';
+import { LockStatusContext } from '../AppLock/LockStatusContext';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -15,13 +16,18 @@ interface BottomSheetProps {
   children: ReactNode;
 }
 
-/** Open while it is mounted. iOS presents one modal at a time, so close it before opening another. */
+/**
+ * Open while it is mounted. iOS presents one modal at a time, so close it before opening another.
+ * The app lock unmounts `children`, so their state belongs in the component that renders the sheet.
+ */
 export function BottomSheet({ title, onClose, children }: BottomSheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const lockStatus = useContext(LockStatusContext);
   return (
     <Modal
+      visible={lockStatus !== 'locked'}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -30,7 +36,11 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps): Rea
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.backdrop, { paddingTop: insets.top + spacing.xxl }]}
+        style={[
+          styles.backdrop,
+          lockStatus === 'covered' && styles.covered,
+          { paddingTop: insets.top + spacing.xxl },
+        ]}
       >
         <Pressable
           accessible={false}
@@ -59,6 +69,7 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps): Rea
 
 const useStyles = createThemedStyles(({ colors }) => ({
   backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.backdrop },
+  covered: { opacity: 0 },
   sheet: {
     flexShrink: 1,
     width: '100%',

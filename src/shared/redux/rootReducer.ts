@@ -1,5 +1,7 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { accountSlice } from './account/accountSlice';
+import { appLockSettingsSlice } from './appLock/appLockSettingsSlice';
+import { appLockSlice } from './appLock/appLockSlice';
 import { diarySlice } from './diary/diarySlice';
 import { profileSelectionSlice } from './diary/profileSelectionSlice';
 import { practiceCacheSlice } from './practices/practiceCacheSlice';
@@ -7,6 +9,8 @@ import { practiceRefreshSlice } from './practices/practiceRefreshSlice';
 import { settingsSlice } from './settingsSlice';
 
 export const rootReducer = combineSlices(
+  appLockSettingsSlice,
+  appLockSlice,
   accountSlice,
   diarySlice,
   practiceCacheSlice,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../../components/common/ListCard';
 import { SectionHeader } from '../../../components/common/SectionHeader';
 import { GLUCOSE_UNITS } from '../../../shared/domain/diary/vitalReading';
+import { AppLockRow } from './AppLockRow';
 import { SettingRow } from './SettingRow';
 
 export function SettingsSection(): ReactElement {
@@ -38,6 +39,7 @@ export function SettingsSection(): ReactElement {
           label={t('more.settings.glucoseUnit')}
           options={GLUCOSE_UNITS.map(unit => ({ value: unit, label: unit }))}
         />
+        <AppLockRow />
       </ListCard>
     </>
   );

@@ -1,0 +1,59 @@
+import { leaveApp, turnOnAppLock } from '../support/appLock';
+import { expect, test } from '../support/fixtures';
+
+const LOCK_TITLE = 'The app is locked';
+
+test.beforeEach(async ({ phone }) => {
+  await phone.launchApp();
+  await turnOnAppLock(phone);
+});
+
+test('after a restart every tab but Emergency is locked', async ({ phone }) => {
+  await phone.restartApp();
+
+  for (const tabName of ['Providers', 'Diary', 'More']) {
+    await phone.openTab(tabName);
+    await expect(phone.page.getByRole('heading')).toContainText(['Sprechzeit', LOCK_TITLE]);
+  }
+  await phone.openTab('Emergency');
+  await expect(phone.page.getByRole('heading', { name: LOCK_TITLE })).toBeHidden();
+});
+
+test('112 can be called from the lock screen', async ({ phone }) => {
+  await phone.restartApp();
+
+  await phone.pressButton('Call 112');
+
+  await expect.poll(() => phone.getEvents()).toEqual([{ type: 'call', text: '112' }]);
+});
+
+test('a cancelled prompt leaves the app locked', async ({ phone }) => {
+  await leaveApp(phone, 120);
+  await phone.updateDevice({ promptAnswer: 'decline' });
+
+  await phone.pressButton('Unlock');
+
+  await expect(phone.getText('The app was not unlocked')).toBeVisible();
+  await expect(phone.getText('Lock the app')).toHaveCount(0);
+});
+
+test('a short trip to a system picker needs no unlock', async ({ phone }) => {
+  await leaveApp(phone, 20);
+
+  await phone.selectOption('After 5 minutes');
+
+  await expect(phone.page.getByRole('radio', { name: 'After 5 minutes' })).toBeChecked();
+});
+
+test('an open sheet is hidden while locked and returns afterwards', async ({ phone }) => {
+  await phone.pressButton('Back');
+  await phone.pressButton('Language');
+  const option = phone.page.getByRole('radio', { name: 'Deutsch' });
+  await expect(option).toBeVisible();
+
+  await leaveApp(phone, 120);
+  await expect(option).toBeHidden();
+  await phone.pressButton('Unlock');
+
+  await expect(option).toBeVisible();
+});
