@@ -16,7 +16,7 @@ from sprechzeit.main import create_app
 from sprechzeit.migrations import upgrade_database
 from sprechzeit.settings import Settings
 
-pytest_plugins = ["tests.practices.factories", "tests.factories"]
+pytest_plugins = ["tests.practices.factories", "tests.servers", "tests.factories"]
 
 POSTGRESQL_URL = os.environ.get("SPRECHZEIT_TEST_DATABASE_URL")
 

@@ -12,6 +12,7 @@ from sprechzeit.bookings.schemas import SlotCreate
 from sprechzeit.bookings.slots import build_slot
 from sprechzeit.clock import get_now
 from sprechzeit.requests.models import PatientRequest
+from tests.servers import build_headers
 
 PDF_CONTENT = b"%PDF-1.4\n1 0 obj<</Type/Catalog>>endobj\ntrailer<</Root 1 0 R>>\n%%EOF\n"
 
@@ -20,6 +21,22 @@ def get_future_start(days=7, minutes=0):
     """Return 09:00 UTC in `days` days, plus `minutes`."""
     start = get_now().replace(hour=9, minute=0, second=0, microsecond=0)
     return start + timedelta(days=days, minutes=minutes)
+
+
+def advance_clock(time_machine, **duration):
+    time_machine.move_to(get_now() + timedelta(**duration))
+
+
+def get_error(response):
+    return response.status_code, response.json()["code"]
+
+
+def list_items(client, path, **parameters):
+    return client.get(path, params=parameters).raise_for_status().json()["items"]
+
+
+def list_alert_kinds(client):
+    return [alert["kind"] for alert in list_items(client, "/me/alerts")]
 
 
 def build_request_body(practice, **values):
@@ -70,8 +87,7 @@ def create_client(app, create_token):
     """Create a client with a new session of `user`. It starts no scheduled jobs."""
 
     def create(user=None, **options):
-        headers = {"Authorization": f"Bearer {create_token(user)}"} if user else {}
-        return TestClient(app, headers=headers, **options)
+        return TestClient(app, headers=build_headers(user and create_token(user)), **options)
 
     yield create
     app.state.database.engine.dispose()

@@ -1,8 +1,8 @@
 from datetime import date, datetime
-from typing import Annotated, Self
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, model_validator
+from pydantic import Field
 
 from sprechzeit.bookings.models import BookingParty, BookingStatus
 from sprechzeit.pagination import Page
@@ -102,24 +102,12 @@ class SlotRange(RequestSchema):
         default=None, description="Null matches all slots, and an empty string those without label"
     )
 
-    @model_validator(mode="after")
-    def validate_order(self) -> Self:
-        if self.end <= self.start:
-            raise ValueError(f"to ({self.end}) must be later than from ({self.start})")
-        return self
-
 
 class DateRange(RequestSchema):
     """Both dates are included."""
 
     first_day: CalendarDate = Field(alias="from")
     last_day: CalendarDate = Field(alias="to")
-
-    @model_validator(mode="after")
-    def validate_order(self) -> Self:
-        if self.last_day < self.first_day:
-            raise ValueError(f"to ({self.last_day}) must not be before from ({self.first_day})")
-        return self
 
 
 class CancellationResult(Schema):

@@ -1,6 +1,7 @@
 """Bookings. Every change to a practice's slots or bookings holds the lock of that practice."""
 
 from collections.abc import Sequence
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, delete, func, select, update
@@ -26,7 +27,7 @@ from sprechzeit.bookings.schemas import (
 )
 from sprechzeit.clock import get_now
 from sprechzeit.error_codes import ErrorCode
-from sprechzeit.errors import ConflictError, NotFoundError
+from sprechzeit.errors import ConflictError, InvalidInputError, NotFoundError
 from sprechzeit.pagination import PageRequest, fetch_page, load_page
 from sprechzeit.patients import RECORD_RETENTION, insert_record, require_same_values
 from sprechzeit.practices.models import Practice
@@ -39,6 +40,13 @@ MAX_UPCOMING_BOOKINGS = 5
 class SlotTakenError(ConflictError):
     def __init__(self, slot_id: UUID) -> None:
         super().__init__(ErrorCode.SLOT_TAKEN, f"the slot {slot_id} is no longer free")
+
+
+class EndBeforeStartError(InvalidInputError):
+    def __init__(self, start: date, end: date) -> None:
+        super().__init__(
+            ErrorCode.END_BEFORE_START, f"to ({end}) must not be before from ({start})", field="to"
+        )
 
 
 def match_upcoming(practice_id: UUID) -> ColumnElement[bool]:
@@ -160,6 +168,8 @@ def cancel_booking(
 def cancel_practice_bookings(
     session: Session, events: EventPublisher, practice_id: UUID, days: DateRange
 ) -> CancellationResult:
+    if days.last_day < days.first_day:
+        raise EndBeforeStartError(days.first_day, days.last_day)
     lock_practice(session, practice_id)
     condition = match_days(Booking.start, days.first_day, days.last_day)
     booking_count = cancel_bookings(session, events, practice_id, condition, BookingParty.PRACTICE)

@@ -19,7 +19,7 @@ from sprechzeit.bookings.schemas import (
     SlotCreate,
     SlotRange,
 )
-from sprechzeit.bookings.service import SlotTakenError, cancel_bookings
+from sprechzeit.bookings.service import EndBeforeStartError, SlotTakenError, cancel_bookings
 from sprechzeit.clock import PRACTICE_TIME_ZONE, get_now, get_today
 from sprechzeit.error_codes import ErrorCode
 from sprechzeit.errors import ConflictError, InvalidInputError, NotFoundError
@@ -123,6 +123,8 @@ def delete_slot(session: Session, events: EventPublisher, practice_id: UUID, slo
 
 
 def match_range(model: type[Slot | Booking], slot_range: SlotRange) -> ColumnElement[bool]:
+    if slot_range.end < slot_range.start:
+        raise EndBeforeStartError(slot_range.start, slot_range.end)
     has_label = true() if slot_range.label is None else model.label == slot_range.label
     return and_(model.start >= slot_range.start, model.start < slot_range.end, has_label)
 

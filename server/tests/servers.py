@@ -1,0 +1,160 @@
+"""Real servers on loopback: the SMTP inbox, the API in a thread, and the API in a process."""
+
+import asyncio
+import os
+import subprocess
+import sys
+import threading
+import time
+from contextlib import AsyncExitStack
+from pathlib import Path
+
+import httpx2
+import pytest
+import socketio
+import uvicorn
+
+from dev.inbox import HOST, Inbox, find_free_port
+
+TIMEOUT_SECONDS = 60
+POLL_INTERVAL_SECONDS = 0.02
+EXECUTABLE = Path(sys.executable).with_name("sprechzeit")
+
+
+def wait_until(condition):
+    deadline = time.monotonic() + TIMEOUT_SECONDS
+    while not condition():
+        assert time.monotonic() < deadline, f"condition was false for {TIMEOUT_SECONDS} s"
+        time.sleep(POLL_INTERVAL_SECONDS)
+
+
+def build_headers(token):
+    return {"Authorization": f"Bearer {token}"} if token else {}
+
+
+class ServerProcess:
+    """`sprechzeit serve` with the test's settings. Its output goes to `log_path`."""
+
+    def __init__(self, settings):
+        self.port = find_free_port()
+        self.url = f"http://{HOST}:{self.port}"
+        self.log_path = settings.data_directory.parent / f"server-{self.port}.log"
+        self.environment = os.environ | {
+            f"SPRECHZEIT_{name.upper()}": "" if value is None else str(value)
+            for name, value in settings
+        }
+
+    def start(self):
+        with self.log_path.open("a") as log:
+            command = [EXECUTABLE, "serve", "--port", str(self.port)]
+            self.process = subprocess.Popen(command, env=self.environment, stdout=log, stderr=log)
+        wait_until(self.is_healthy)
+
+    def is_healthy(self):
+        assert self.process.poll() is None, self.log_path.read_text()
+        try:
+            return httpx2.get(f"{self.url}/health", trust_env=False).is_success
+        except httpx2.TransportError:
+            return False
+
+    def kill(self):
+        self.process.kill()
+        self.process.wait()
+
+
+class SocketClient(socketio.AsyncClient):
+    """Records each event as (name, payload)."""
+
+    def __init__(self):
+        super().__init__(reconnection=False, handle_sigint=False)
+        self.events = []
+        self.on("*", lambda name, payload: self.events.append((name, payload)))
+        self.on("connect_error", lambda data: self.events.append(("connect_error", data)))
+
+    def list_payloads(self, event_name):
+        return [payload for name, payload in self.events if name == event_name]
+
+    async def wait_for_event(self, event_name):
+        await asyncio.to_thread(wait_until, lambda: self.list_payloads(event_name))
+        return self.list_payloads(event_name)[0]
+
+    async def wait_for_disconnect(self):
+        await asyncio.to_thread(wait_until, lambda: not self.connected)
+
+    async def join_practices(self, *practice_ids):
+        return await self.call("practice:join", {"practiceIds": list(map(str, practice_ids))})
+
+
+@pytest.fixture
+def anyio_backend():
+    return "asyncio"
+
+
+@pytest.fixture
+def inbox(settings):
+    with Inbox() as inbox:
+        settings.smtp_host, settings.smtp_port, settings.smtp_security = HOST, inbox.port, "none"
+        yield inbox
+
+
+@pytest.fixture
+def server_url(app):
+    """The address of `app`, which runs in a thread with its scheduled jobs."""
+    port = find_free_port()
+    server = uvicorn.Server(uvicorn.Config(app, HOST, port, log_config=None))
+    thread = threading.Thread(target=server.run)
+    thread.start()
+    wait_until(lambda: server.started)
+    yield f"http://{HOST}:{port}"
+    server.should_exit = True
+    thread.join()
+
+
+@pytest.fixture
+def start_server(settings):
+    servers = []
+
+    def start():
+        server = ServerProcess(settings)
+        servers.append(server)
+        server.start()
+        return server
+
+    yield start
+    for server in servers:
+        server.kill()
+
+
+@pytest.fixture
+async def create_async_client(app):
+    """Create a client for the server at `url`, or one that calls `app` in the test's loop."""
+    async with AsyncExitStack() as stack:
+
+        def create(token=None, url=None):
+            client = httpx2.AsyncClient(
+                transport=None if url else httpx2.ASGITransport(app),
+                base_url=url or "http://testserver",
+                headers=build_headers(token),
+                timeout=TIMEOUT_SECONDS,
+                trust_env=False,
+            )
+            stack.push_async_callback(client.aclose)
+            return client
+
+        yield create
+    app.state.database.engine.dispose()
+
+
+@pytest.fixture
+async def connect_socket():
+    async with AsyncExitStack() as stack:
+
+        async def connect(url, token=None, client=None):
+            client = client or SocketClient()
+            stack.push_async_callback(client.disconnect)
+            await client.connect(
+                url, auth={"token": token}, transports=["websocket"], wait_timeout=TIMEOUT_SECONDS
+            )
+            return client
+
+        yield connect

@@ -1,0 +1,90 @@
+import pytest
+
+from sprechzeit.staff.invitations import MAX_OPEN_INVITATIONS
+from tests.factories import advance_clock, get_error, list_alert_kinds, list_items
+
+
+@pytest.fixture
+def path(practice):
+    return f"/practices/{practice.id}/staff"
+
+
+@pytest.fixture
+def invite_colleague(staff_client, inbox, path):
+    return lambda email: staff_client.post(f"{path}/invitations", json={"email": email})
+
+
+@pytest.fixture
+def invitation(invite_colleague, patient):
+    return invite_colleague(patient.email).json()
+
+
+def test_invitation_is_mailed_and_shown_in_the_app(invitation, inbox, practice, patient_client):
+    assert practice.name in inbox.list_mails(invitation["email"])[0].body
+    assert list_items(patient_client, "/me/invitations") == [invitation]
+    assert list_alert_kinds(patient_client) == ["invitation"]
+
+
+def test_practice_name_stays_out_of_the_mail_headers(session, invite_colleague, practice, inbox):
+    practice.name = "Praxis {days}\r\nBcc: other@example.org"
+    session.commit()
+
+    invite_colleague("ben@example.org")
+
+    assert [mail.to for mail in inbox.mails] == ["ben@example.org"]
+
+
+def test_invitation_grants_nothing_before_it_is_accepted(invitation, patient_client, path):
+    assert patient_client.get(path).status_code == 403
+
+
+def test_accepting_joins_the_team(invitation, patient, staff, patient_client, path):
+    patient_client.post(f"/me/invitations/{invitation['id']}/accept")
+
+    team = patient_client.get(path).json()
+    assert [member["email"] for member in team["members"]] == [patient.email, staff.email]
+    assert team["invitations"] == []
+
+
+def test_declining_removes_the_invitation(invitation, patient_client, staff_client, path):
+    patient_client.delete(f"/me/invitations/{invitation['id']}")
+
+    assert staff_client.get(path).json()["invitations"] == []
+
+
+def test_revoked_invitation_cannot_be_accepted(invitation, patient_client, staff_client, path):
+    staff_client.delete(f"{path}/invitations/{invitation['id']}")
+
+    assert patient_client.post(f"/me/invitations/{invitation['id']}/accept").status_code == 404
+
+
+def test_expired_invitation_cannot_be_accepted(invitation, patient_client, time_machine):
+    advance_clock(time_machine, days=15)
+
+    assert patient_client.post(f"/me/invitations/{invitation['id']}/accept").status_code == 404
+
+
+def test_staff_of_another_practice_cannot_accept(
+    invite_colleague, create_user, create_practice, create_client
+):
+    user = create_user(create_practice())
+    invitation = invite_colleague(user.email).json()
+
+    response = create_client(user).post(f"/me/invitations/{invitation['id']}/accept")
+
+    assert get_error(response) == (409, "already_staff")
+
+
+def test_member_cannot_be_invited(invite_colleague, staff):
+    assert get_error(invite_colleague(staff.email)) == (409, "already_staff")
+
+
+def test_address_cannot_be_invited_twice(invite_colleague, invitation):
+    assert get_error(invite_colleague(invitation["email"].upper())) == (409, "already_invited")
+
+
+def test_open_invitations_are_limited(invite_colleague):
+    for index in range(MAX_OPEN_INVITATIONS):
+        invite_colleague(f"colleague{index}@example.org")
+
+    assert get_error(invite_colleague("ben@example.org")) == (409, "invitation_limit_reached")
