@@ -9,6 +9,8 @@ from fastapi.middleware.cors import CORSMiddleware
 from sqlalchemy import select
 
 from dev.demo_practices import seed_practices
+from dev.demo_reception import seed_reception
+from dev.inbox import Inbox, create_inbox_router
 from sprechzeit.main import create_app, run_server
 from sprechzeit.migrations import upgrade_database
 from sprechzeit.practices.models import Practice
@@ -34,15 +36,19 @@ def main() -> None:
     if arguments.start_time:
         time_machine.travel(arguments.start_time.astimezone(UTC).timestamp(), tick=True).start()
 
-    # The demo data must not reach a database that the environment names.
+    inbox = Inbox()
+    # The demo data must not reach a database or mail server that the environment names.
     settings = Settings(data_directory=arguments.data_directory, database_url=None, redis_url=None)
+    inbox.redirect_mail(settings)
     upgrade_database(settings)
     app = create_app(settings)
     with app.state.database.create_session() as session:
         if session.scalar(select(Practice.key).limit(1)) is None:
             seed_practices(session)
+            seed_reception(session, settings.uploads_directory)
             session.commit()
 
+    app.include_router(create_inbox_router(inbox))
     app.add_middleware(
         CORSMiddleware,
         allow_origin_regex=LOCAL_ORIGINS,
@@ -50,7 +56,8 @@ def main() -> None:
         allow_headers=["*"],
         expose_headers=["ETag", "Retry-After"],
     )
-    run_server(app, arguments.host, arguments.port)
+    with inbox:
+        run_server(app, arguments.host, arguments.port)
 
 
 if __name__ == "__main__":

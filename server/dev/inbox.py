@@ -11,6 +11,7 @@ from aiosmtpd.smtp import SMTP, Envelope, Session
 from fastapi import APIRouter
 
 from sprechzeit.schemas import Schema
+from sprechzeit.settings import Settings
 
 HOST = "127.0.0.1"
 MAX_MAIL_COUNT = 1000
@@ -53,6 +54,10 @@ class Inbox:
             self.mails.appendleft(mail)
             print(f"Mail to {mail.to}: {mail.code or mail.subject}", flush=True)
         return "250 OK"
+
+    def redirect_mail(self, settings: Settings) -> None:
+        settings.smtp_host, settings.smtp_port, settings.smtp_security = HOST, self.port, "none"
+        settings.smtp_username = None
 
     def list_mails(self, recipient: str | None = None) -> list[ReceivedMail]:
         """Return the mails to `recipient`, or all mails, newest first."""

@@ -93,7 +93,7 @@ def anyio_backend():
 @pytest.fixture
 def inbox(settings):
     with Inbox() as inbox:
-        settings.smtp_host, settings.smtp_port, settings.smtp_security = HOST, inbox.port, "none"
+        inbox.redirect_mail(settings)
         yield inbox
 
 

@@ -16,7 +16,11 @@ def test_request_reaches_the_inbox_as_typed(practice, patient, patient_client, s
     patient_client.post("/requests", json=body)
 
     [request] = list_items(staff_client, f"/practices/{practice.id}/requests")
-    expected = body | {"status": "sent", "patientEmail": patient.email, "practiceName": practice.name}
+    expected = body | {
+        "status": "sent",
+        "patientEmail": patient.email,
+        "practiceName": practice.name,
+    }
     assert {name: request[name] for name in expected} == expected
 
 

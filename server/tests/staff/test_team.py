@@ -68,7 +68,10 @@ def test_add_staff_links_an_existing_account(practice, patient, patient_client, 
 def test_add_staff_refuses_staff_of_another_practice(staff, create_practice, run_command):
     result = run_command("add-staff", staff.email, "--practice-id", create_practice().id)
 
-    assert (result.exit_code, result.stderr) == (1, "Error: the user is staff of another practice\n")
+    assert (result.exit_code, result.stderr) == (
+        1,
+        "Error: the user is staff of another practice\n",
+    )
 
 
 @pytest.mark.parametrize(
