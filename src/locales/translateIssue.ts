@@ -2,6 +2,11 @@ import type { core } from 'zod';
 import type { ValidationMessage } from '../shared/domain/validationMessage';
 import { i18n } from './i18n';
 
+const FORMAT_MESSAGE_KEYS: Record<string, ValidationMessage['messageKey']> = {
+  email: 'common.validation.email',
+  date: 'common.validation.date',
+};
+
 function getValidationMessage(issue: core.$ZodRawIssue): ValidationMessage {
   switch (issue.code) {
     case 'custom':
@@ -24,10 +29,7 @@ function getValidationMessage(issue: core.$ZodRawIssue): ValidationMessage {
       if (issue.input === '') {
         return { messageKey: 'common.validation.required' };
       }
-      if (issue.format === 'email' || issue.format === 'date') {
-        return { messageKey: `common.validation.${issue.format}` };
-      }
-      return { messageKey: 'common.validation.invalid' };
+      return { messageKey: FORMAT_MESSAGE_KEYS[issue.format] ?? 'common.validation.invalid' };
     default:
       return {
         messageKey:

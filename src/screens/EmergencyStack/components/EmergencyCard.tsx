@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { CallButton } from '../../../components/common/CallButton';
+import { Card } from '../../../components/common/Card';
+import { Column } from '../../../components/common/Column';
+import { Divider } from '../../../components/common/Divider';
+import { Row } from '../../../components/common/Row';
+import { Text } from '../../../components/common/Text';
+import { useNow } from '../../../hooks/useNow';
+import { getLocalDate } from '../../../shared/domain/calendarDate';
+import { isMedicationCurrent } from '../../../shared/domain/diary/medication';
+import type { Profile } from '../../../shared/domain/diary/profile';
+import { selectProfileRecords } from '../../../shared/redux/diary/selectors';
+import { useAppSelector } from '../../../shared/redux/hooks';
+import { spacing } from '../../../styles/tokens';
+import { EmergencyCardHeader } from './EmergencyCardHeader';
+import { EmergencyCardSection } from './EmergencyCardSection';
+
+export function EmergencyCard({ profile }: { profile: Profile }): ReactElement {
+  const { t } = useTranslation();
+  const today = getLocalDate(useNow());
+  const contacts = useAppSelector(state => selectProfileRecords(state, 'contacts', profile.id));
+  const medications = useAppSelector(state =>
+    selectProfileRecords(state, 'medications', profile.id),
+  ).filter(medication => isMedicationCurrent(medication, today));
+  return (
+    <Card style={styles.card}>
+      <EmergencyCardHeader profile={profile} today={today} />
+      <Column gap="lg" style={styles.body}>
+        <EmergencyCardSection
+          title={t('emergency.card.allergies')}
+          isEmpty={!profile.allergies}
+          isWarning
+        >
+          <Text variant="emergency" weight="bold" color="danger">
+            {profile.allergies}
+          </Text>
+        </EmergencyCardSection>
+        <EmergencyCardSection title={t('emergency.card.conditions')} isEmpty={!profile.conditions}>
+          <Text variant="emergency" weight="semibold">
+            {profile.conditions}
+          </Text>
+        </EmergencyCardSection>
+        <EmergencyCardSection
+          title={t('emergency.card.medications')}
+          isEmpty={medications.length === 0}
+        >
+          {medications.map(medication => (
+            <Column key={medication.id}>
+              <Text variant="emergency" weight="semibold">
+                {`${medication.name} ${medication.dose}`.trim()}
+              </Text>
+              <Text variant="screenTitle" weight="regular" color="textMuted">
+                {medication.schedule}
+              </Text>
+            </Column>
+          ))}
+        </EmergencyCardSection>
+        <Divider />
+        <EmergencyCardSection title={t('emergency.card.contacts')} isEmpty={contacts.length === 0}>
+          {contacts.map(({ id, name, relation, phone }) => (
+            <Row key={id} wrap justify="space-between">
+              <Column style={styles.contact}>
+                <Text variant="emergency" weight="semibold">
+                  {name}
+                </Text>
+                <Text variant="screenTitle" weight="regular" color="textMuted">
+                  {[relation, phone].filter(Boolean).join(' · ')}
+                </Text>
+              </Column>
+              <CallButton name={name} phoneNumber={phone} variant="filled" />
+            </Row>
+          ))}
+        </EmergencyCardSection>
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0 },
+  body: { padding: spacing.lg },
+  contact: { flexGrow: 1, width: '82%' },
+});
