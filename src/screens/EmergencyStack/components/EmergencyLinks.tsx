@@ -7,6 +7,7 @@ import { IconCircle } from '../../../components/common/IconCircle';
 import { ListCard } from '../../../components/common/ListCard';
 import { ListRow } from '../../../components/common/ListRow';
 import { getProfileName } from '../../../shared/domain/diary/profile';
+import { selectIsEmergencyCardHidden } from '../../../shared/redux/appLock/selectors';
 import { selectCurrentProfile, selectProfileRecords } from '../../../shared/redux/diary/selectors';
 import { useAppSelector } from '../../../shared/redux/hooks';
 
@@ -16,26 +17,32 @@ export function EmergencyLinks(): ReactElement {
   const navigation = useNavigation();
   const profile = useAppSelector(selectCurrentProfile);
   const contacts = useAppSelector(state => selectProfileRecords(state, 'contacts', profile.id));
+  const isHidden = useAppSelector(selectIsEmergencyCardHidden);
   return (
     <ListCard>
       <ListRow
         leading={<IconCircle icon="id-card" tone="danger" />}
         title={t('emergency.card.title')}
         titleWeight="bold"
-        subtitle={t('emergency.card.summary', { name: getProfileName(profile, t) })}
+        subtitle={
+          isHidden
+            ? t('emergency.card.locked')
+            : t('emergency.card.summary', { name: getProfileName(profile, t) })
+        }
         onPress={() => navigation.navigate('EmergencyCard')}
       />
-      {contacts.map(contact => (
-        <ListRow
-          key={contact.id}
-          leading={<Avatar name={contact.name} />}
-          title={contact.name}
-          titleWeight="bold"
-          subtitle={contact.relation}
-          trailing={<CallButton name={contact.name} phoneNumber={contact.phone} />}
-        />
-      ))}
-      {contacts.length === 0 && (
+      {!isHidden &&
+        contacts.map(contact => (
+          <ListRow
+            key={contact.id}
+            leading={<Avatar name={contact.name} />}
+            title={contact.name}
+            titleWeight="bold"
+            subtitle={contact.relation}
+            trailing={<CallButton name={contact.name} phoneNumber={contact.phone} />}
+          />
+        ))}
+      {!isHidden && contacts.length === 0 && (
         <ListRow
           leading={<IconCircle icon="person-add" tone="accent" />}
           title={t('emergency.addContact')}

@@ -12,16 +12,16 @@ import { useContactActions } from '../../../hooks/useContactActions';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useNow } from '../../../hooks/useNow';
-import type { OpenPractice } from '../../../services/api/generated/api.schemas';
 import type { OpenStatus } from '../../../shared/domain/practice/openStatus';
-import { formatAddress, getSpecialtyLabel } from '../../../shared/domain/practice/provider';
+import {
+  formatAddress,
+  getSpecialtyLabel,
+  type ContactDetails,
+} from '../../../shared/domain/practice/provider';
 import { spacing } from '../../../styles/tokens';
 
 interface OpenPracticeRowProps {
-  details: Pick<
-    OpenPractice,
-    'name' | 'kind' | 'specialty' | 'specialtyEn' | 'phone' | 'street' | 'postalCode' | 'town'
-  >;
+  details: ContactDetails;
   status: OpenStatus;
   distanceKm?: number | null;
   onPress: () => void;
@@ -39,7 +39,7 @@ export function OpenPracticeRow({
   const isNarrow = useIsNarrow();
   const { openRoute } = useContactActions();
   const { name, kind, phone, street } = details;
-  const place =
+  const locationText =
     distanceKm == null ? street : `${formatter.formatNumber(Math.max(distanceKm, 0.1), 1)}\u00a0km`;
   const buttons = (
     <Row>
@@ -64,7 +64,7 @@ export function OpenPracticeRow({
         onPress={onPress}
       >
         <Text variant="secondary" color="textMuted">
-          {place !== '' && `${place} · `}
+          {locationText !== '' && `${locationText} · `}
           <Text variant="label" weight="bold" color="success">
             {describeNextChange(status, now, formatter)}
           </Text>

@@ -9,13 +9,11 @@ interface SpecialtyFilterProps {
   onChange: (specialtyId: string | undefined) => void;
 }
 
-const MAX_PAGE_SIZE = 100;
-
 /** The catalogue lists the specialties that are most needed in an emergency first. */
 export function SpecialtyFilter({ value, onChange }: SpecialtyFilterProps): ReactElement | null {
   const { t } = useTranslation();
   const { language } = useFormatter();
-  const { data } = useListSpecialties({ limit: MAX_PAGE_SIZE }, { query: { staleTime: Infinity } });
+  const { data } = useListSpecialties({ query: { staleTime: Infinity } });
   if (data === undefined) {
     return null;
   }

@@ -14,6 +14,11 @@ export function AboutSection(): ReactElement {
       <SectionHeader title={t('more.appName')} />
       <ListCard>
         <ListRow
+          leading={<Icon name="star-outline" size={22} />}
+          title={t('more.rateApp')}
+          onPress={() => navigation.navigate('AppFeedback')}
+        />
+        <ListRow
           leading={<Icon name="shield-checkmark-outline" size={22} />}
           title={t('more.privacy.title')}
           onPress={() => navigation.navigate('Privacy')}
