@@ -1,3 +1,4 @@
+import gc
 from typing import Annotated
 
 import typer
@@ -15,6 +16,12 @@ app = typer.Typer(
     add_completion=False,
     pretty_exceptions_enable=False,
 )
+
+
+@app.callback()
+def freeze_loaded_objects() -> None:
+    # Otherwise each full garbage collection pauses to traverse the imported libraries.
+    gc.freeze()
 
 
 @app.command("migrate")

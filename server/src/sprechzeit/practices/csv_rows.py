@@ -1,12 +1,13 @@
 """Turns the cells of an import row into the values of a `Practice`."""
 
 import re
+from calendar import SUNDAY
 from typing import Annotated, Any
 
 from pydantic import ConfigDict, Field, ValidationError
 
 from sprechzeit.practices.csv_table import WEEKDAY_COLUMNS, ImportFileError
-from sprechzeit.practices.hours_text import HoursTextError, parse_weekly_hours, split_ranges
+from sprechzeit.practices.hours_text import HoursTextError, parse_day, parse_weekly_hours
 from sprechzeit.practices.staff_schemas import PracticeFields
 
 ATTRIBUTES_BY_FEATURE = {
@@ -69,7 +70,7 @@ def parse_hours(line_number: int, cells: dict[str, str]) -> dict[str, Any]:
         hours = parse_weekly_hours(day_texts)
     except HoursTextError as error:
         raise CellError(line_number, WEEKDAY_COLUMNS[error.weekday_index], str(error)) from error
-    return {"hours": hours, "open_on_public_holidays": bool(split_ranges(day_texts[-1]))}
+    return {"hours": hours, "open_on_public_holidays": bool(parse_day(SUNDAY, day_texts[SUNDAY]))}
 
 
 def parse_features(line_number: int, text: str) -> dict[str, bool]:

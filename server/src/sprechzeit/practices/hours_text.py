@@ -19,7 +19,6 @@ class HoursTextError(ValueError):
         self.weekday_index = weekday_index
 
 
-@lru_cache(maxsize=4096)
 def parse_range(text: str) -> tuple[int, int] | None:
     """Return (opens, closes) in minutes, or None if `text` is not a time range."""
     match = TIME_RANGE.fullmatch(text)
@@ -32,21 +31,23 @@ def parse_range(text: str) -> tuple[int, int] | None:
     return (opens, closes) if is_valid else None
 
 
-def split_ranges(day_text: str) -> list[str]:
-    parts = (part.strip() for part in RANGE_SEPARATOR.split(day_text.lower()))
-    return [part for part in parts if part not in CLOSED_WORDS]
+@lru_cache(maxsize=4096)
+def parse_day(weekday_index: int, day_text: str) -> tuple[tuple[int, int], ...]:
+    ranges = []
+    for part in map(str.strip, RANGE_SEPARATOR.split(day_text.lower())):
+        if time_range := parse_range(part):
+            ranges.append(time_range)
+        elif part not in CLOSED_WORDS:
+            message = f"expected a range such as 08:00-12:00, got {part[:40]!r}"
+            raise HoursTextError(weekday_index, message)
+    return tuple(ranges)
 
 
 def parse_weekly_hours(day_texts: Sequence[str]) -> WeeklyHours:
     """Parse seven texts from Monday. A range that crosses midnight is split over two days."""
     days: list[list[list[int]]] = [[] for _ in day_texts]
     for index, day_text in enumerate(day_texts):
-        for range_text in split_ranges(day_text):
-            time_range = parse_range(range_text)
-            if time_range is None:
-                message = f"expected a range such as 08:00-12:00, got {range_text[:40]!r}"
-                raise HoursTextError(index, message)
-            opens, closes = time_range
+        for opens, closes in parse_day(index, day_text):
             if closes < opens:
                 days[(index + 1) % 7].append([0, closes])
                 closes = MINUTES_PER_DAY

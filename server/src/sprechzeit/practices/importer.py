@@ -1,9 +1,9 @@
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from itertools import islice
 from typing import Any
 
-from sqlalchemy import select
+from sqlalchemy import insert, select
 from sqlalchemy.orm import Session
 
 from sprechzeit.practices.csv_rows import CellError, parse_row
@@ -11,6 +11,8 @@ from sprechzeit.practices.csv_table import CsvTable, ImportFileError
 from sprechzeit.practices.indexing import index_practices, index_towns
 from sprechzeit.practices.models import Practice
 from sprechzeit.practices.service import STAFF_COUNT
+from sprechzeit.practices.specialties import get_specialty_key
+from sprechzeit.practices.text import build_match_key
 from sprechzeit.practices.trigram_index import optimize_index
 
 BATCH_SIZE = 1000
@@ -48,6 +50,17 @@ def validate_table(table: CsvTable) -> int:
     return row_count
 
 
+def insert_practices(session: Session, rows: list[dict[str, Any]]) -> Sequence[Practice]:
+    """Insert in bulk, which is faster than `session.add` but skips the model's validators."""
+    if not rows:
+        return []
+    for row in rows:
+        row["town_key"] = build_match_key(row["town"])
+        row["specialty_key"] = get_specialty_key(row.get("specialty", ""))
+    statement = insert(Practice).returning(Practice).execution_options(render_nulls=True)
+    return session.scalars(statement, rows).all()
+
+
 def import_batch(session: Session, rows: list[dict[str, Any]], counts: ImportCounts) -> None:
     references = [row["reference"] for row in rows if row["reference"]]
     matches = session.execute(
@@ -55,11 +68,11 @@ def import_batch(session: Session, rows: list[dict[str, Any]], counts: ImportCou
     )
     existing = {practice.reference: (practice, staff_count) for practice, staff_count in matches}
 
-    changed_practices = []
+    new_rows, changed_practices = [], []
     for row in rows:
         practice, staff_count = existing.get(row["reference"], (None, 0))
         if practice is None:
-            changed_practices.append(Practice(**row))
+            new_rows.append(row)
             counts.created += 1
         elif staff_count:
             counts.owned_by_staff += 1
@@ -69,8 +82,7 @@ def import_batch(session: Session, rows: list[dict[str, Any]], counts: ImportCou
             practice.set_values(row)
             changed_practices.append(practice)
             counts.updated += 1
-    session.add_all(changed_practices)
-    index_practices(session, changed_practices)
+    index_practices(session, [*changed_practices, *insert_practices(session, new_rows)])
     session.expunge_all()
 
 

@@ -36,8 +36,12 @@ def index_towns(session: Session, town_keys: Collection[str] | None = None) -> N
         select_towns = select_towns.where(Town.key.in_(town_keys))
         select_aggregates = select_aggregates.where(Practice.town_key.in_(town_keys))
 
-    stale_towns = set(session.scalars(select_towns))
+    stale_towns = {(town.key, town.state): town for town in session.scalars(select_towns)}
     for aggregates in session.execute(select_aggregates).all():
-        stale_towns.discard(session.merge(Town(**aggregates._asdict())))
-    for town in stale_towns:
+        town = Town(**aggregates._asdict())
+        if stale_towns.pop((town.key, town.state), None):
+            session.merge(town)
+        else:
+            session.add(town)
+    for town in stale_towns.values():
         session.delete(town)

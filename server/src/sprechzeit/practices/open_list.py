@@ -1,5 +1,6 @@
 """The practices that are open at an instant, by distance or by town."""
 
+from calendar import SATURDAY
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
 from datetime import datetime
@@ -22,7 +23,6 @@ from sprechzeit.practices.towns import build_town_condition
 
 SEARCH_RADII_KM = (1, 5, 25, 100)
 UNLISTED_KINDS = (PracticeKind.INSURER, PracticeKind.SELFHELP)
-SATURDAY_INDEX = 5
 
 OPEN_CONDITIONS = (
     OpenBlock.time_block == bindparam("time_block"),
@@ -62,7 +62,7 @@ IS_OPEN = exists().where(OpenBlock.practice_key == Practice.key, *OPEN_CONDITION
 
 def get_time_block(weekday_index: int, minute: int) -> int:
     """Number the hours from 0 on working days and from 24 at the weekend, when few are open."""
-    return minute // 60 + (24 if weekday_index >= SATURDAY_INDEX else 0)
+    return minute // 60 + (24 if weekday_index >= SATURDAY else 0)
 
 
 def build_open_blocks(practice: Practice) -> Iterator[dict[str, object]]:
