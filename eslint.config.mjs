@@ -46,6 +46,18 @@ const impureImports = {
   message: 'shared/domain holds pure rules, with no React and no I/O.',
 };
 
+// These pass the type check and work in Jest and the preview, but not on a phone.
+const hermesMessage = 'Hermes does not provide this.';
+const missingHermesGlobals = ['Buffer', 'TextDecoder', 'structuredClone', 'crypto'];
+const missingHermesIntl = [
+  'DisplayNames',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+];
+
 function restrictImports(files, patterns) {
   return {
     files,
@@ -80,6 +92,24 @@ export default defineConfig(
     files: ['**/*.{js,mjs}', ...testFiles],
     languageOptions: { globals: { ...globals.node, ...globals.jest, setTimeZone: 'readonly' } },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: ['src/**'],
+    ignores: testFiles,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...missingHermesGlobals.map(name => ({ name, message: hermesMessage })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...missingHermesIntl.map(property => ({
+          object: 'Intl',
+          property,
+          message: hermesMessage,
+        })),
+      ],
+    },
   },
   restrictImports(['src/**'], [developmentImports, nativeImports]),
   restrictImports(['src/services/native/**'], [developmentImports]),

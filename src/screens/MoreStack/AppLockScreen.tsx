@@ -82,7 +82,7 @@ export function AppLockScreen(): ReactElement {
           </ListCard>
         </>
       )}
-      <Footnote icon="eye-off-outline" text={t('lock.settings.appSwitcher')} />
+      <Footnote text={t('lock.settings.appSwitcher')} />
     </Screen>
   );
 }
