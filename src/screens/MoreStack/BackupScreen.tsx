@@ -9,7 +9,7 @@ import { Screen } from '../../components/common/Screen';
 import { useNow } from '../../hooks/useNow';
 import { selectIsBackupDue } from '../../shared/redux/diary/backupSelectors';
 import { useAppSelector } from '../../shared/redux/hooks';
-import { InfoCard } from './components/InfoCard';
+import { InfoCard } from '../../components/common/InfoCard';
 
 export function BackupScreen(): ReactElement {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components/common/ListCard';
 import { Screen } from '../../components/common/Screen';
-import { InfoCard } from './components/InfoCard';
+import { InfoCard } from '../../components/common/InfoCard';
 import { LegalNoticeRow } from './components/LegalNoticeRow';
 
 const TOPICS = [

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Card } from '../../../components/common/Card';
-import type { IconName } from '../../../components/common/Icon';
-import { IconCircle } from '../../../components/common/IconCircle';
-import { Row } from '../../../components/common/Row';
-import { Text } from '../../../components/common/Text';
-import { useIsNarrow } from '../../../hooks/useIsNarrow';
+import { Card } from './Card';
+import type { IconName } from './Icon';
+import { IconCircle } from './IconCircle';
+import { Row } from './Row';
+import { Text } from './Text';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 
 interface InfoCardProps {
   icon: IconName;
