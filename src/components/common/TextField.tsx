@@ -13,6 +13,8 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
   /** Shows a counter. Unlike `maxLength`, it does not cut off pasted text. */
   characterLimit?: number;
   isLarge?: boolean;
+  /** Marks the input when its error is shown elsewhere. */
+  isInvalid?: boolean;
 }
 
 export function TextField({
@@ -24,6 +26,7 @@ export function TextField({
   trailing,
   characterLimit,
   isLarge = false,
+  isInvalid = !!error,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useInputStyles();
@@ -32,7 +35,7 @@ export function TextField({
   const characterCount = inputProps.value?.length ?? 0;
   return (
     <Field label={label} isOptional={isOptional} hint={hint} error={error}>
-      <View style={[styles.box, isFocused && !error && styles.focused, !!error && styles.invalid]}>
+      <View style={[styles.box, isFocused && !isInvalid && styles.focused, isInvalid && styles.invalid]}>
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}

@@ -15,7 +15,7 @@ export function showToast(message: string, action?: ToastAction): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-export function showErrorToast(message: string): void {
-  Toast.show({ type: 'error', text1: message, props: {}, visibilityTime: LONG_DURATION_MS });
+export function showErrorToast(message: string, action?: ToastAction): void {
+  Toast.show({ type: 'error', text1: message, props: { action }, visibilityTime: LONG_DURATION_MS });
   AccessibilityInfo.announceForAccessibility(message);
 }

@@ -31,3 +31,13 @@ export function getDueStatus(nextDue: CalendarDate, today: CalendarDate): DueSta
   }
   return countDaysBetween(today, nextDue) <= DUE_SOON_DAY_COUNT ? 'dueSoon' : 'dueLater';
 }
+
+/** Returns the pending vaccinations that are overdue or due soon, earliest due first. */
+export function listDueVaccinations(
+  vaccinations: readonly Vaccination[],
+  today: CalendarDate,
+): PendingVaccination[] {
+  return listPendingVaccinations(vaccinations).filter(
+    ({ nextDue }) => getDueStatus(nextDue, today) !== 'dueLater',
+  );
+}

@@ -54,6 +54,13 @@ export function filterSamples(samples: readonly Sample[], period: Period): Sampl
   return samples.filter(({ timeMs }) => timeMs >= startMs && timeMs < endMs);
 }
 
+/** Returns the shortest range, from a month up, that contains the latest of `samples`. */
+export function findDefaultRange(samples: readonly Sample[], today: CalendarDate): ChartRange {
+  const containsLatest = (range: ChartRange): boolean =>
+    filterSamples(samples.slice(-1), getRangePeriod(range, samples, today)).length > 0;
+  return (['month', 'year'] as const).find(containsLatest) ?? 'all';
+}
+
 export function findNearestSample(samples: readonly Sample[], timeMs: number): Sample | undefined {
   let nearest = samples[0];
   for (const sample of samples) {

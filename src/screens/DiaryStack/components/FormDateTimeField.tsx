@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { DateTimeField } from '../../../components/common/DateTimeField';
+import type { FieldProps } from '../../../components/common/Field';
+import type { ControlledFieldProps } from '../../../components/common/FormTextField';
+
+export function FormDateTimeField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: ControlledFieldProps<Values, Output> & FieldProps): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <DateTimeField
+      {...props}
+      value={field.value}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { Chip } from '../../../components/common/Chip';
+import type { Option } from '../../../components/common/option';
+import { Row } from '../../../components/common/Row';
+
+interface SuggestionChipsProps {
+  options: Option<string>[];
+  onSelect: (value: string) => void;
+}
+
+/** Shortcuts that fill the field above them. */
+export function SuggestionChips({ options, onSelect }: SuggestionChipsProps): ReactElement {
+  return (
+    <Row wrap>
+      {options.map(({ value, label }) => (
+        <Chip key={value} role="button" label={label} onPress={() => onSelect(value)} />
+      ))}
+    </Row>
+  );
+}

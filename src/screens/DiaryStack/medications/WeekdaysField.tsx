@@ -1,0 +1,60 @@
+import { useState, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../../components/common/Chip';
+import { Column } from '../../../components/common/Column';
+import { Field } from '../../../components/common/Field';
+import { Row } from '../../../components/common/Row';
+import { SegmentedControl } from '../../../components/common/SegmentedControl';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { ALL_WEEKDAYS } from '../../../shared/domain/diary/medication';
+import type { MedicationFormValues } from './medicationForm';
+
+export function WeekdaysField(): ReactElement {
+  const { t } = useTranslation();
+  const { formatWeekday } = useFormatter();
+  const { field, fieldState } = useController<MedicationFormValues, 'weekdays'>({
+    name: 'weekdays',
+  });
+  const weekdays = field.value;
+  const [isDaily, setIsDaily] = useState(weekdays.length === ALL_WEEKDAYS.length);
+
+  function toggleWeekday(weekday: number): void {
+    const isSelected = weekdays.includes(weekday);
+    field.onChange(isSelected ? weekdays.filter(day => day !== weekday) : [...weekdays, weekday]);
+  }
+
+  return (
+    <Field label={t('diary.medications.weekdays')} error={fieldState.error?.message}>
+      <Column gap="sm">
+        <SegmentedControl
+          label={t('diary.medications.weekdays')}
+          options={[
+            { value: true, label: t('diary.medications.everyDay') },
+            { value: false, label: t('diary.medications.certainDays') },
+          ]}
+          value={isDaily}
+          onChange={value => {
+            if (value !== isDaily) {
+              setIsDaily(value);
+              field.onChange(value ? ALL_WEEKDAYS : []);
+            }
+          }}
+        />
+        {!isDaily && (
+          <Row wrap>
+            {ALL_WEEKDAYS.map(weekday => (
+              <Chip
+                key={weekday}
+                role="checkbox"
+                label={formatWeekday(weekday, 'short')}
+                isSelected={weekdays.includes(weekday)}
+                onPress={() => toggleWeekday(weekday)}
+              />
+            ))}
+          </Row>
+        )}
+      </Column>
+    </Field>
+  );
+}
