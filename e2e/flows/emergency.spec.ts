@@ -1,0 +1,157 @@
+import { expect, test } from '../support/fixtures';
+import type { Phone } from '../support/Phone';
+
+async function searchTown(phone: Phone, text: string) {
+  await phone.pressButton('Enter a town');
+  await phone.page.getByRole('searchbox', { name: 'Town or postal code' }).fill(text);
+  await phone.pressButton('Show open practices');
+}
+
+test('calling 112 takes two taps from launch, offline', async ({ phone }) => {
+  await phone.launchApp({ isConnected: false });
+
+  await phone.openTab('Emergency');
+  await phone.pressButton('Call 112');
+
+  expect(await phone.getEvents()).toEqual([{ type: 'call', text: '112' }]);
+});
+
+test('the emergency card opens in two taps from launch, offline', async ({ phone }) => {
+  await phone.launchApp({ isConnected: false });
+  await phone.loadSampleData();
+  await phone.restartApp();
+
+  await phone.openTab('Emergency');
+  await phone.pressButton('Emergency card');
+
+  await expect(phone.getText(/Penicillin/)).toBeVisible();
+  await expect(phone.getText('Ramipril 5 mg')).toBeVisible();
+});
+
+test('empty fields of the emergency card read "Not recorded"', async ({ phone }) => {
+  await phone.launchApp();
+
+  await phone.openTab('Emergency');
+  await phone.pressButton('Emergency card');
+
+  await expect(phone.getText(/^Not recorded$/)).toHaveCount(5);
+});
+
+test('the emergency card leaves out a medication that has not started', async ({ phone }) => {
+  await phone.launchApp();
+  await phone.loadSampleData();
+  await phone.openTab('Emergency');
+  await phone.pressButton('Emergency card');
+  await expect(phone.getText('Ramipril 5 mg')).toBeVisible();
+
+  await phone.setTime('2010-01-11T10:00:00+01:00');
+
+  await expect(phone.getText('Ramipril 5 mg')).toBeHidden();
+});
+
+test(
+  'with location denied, a town lists its open practices',
+  { tag: '@acceptance-10' },
+  async ({ phone }) => {
+    await phone.launchApp({ promptAnswer: 'decline' });
+    await phone.openTab('Emergency');
+    await phone.pressButton('Near me');
+    await expect(phone.getText('Without your location')).toBeVisible();
+
+    await searchTown(phone, 'koeln');
+
+    await expect(phone.getText('Hausarztpraxis am Stadtpark')).toBeVisible();
+    await expect(phone.getText(/Kinderarztpraxis Sonnenhof|Physio Rheinufer|am Kanal/)).toHaveCount(
+      0,
+    );
+  },
+);
+
+test('opening the tab does not ask for the location', async ({ phone }) => {
+  await phone.launchApp();
+
+  await phone.openTab('Emergency');
+  await expect(phone.getButton('Near me')).toBeVisible();
+
+  expect(await phone.page.evaluate(() => window.preview.device.settings.locationPermission)).toBe(
+    'undetermined',
+  );
+});
+
+test('the position is rounded to three decimals before it is sent', async ({ phone }) => {
+  await phone.launchApp({ position: { lat: 50.941357, lng: 6.958807 } });
+  await phone.openTab('Emergency');
+  const request = phone.page.waitForRequest(/practices\/open/);
+
+  await phone.pressButton('Near me');
+
+  expect((await request).url()).toContain('lat=50.941&lng=6.959&');
+});
+
+test('open practices are listed nearest first', async ({ phone }) => {
+  await phone.launchApp();
+  await phone.openTab('Emergency');
+
+  await phone.pressButton('Near me');
+
+  const distanceLines = phone.getText(/^[\d.]+\skm/);
+  await expect(distanceLines.nth(2)).toBeVisible();
+  const distances = (await distanceLines.allTextContents()).map(parseFloat);
+  expect(distances).toEqual(distances.toSorted((first, second) => first - second));
+});
+
+test('an out-of-hours service stays in the list under a specialty filter', async ({ phone }) => {
+  await phone.launchApp({ time: '2027-01-17T02:00:00+01:00' });
+  await phone.openTab('Emergency');
+  await phone.pressButton('Near me');
+  await expect(phone.getText('Dom-Nacht-Apotheke')).toBeVisible();
+
+  await phone.selectOption('Paediatrics');
+
+  await expect(phone.getText('Dom-Nacht-Apotheke')).toBeHidden();
+  await expect(phone.getText('Bereitschaftspraxis Köln-Mitte')).toBeVisible();
+});
+
+test('a practice leaves the list when it closes, also offline', async ({ phone }) => {
+  await phone.launchApp();
+  await phone.openTab('Emergency');
+  await phone.pressButton('Near me');
+  await expect(phone.getText('Hausarztpraxis am Stadtpark')).toBeVisible();
+  await phone.updateDevice({ isConnected: false });
+
+  await phone.setTime('2027-01-11T12:01:00+01:00');
+
+  await expect(phone.getText('Hausarztpraxis am Stadtpark')).toBeHidden();
+  await expect(phone.getText('Praxis Nord')).toBeVisible();
+});
+
+test('"Show nearby" widens a postal code to the surrounding area', async ({ phone }) => {
+  await phone.launchApp();
+  await phone.openTab('Emergency');
+  await searchTown(phone, '50667');
+
+  await phone.pressButton('Show nearby');
+
+  await expect(phone.getText('Around Köln')).toBeVisible();
+  await expect(phone.getText('Praxis Nord')).toBeVisible();
+});
+
+test('an empty list points to 116 117', async ({ phone }) => {
+  await phone.launchApp();
+  await phone.openTab('Emergency');
+
+  await searchTown(phone, 'Nirgendwo');
+
+  await expect(phone.getText('No participating practice is open')).toBeVisible();
+  await expect(phone.getButton(/^Call 116 117$/)).toBeVisible();
+});
+
+test('a blocked location offers the system settings', async ({ phone }) => {
+  await phone.launchApp({ locationPermission: 'blocked' });
+  await phone.openTab('Emergency');
+
+  await phone.pressButton('Near me');
+  await phone.pressButton('Open settings');
+
+  expect(await phone.getEvents()).toEqual([{ type: 'systemSettings' }]);
+});
