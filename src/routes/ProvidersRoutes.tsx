@@ -1,3 +1,10 @@
+import { AddProviderScreen } from '../screens/ProvidersStack/AddProviderScreen';
+import { LinkProviderScreen } from '../screens/ProvidersStack/LinkProviderScreen';
+import { ProviderDetailScreen } from '../screens/ProvidersStack/ProviderDetailScreen';
+import { ProviderFormScreen } from '../screens/ProvidersStack/ProviderFormScreen';
+import { ProviderNewsScreen } from '../screens/ProvidersStack/ProviderNewsScreen';
+import { ProviderNotesScreen } from '../screens/ProvidersStack/ProviderNotesScreen';
+import { ReorderProvidersScreen } from '../screens/ProvidersStack/ReorderProvidersScreen';
 import { RootStack } from './rootStack';
 
 export type ProvidersParamList = {
@@ -12,4 +19,14 @@ export type ProvidersParamList = {
   ReorderProviders: undefined;
 };
 
-export const providersRoutes = <RootStack.Group>{null}</RootStack.Group>;
+export const providersRoutes = (
+  <RootStack.Group>
+    <RootStack.Screen name="AddProvider" component={AddProviderScreen} />
+    <RootStack.Screen name="LinkProvider" component={LinkProviderScreen} />
+    <RootStack.Screen name="ProviderDetail" component={ProviderDetailScreen} />
+    <RootStack.Screen name="ProviderForm" component={ProviderFormScreen} />
+    <RootStack.Screen name="ProviderNews" component={ProviderNewsScreen} />
+    <RootStack.Screen name="ProviderNotes" component={ProviderNotesScreen} />
+    <RootStack.Screen name="ReorderProviders" component={ReorderProvidersScreen} />
+  </RootStack.Group>
+);

@@ -1,13 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { PROVIDER_KINDS, type ProviderKind } from '../../shared/domain/diary/savedProvider';
+import type { ProviderKind } from '../../shared/domain/diary/savedProvider';
 import { ChipGroup } from '../common/ChipGroup';
 import { Column } from '../common/Column';
 import { EmptyState } from '../common/EmptyState';
 import { Illustration } from '../common/Illustration';
 import { SearchField } from '../common/SearchField';
 import { DirectoryResults, type DirectoryResultOptions } from './DirectoryResults';
+import { createKindOptions } from './providerOptions';
 
 interface DirectorySearchProps extends DirectoryResultOptions {
   initialQuery?: string;
@@ -26,7 +27,7 @@ export function DirectorySearch({
   const query = useDebouncedValue(text.trim());
   const kindOptions = [
     { value: null, label: t('providers.search.allKinds') },
-    ...PROVIDER_KINDS.map(value => ({ value, label: t(`providers.kinds.${value}`) })),
+    ...createKindOptions(t),
   ];
   return (
     <Column gap="md">

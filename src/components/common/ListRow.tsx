@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { ColorName } from '../../styles/themes';
-import { CONTROL_HEIGHT, spacing, type FontWeight } from '../../styles/tokens';
+import { CONTROL_HEIGHT, spacing, type FontWeight, type TextVariant } from '../../styles/tokens';
 import { Column } from './Column';
 import { Icon } from './Icon';
 import { Row } from './Row';
@@ -10,7 +10,10 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface ListRowProps {
+  /** A small label above the title. */
+  caption?: string;
   title: string;
+  titleVariant?: TextVariant;
   titleWeight?: FontWeight;
   titleColor?: ColorName;
   subtitle?: string;
@@ -26,7 +29,9 @@ interface ListRowProps {
 }
 
 export function ListRow({
+  caption,
   title,
+  titleVariant,
   titleWeight = 'semibold',
   titleColor,
   subtitle,
@@ -41,8 +46,13 @@ export function ListRow({
     <>
       {!isNarrow && leading}
       <Column fill>
+        {!!caption && (
+          <Text variant="caption" color="textMuted">
+            {caption}
+          </Text>
+        )}
         <Row wrap justify="space-between" style={styles.titleLine}>
-          <Text weight={titleWeight} color={titleColor}>
+          <Text variant={titleVariant} weight={titleWeight} color={titleColor}>
             {title}
           </Text>
           {!!value && (

@@ -67,10 +67,25 @@ export function findClosingHoliday(
   return schedule.openOnPublicHolidays ? undefined : findPublicHoliday(date, schedule.state);
 }
 
+/** Returns the closing holidays of the `dayCount` days after `today`. */
+export function listClosingHolidays(
+  schedule: Schedule,
+  today: CalendarDate,
+  dayCount: number,
+): { date: CalendarDate; holiday: PublicHoliday }[] {
+  return Array.from({ length: dayCount }, (_, index) => addDays(today, index + 1)).flatMap(date => {
+    const holiday = findClosingHoliday(schedule, date);
+    return holiday ? [{ date, holiday }] : [];
+  });
+}
+
+export function isDayOff(schedule: Schedule, date: CalendarDate): boolean {
+  return Boolean(findAbsence(schedule.absences ?? [], date) ?? findClosingHoliday(schedule, date));
+}
+
 /** Returns the rows that apply on `date` in time order: none in an absence or on a holiday. */
 export function listOpeningRows(schedule: Schedule, date: CalendarDate): OpeningHour[] {
-  const isDayOff = findAbsence(schedule.absences ?? [], date) ?? findClosingHoliday(schedule, date);
-  return isDayOff ? [] : listDayRanges(schedule.hours, getWeekday(date));
+  return isDayOff(schedule, date) ? [] : listDayRanges(schedule.hours, getWeekday(date));
 }
 
 function containsTime(row: OpeningHour, time: TimeOfDay): boolean {

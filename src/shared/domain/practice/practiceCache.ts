@@ -1,4 +1,4 @@
-import type { PracticeDetail } from '../../../services/api/generated/api.schemas';
+import type { CoverPractice, PracticeDetail } from '../../../services/api/generated/api.schemas';
 
 export interface CachedPractice {
   practiceId: string;
@@ -36,4 +36,44 @@ export function limitPracticeCache(
         ? { ...entry, practice: { ...entry.practice, news: [] } }
         : entry;
     });
+}
+
+/** Builds an entry from an absence that names `practiceId` as its cover, so that it opens offline. */
+export function findEmbeddedCover(
+  entries: readonly CachedPractice[],
+  practiceId: string,
+): CachedPractice | undefined {
+  for (const { practice, fetchedAt } of entries) {
+    const cover = practice?.absences.find(absence => absence.cover?.id === practiceId)?.cover;
+    if (cover) {
+      return {
+        practiceId,
+        practice: expandCover(cover),
+        isRemoved: false,
+        fetchedAt,
+        newsReadUntil: null,
+      };
+    }
+  }
+  return undefined;
+}
+
+function expandCover(cover: CoverPractice): PracticeDetail {
+  return {
+    ...cover,
+    absences: cover.absences.map(dates => ({
+      ...dates,
+      id: dates.from,
+      reason: 'other',
+      coverPracticeId: null,
+      coverText: null,
+      cover: null,
+    })),
+    services: '',
+    notes: '',
+    contacts: [],
+    news: [],
+    forms: [],
+    waitingStatus: null,
+  };
 }

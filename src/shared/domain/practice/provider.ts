@@ -1,7 +1,18 @@
-import type { PracticeDetail } from '../../../services/api/generated/api.schemas';
+import type {
+  AbsenceResponse,
+  PracticeDetail,
+  PracticeSummary,
+} from '../../../services/api/generated/api.schemas';
+import { getBerlinDate } from '../berlinTime';
 import type { SavedProvider } from '../diary/savedProvider';
 import { isNewsUnread } from './news';
-import { getOpenStatus, UNKNOWN_STATUS, type OpenStatus } from './openStatus';
+import {
+  findAbsence,
+  getOpenStatus,
+  UNKNOWN_STATUS,
+  type OpenStatus,
+  type Schedule,
+} from './openStatus';
 import type { CachedPractice } from './practiceCache';
 
 export type Address = Pick<SavedProvider, 'street' | 'postalCode' | 'town'>;
@@ -13,10 +24,16 @@ export interface ContactDetails
   specialtyEn?: string;
 }
 
+export type DirectoryEntry = PracticeSummary | PracticeDetail;
+
 /** What the screens show of a manual provider, a linked provider or an unsaved practice. */
 export interface Provider {
   details: ContactDetails;
   status: OpenStatus;
+  /** Null for a practice that is not cached or has been removed. */
+  schedule: Schedule | null;
+  /** The practice's absence that includes today. */
+  absence: AbsenceResponse | undefined;
   /** Null for a manual provider, and for a practice that is not cached or has been removed. */
   practice: PracticeDetail | null;
   /** True if the practice has left the directory. */
@@ -40,6 +57,8 @@ export function resolveProvider(
   return {
     details: cached?.practice ?? fallback,
     status: schedule ? getOpenStatus(schedule, now) : UNKNOWN_STATUS,
+    schedule,
+    absence: findAbsence(practice?.absences ?? [], getBerlinDate(now)),
     practice,
     isRemoved: cached?.isRemoved ?? false,
     fetchedAt: cached?.fetchedAt ?? null,
@@ -57,4 +76,22 @@ export function getSpecialtyLabel(
   language: string,
 ): string {
   return (language === 'en' && details.specialtyEn) || details.specialty;
+}
+
+/** Returns the fields that a linked provider stores, for when the cache is empty. */
+export function copyContactDetails(entry: DirectoryEntry): ContactDetails {
+  const { name, kind, specialty, phone, street, postalCode, town, state } = entry;
+  const email = 'email' in entry ? entry.email : '';
+  return { name, kind, specialty, phone, email, street, postalCode, town, state };
+}
+
+export function isSameContact(saved: SavedProvider, entry: DirectoryEntry): boolean {
+  return Object.entries(copyContactDetails(entry)).every(
+    ([field, value]) => saved[field as keyof SavedProvider] === value,
+  );
+}
+
+/** Escapes `email`, so that it cannot add a subject or further recipients. */
+export function createMailtoUrl(email: string): string {
+  return `mailto:${encodeURIComponent(email).replace('%40', '@')}`;
 }

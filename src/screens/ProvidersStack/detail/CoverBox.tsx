@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CallButton } from '../../../components/common/CallButton';
+import { ListRow } from '../../../components/common/ListRow';
+import { StatusLine } from '../../../components/Providers/StatusLine';
+import type { CoverPractice } from '../../../services/api/generated/api.schemas';
+import type { OpenStatus } from '../../../shared/domain/practice/openStatus';
+import { createThemedStyles } from '../../../styles/ThemeContext';
+import { radius, spacing } from '../../../styles/tokens';
+import { useOpenPractice } from '../hooks/useOpenPractice';
+
+interface CoverBoxProps {
+  cover: CoverPractice;
+  status: OpenStatus;
+}
+
+export function CoverBox({ cover, status }: CoverBoxProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const openPractice = useOpenPractice();
+  const hasPhone = cover.phone !== '';
+  return (
+    <View style={styles.box}>
+      <ListRow
+        caption={t('providers.absence.coveringPractice')}
+        title={cover.name}
+        titleVariant="cardTitle"
+        titleWeight="bold"
+        subtitle={cover.phone}
+        trailing={hasPhone && <CallButton name={cover.name} phoneNumber={cover.phone} />}
+        onPress={() => openPractice(cover.id)}
+      >
+        <StatusLine status={status} />
+      </ListRow>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  box: {
+    paddingHorizontal: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: radius.control,
+  },
+}));

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../../components/common/Avatar';
+import { CallButton } from '../../../components/common/CallButton';
+import { ListCard } from '../../../components/common/ListCard';
+import { ListRow } from '../../../components/common/ListRow';
+import { SectionHeader } from '../../../components/common/SectionHeader';
+import type { PracticeDetail } from '../../../services/api/generated/api.schemas';
+import { TextSection } from './TextSection';
+
+export function PracticeInfoSections({ practice }: { practice: PracticeDetail }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      {practice.contacts.length > 0 && (
+        <>
+          <SectionHeader title={t('providers.detail.contactPersons')} />
+          <ListCard>
+            {practice.contacts.map(({ id, name, role, phone }, index) => (
+              <ListRow
+                key={id}
+                title={name}
+                subtitle={[role, phone].filter(Boolean).join(' · ')}
+                leading={<Avatar name={name} tone={index % 2 === 0 ? 'accent' : 'info'} />}
+                trailing={!!phone && <CallButton name={name} phoneNumber={phone} />}
+              />
+            ))}
+          </ListCard>
+        </>
+      )}
+      <TextSection title={t('providers.detail.services')} text={practice.services} />
+      <TextSection title={t('providers.detail.practiceNotes')} text={practice.notes} />
+    </>
+  );
+}

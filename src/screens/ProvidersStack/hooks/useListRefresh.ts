@@ -1,0 +1,35 @@
+import { useCallback } from 'react';
+import { shallowEqual } from 'react-redux';
+import { useAutoRefresh } from '../../../hooks/useAutoRefresh';
+import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
+import { refreshSavedPractices } from '../../../shared/redux/practices/providerThunks';
+import {
+  selectCachedPractice,
+  selectRefreshError,
+  selectSavedPracticeIds,
+} from '../../../shared/redux/practices/selectors';
+
+interface ListRefresh {
+  /** The oldest update among the saved practices. */
+  fetchedAt: string | null;
+  error: unknown;
+  refresh: () => Promise<void>;
+}
+
+/** Keeps every saved practice current. */
+export function useListRefresh(): ListRefresh {
+  const dispatch = useAppDispatch();
+  const practiceIds = useAppSelector(selectSavedPracticeIds, shallowEqual);
+  const refresh = useCallback(
+    () => dispatch(refreshSavedPractices(practiceIds)),
+    [dispatch, practiceIds],
+  );
+  useAutoRefresh(refresh);
+  const fetchedAt = useAppSelector(
+    state => practiceIds.flatMap(id => selectCachedPractice(state, id)?.fetchedAt ?? []).sort()[0],
+  );
+  const error = useAppSelector(state =>
+    practiceIds.map(id => selectRefreshError(state, id)).find(Boolean),
+  );
+  return { fetchedAt: fetchedAt ?? null, error, refresh };
+}
