@@ -1,9 +1,24 @@
+from datetime import date, timedelta
+
 import pytest
 
+from sprechzeit.clock import get_today
 from sprechzeit.practices.indexing import index_practices, index_towns
 from sprechzeit.practices.models import Absence, Practice
 
 WEEKDAY_MORNINGS = [[(8 * 60, 12 * 60)]] * 5 + [[], []]
+MONDAY = date(2027, 1, 11)
+MONDAY_MORNING = "2027-01-11T10:00:00+01:00"
+CENTRE = {"lat": 50.94, "lng": 6.96}
+
+
+def get_names(response):
+    return [item["name"] for item in response.raise_for_status().json()["items"]]
+
+
+def get_date(days):
+    """Return the date `days` days from today."""
+    return get_today() + timedelta(days=days)
 
 
 @pytest.fixture
@@ -16,8 +31,7 @@ def create_practice(session):
             "kind": "doctor",
             "town": "Köln",
             "state": "NW",
-            "lat": 50.94,
-            "lng": 6.96,
+            **CENTRE,
             "hours": WEEKDAY_MORNINGS,
             "requests_enabled": True,
             "booking_enabled": True,
@@ -32,6 +46,22 @@ def create_practice(session):
         return practice
 
     return create
+
+
+@pytest.fixture
+def search_names(client):
+    return lambda query, **params: get_names(client.get("/practices", params={"q": query} | params))
+
+
+@pytest.fixture
+def list_open_names(client):
+    """List the open practices around `CENTRE`, or in `town`, by default on a Monday morning."""
+
+    def list_names(**params):
+        defaults = {"openAt": MONDAY_MORNING} | ({} if "town" in params else CENTRE)
+        return get_names(client.get("/practices/open", params=defaults | params))
+
+    return list_names
 
 
 @pytest.fixture

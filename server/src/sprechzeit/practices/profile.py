@@ -77,6 +77,7 @@ def update_hours(
     practice.hours_version = get_next_version(practice.hours_version, body.version)
     practice.hours = hours
     practice.open_on_public_holidays = body.open_on_public_holidays
+    events.publish_slots_update(practice_id)
     index_practices(session, [practice])
     return commit_edit(session, events, practice)
 
