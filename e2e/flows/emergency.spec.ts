@@ -67,6 +67,18 @@ test(
   },
 );
 
+test('a suggested town covers all of its postal codes', async ({ phone }) => {
+  await phone.launchApp();
+  await phone.openTab('Emergency');
+  await phone.pressButton('Enter a town');
+
+  await phone.page.getByRole('searchbox').fill('Kö');
+  await phone.pressButton(/Köln.*North Rhine-Westphalia/);
+
+  await expect(phone.getText('Praxis Nord')).toBeVisible();
+  await expect(phone.getText('Hausarztpraxis am Stadtpark')).toBeVisible();
+});
+
 test('opening the tab does not ask for the location', async ({ phone }) => {
   await phone.launchApp();
 

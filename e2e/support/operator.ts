@@ -14,7 +14,8 @@ export interface TestPractice {
 /** Runs the operator's command line on the test server's data. */
 export async function runCommand(...commandArguments: string[]): Promise<string> {
   const env = { ...process.env, SPRECHZEIT_DATA_DIRECTORY: DATA_DIRECTORY };
-  const { stdout } = await promisify(execFile)('server/.venv/bin/sprechzeit', commandArguments, {
+  const { stdout } = await promisify(execFile)('.venv/bin/sprechzeit', commandArguments, {
+    cwd: 'server',
     env,
   });
   return stdout;

@@ -7,7 +7,9 @@ import { Column } from '../../../components/common/Column';
 import { Divider } from '../../../components/common/Divider';
 import { Row } from '../../../components/common/Row';
 import { Text } from '../../../components/common/Text';
+import { useFormatter } from '../../../hooks/useFormatter';
 import { useNow } from '../../../hooks/useNow';
+import { describeSchedule } from '../../../locales/describeSchedule';
 import { getLocalDate } from '../../../shared/domain/calendarDate';
 import { isMedicationCurrent } from '../../../shared/domain/diary/medication';
 import type { Profile } from '../../../shared/domain/diary/profile';
@@ -19,6 +21,7 @@ import { EmergencyCardSection } from './EmergencyCardSection';
 
 export function EmergencyCard({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation();
+  const formatter = useFormatter();
   const today = getLocalDate(useNow());
   const contacts = useAppSelector(state => selectProfileRecords(state, 'contacts', profile.id));
   const medications = useAppSelector(state =>
@@ -49,10 +52,10 @@ export function EmergencyCard({ profile }: { profile: Profile }): ReactElement {
           {medications.map(medication => (
             <Column key={medication.id}>
               <Text variant="emergency" weight="semibold">
-                {`${medication.name} ${medication.dose}`.trim()}
+                {`${medication.name} ${medication.dose.replace(' ', '\u00a0')}`.trim()}
               </Text>
               <Text variant="screenTitle" weight="regular" color="textMuted">
-                {medication.schedule}
+                {describeSchedule(medication, t, formatter)}
               </Text>
             </Column>
           ))}

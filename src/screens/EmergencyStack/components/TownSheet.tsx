@@ -29,7 +29,11 @@ export function TownSheet({ onSelect, onClose }: TownSheetProps): ReactElement {
     { q: query, limit: SUGGESTION_COUNT },
     { query: { enabled: query !== '', placeholderData: keepPreviousData } },
   );
-  const suggestions = (typedName !== '' && data?.items) || [];
+  // A town that was found by its name stands for all of its postal codes.
+  const isPostalCode = /^\d/.test(query);
+  const suggestions = ((typedName !== '' && data?.items) || []).map(town =>
+    isPostalCode ? town : { ...town, postalCode: null },
+  );
 
   function selectTown(town: Town): void {
     onClose();
