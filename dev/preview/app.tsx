@@ -1,6 +1,7 @@
 import { AppRegistry } from 'react-native';
 import { App } from '../../src/App';
 import { startSession } from '../../src/shared/redux/account/sessionThunks';
+import { changeDiary } from '../../src/shared/redux/diary/recordThunks';
 import { createStoreLoader } from '../../src/shared/redux/store';
 import { SimulatedDevice } from '../device/SimulatedDevice';
 import { loadSampleDiary } from '../sampleDiary';
@@ -18,6 +19,7 @@ window.preview = {
   device,
   loadStore,
   loadSampleData: async () => loadSampleDiary(await loadStore(), device.getNow()),
+  changeDiary: async change => void (await (await loadStore()).dispatch(changeDiary(change))),
   startSession: async session => (await loadStore()).dispatch(startSession(session)),
 };
 

@@ -1,4 +1,5 @@
 import type { SessionResponse } from '../../src/services/api/generated/api.schemas';
+import type { DiaryChange } from '../../src/shared/domain/diary/diaryChange';
 import type { StoreLoader } from '../../src/shared/redux/store';
 import type { SimulatedDevice } from '../device/SimulatedDevice';
 
@@ -11,6 +12,7 @@ export interface PreviewControls {
   device: SimulatedDevice;
   loadStore: StoreLoader;
   loadSampleData(): Promise<void>;
+  changeDiary(change: DiaryChange): Promise<void>;
   startSession(session: SessionResponse): Promise<void>;
 }
 

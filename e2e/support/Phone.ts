@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import type { DeviceEvent, DeviceSettings } from '../../dev/device/SimulatedDevice';
 import { DEVICE_SETTINGS_KEY } from '../../dev/preview/previewControls';
+import type { DiaryChange } from '../../src/shared/domain/diary/diaryChange';
 import type { Settings } from '../../src/shared/redux/settingsSlice';
 import { START_TIME } from './environment';
 
@@ -30,6 +31,14 @@ export class Phone {
 
   async loadSampleData(): Promise<void> {
     await this.page.evaluate(() => window.preview.loadSampleData());
+  }
+
+  async saveRecords(save: DiaryChange['save']): Promise<void> {
+    // Playwright serialises thousands of objects far more slowly than one string.
+    await this.page.evaluate(
+      json => window.preview.changeDiary(JSON.parse(json)),
+      JSON.stringify({ save }),
+    );
   }
 
   async setTime(instant: string): Promise<void> {
