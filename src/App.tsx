@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DiaryGate } from './components/App/DiaryGate';
 import { ErrorBoundary } from './components/App/ErrorBoundary';
+import { ServerSync } from './components/App/ServerSync';
 import { StoreProvider } from './components/App/StoreProvider';
 import { ThemeProvider } from './components/App/ThemeProvider';
 import { AppLockProvider } from './components/AppLock/AppLockProvider';
@@ -49,6 +50,7 @@ function AppContent(): ReactElement {
       <AppLockProvider>
         <ConfirmProvider>
           <DiaryGate>
+            <ServerSync />
             <AppNavigator />
           </DiaryGate>
         </ConfirmProvider>

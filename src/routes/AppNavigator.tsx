@@ -1,5 +1,5 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { renderLockGate } from '../components/AppLock/LockGate';
 import { useDevice } from '../services/device/DeviceContext';
 import { useTheme } from '../styles/ThemeContext';
@@ -14,10 +14,13 @@ import { providersRoutes } from './ProvidersRoutes';
 import { receptionRoutes } from './ReceptionRoutes';
 import { navigationRef, RootStack } from './rootStack';
 import { TabNavigator } from './TabNavigator';
+import { useNotificationTaps } from './useNotificationTaps';
 
 export function AppNavigator(): ReactElement {
   const device = useDevice();
   const { colors, colorScheme } = useTheme();
+  const [isReady, setIsReady] = useState(false);
+  useNotificationTaps(isReady);
   const navigationTheme = {
     ...DefaultTheme,
     dark: colorScheme === 'dark',
@@ -28,7 +31,10 @@ export function AppNavigator(): ReactElement {
       ref={navigationRef}
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
-      onReady={() => void device.hideSplashScreen()}
+      onReady={() => {
+        setIsReady(true);
+        void device.hideSplashScreen();
+      }}
     >
       <RootStack.Navigator screenLayout={renderLockGate} screenOptions={{ headerShown: false }}>
         <RootStack.Screen name="Tabs" component={TabNavigator} />

@@ -1,3 +1,5 @@
+import { AccountScreen } from '../screens/AuthStack/AccountScreen';
+import { SignInScreen } from '../screens/AuthStack/SignInScreen';
 import { RootStack } from './rootStack';
 
 export type AuthParamList = {
@@ -6,4 +8,9 @@ export type AuthParamList = {
   Account: undefined;
 };
 
-export const authRoutes = <RootStack.Group>{null}</RootStack.Group>;
+export const authRoutes = (
+  <RootStack.Group>
+    <RootStack.Screen name="SignIn" component={SignInScreen} />
+    <RootStack.Screen name="Account" component={AccountScreen} />
+  </RootStack.Group>
+);

@@ -1,10 +1,13 @@
+import { collectAlerts } from '../shared/redux/account/alertThunks';
 import type { AppStore, StoreLoader } from '../shared/redux/store';
 import type { DeviceServices } from './device/DeviceServices';
 
 /** Runs without the interface, for at most about 25 seconds, and writes no diary records. */
 export type BackgroundTask = (store: AppStore, services: DeviceServices) => Promise<unknown>;
 
-const BACKGROUND_TASKS: Record<string, BackgroundTask> = {};
+const BACKGROUND_TASKS: Record<string, BackgroundTask> = {
+  collectAlerts: store => store.dispatch(collectAlerts()),
+};
 
 /** Never rejects: a failed task is logged by name and does not stop the others. */
 export async function runBackgroundTasks(

@@ -23,6 +23,8 @@ export const accountSchema = z.object({
   hasNewsConsent: z.boolean().nullable().default(null),
   /** By practice id: whether this device subscribed the account. Absent until it is decided. */
   newsChoices: z.record(z.string(), z.boolean()).default({}),
+  /** The token that the current session is registered with for alerts, or null. */
+  pushToken: z.string().nullable().default(null),
   shownAlertIds: z.array(z.string()).default([]),
 });
 
@@ -38,6 +40,7 @@ export const accountSlice = createSlice({
       ...(state.user?.id === user.id ? state : initialState),
       user,
       isSessionExpired: false,
+      pushToken: null,
     }),
     signedOut: () => initialState,
     sessionExpired: state => {
@@ -60,6 +63,9 @@ export const accountSlice = createSlice({
     newsChoiceRemoved: (state, { payload: practiceId }: PayloadAction<string>) => {
       delete state.newsChoices[practiceId];
     },
+    pushTokenSet: (state, { payload }: PayloadAction<string | null>) => {
+      state.pushToken = payload;
+    },
     alertShown: (state, { payload: alertId }: PayloadAction<string>) => {
       state.shownAlertIds = [...state.shownAlertIds, alertId].slice(-MAX_SHOWN_ALERT_COUNT);
     },
@@ -72,6 +78,7 @@ export const {
   newsChoiceRemoved,
   newsChoiceSet,
   newsConsentSet,
+  pushTokenSet,
   sessionExpired,
   signedIn,
   signedOut,

@@ -1,5 +1,5 @@
 import { i18n } from '../../../locales/i18n';
-import { ApiError } from '../../../services/api/ApiError';
+import { ApiError, hasErrorCode } from '../../../services/api/ApiError';
 import * as api from '../../../services/api/generated/api';
 import type {
   BookingCreate,
@@ -99,7 +99,10 @@ export function bookSlot(order: BookingOrder): AppThunk<Promise<BookingResponse>
       }),
     );
     const booking = await api.bookSlot(slot.id, body).catch(async (error: unknown) => {
-      if (error instanceof ApiError && error.status === 409) {
+      if (hasErrorCode(error, 'id_conflict')) {
+        // An earlier attempt with this id succeeded, although its reply was lost.
+        await dispatch(reconcileBookings());
+      } else if (error instanceof ApiError && error.status === 409) {
         await dispatch(deleteRecord('pendingBookings', body.id));
       }
       throw error;
