@@ -57,3 +57,42 @@ test('an open sheet is hidden while locked and returns afterwards', async ({ pho
 
   await expect(option).toBeVisible();
 });
+
+test('a form keeps its text through the lock and a visit to the emergency help', async ({
+  phone,
+}) => {
+  await phone.pressButton('Back');
+  await phone.openTab('Diary');
+  await phone.pressButton('Treatment notes');
+  await phone.pressButton('Add note');
+  await phone.getField('Note').fill('Knee is better');
+
+  await leaveApp(phone, 120);
+  await expect(phone.getField('Note')).toBeHidden();
+  await phone.pressButton('More emergency help');
+  await expect(phone.getButton('Emergency card')).toBeVisible();
+  await phone.pressButton('Back');
+  await phone.pressButton('Unlock');
+
+  await expect(phone.getField('Note')).toHaveValue('Knee is better');
+});
+
+test('the emergency card is readable while locked', async ({ phone }) => {
+  await leaveApp(phone, 120);
+
+  await phone.pressButton('More emergency help');
+  await phone.pressButton('Emergency card');
+
+  await expect(phone.getText('Allergies')).toBeVisible();
+});
+
+test('the emergency card is locked if the user chose that', async ({ phone }) => {
+  await phone.page.getByRole('switch', { name: 'Keep the emergency card readable' }).click();
+  await leaveApp(phone, 120);
+
+  await phone.pressButton('More emergency help');
+  await phone.pressButton('Emergency card');
+
+  await expect(phone.page.getByRole('heading', { name: LOCK_TITLE })).toBeVisible();
+  await expect(phone.getText('Allergies')).toHaveCount(0);
+});

@@ -9,9 +9,7 @@ import { LockStatusContext } from './LockStatusContext';
 
 type RouteName = keyof RootStackParamList | keyof TabParamList;
 
-const EXEMPT_ROUTE_NAMES: RouteName[] = ['Emergency', 'EmergencyFromLock'];
-/** Exempt unless the user locks the emergency card too. */
-const CARD_ROUTE_NAMES: RouteName[] = [];
+const EXEMPT_ROUTE_NAMES: RouteName[] = ['Emergency', 'EmergencyFromLock', 'EmergencyNumbers'];
 
 interface LockGateProps {
   route: { name: RouteName };
@@ -24,7 +22,7 @@ function LockGate({ route, children }: LockGateProps): ReactElement {
   const isExempt = useAppSelector(
     ({ appLockSettings }) =>
       EXEMPT_ROUTE_NAMES.includes(route.name) ||
-      (CARD_ROUTE_NAMES.includes(route.name) && appLockSettings.isEmergencyCardReadable),
+      (route.name === 'EmergencyCard' && appLockSettings.isEmergencyCardReadable),
   );
   if (isExempt) {
     return <LockExemption>{children}</LockExemption>;
