@@ -5,12 +5,11 @@ import { useAutoRefresh } from '../../hooks/useAutoRefresh';
 import { useServerEvent } from '../../hooks/useServerEvent';
 import { useUser } from '../../hooks/useUser';
 import {
-  getGetRequestQueryKey,
   getListMyBookingsQueryKey,
   getListMyInvitationsQueryKey,
-  getListMyRequestsQueryKey,
   getListSubscriptionsQueryKey,
 } from '../../services/api/generated/api';
+import { invalidateRequest } from '../../services/api/invalidateRequest';
 import { useDevice } from '../../services/device/DeviceContext';
 import { showAlert } from '../../shared/redux/account/alertThunks';
 import { expireSession, refreshUser } from '../../shared/redux/account/sessionThunks';
@@ -70,8 +69,5 @@ export function useAccountSync(): void {
   useServerEvent('booking:update', booking =>
     runStep(applyBooking(booking), getListMyBookingsQueryKey()),
   );
-  useServerEvent('request:status', request => {
-    void queryClient.invalidateQueries({ queryKey: getListMyRequestsQueryKey() });
-    void queryClient.invalidateQueries({ queryKey: getGetRequestQueryKey(request.id) });
-  });
+  useServerEvent('request:status', request => invalidateRequest(queryClient, request.id));
 }

@@ -7,6 +7,7 @@ import type {
   SlotResponse,
 } from '../../../services/api/generated/api.schemas';
 import { MAX_PAGE_SIZE } from '../../../services/api/pagination';
+import type { Appointment } from '../../domain/diary/appointment';
 import type { RecordInput } from '../../domain/diary/collections';
 import { hasActiveBooking } from '../../domain/reception/bookedAppointment';
 import { changeDiary, deleteRecord, saveRecord, updateRecord } from '../diary/recordThunks';
@@ -23,6 +24,13 @@ export interface BookingOrder {
   slot: SlotResponse;
   profileId: string;
   body: BookingCreate;
+}
+
+export function selectBookedAppointment(
+  state: RootState,
+  bookingId: string,
+): Appointment | undefined {
+  return selectRecords(state, 'appointments').find(record => record.bookingId === bookingId);
 }
 
 function createAppointment(
@@ -68,9 +76,7 @@ export function applyBooking(booking: BookingResponse): AppThunk<Promise<void>> 
     if (pendingBooking) {
       await dispatch(addBookingToDiary(booking, pendingBooking.profileId));
     }
-    const appointment = selectRecords(getState(), 'appointments').find(
-      ({ bookingId }) => bookingId === booking.id,
-    );
+    const appointment = selectBookedAppointment(getState(), booking.id);
     // A cancellation is final, so an older reply cannot undo it.
     if (appointment?.cancelledBy === null && booking.cancelledBy !== null) {
       const { cancelledBy } = booking;

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Badge } from '../../../components/common/Badge';
+import { Button } from '../../../components/common/Button';
+import { Card } from '../../../components/common/Card';
+import { Notice } from '../../../components/common/Notice';
+import { Row } from '../../../components/common/Row';
+import { useBookingCancellation } from '../../../hooks/useBookingCancellation';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import type { BookingResponse } from '../../../services/api/generated/api.schemas';
+import { useDescribeSlot } from '../hooks/useDescribeSlot';
+import { DiaryButton } from './DiaryButton';
+import { RecordHeading } from './RecordHeading';
+
+export function BookingCard({ booking }: { booking: BookingResponse }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const describeSlot = useDescribeSlot();
+  const isOnline = useIsOnline();
+  const { confirmCancellation, isCancelling } = useBookingCancellation();
+  const { id, start, minutes, label, status, practiceId } = booking;
+  const isBooked = status === 'booked';
+  const details = [booking.patientName, t('reception.booking.minutes', { minutes }), label];
+
+  return (
+    <Card>
+      <RecordHeading
+        icon="calendar"
+        title={describeSlot({ start })}
+        badge={
+          <Badge
+            hasDot
+            tone={isBooked ? 'success' : 'neutral'}
+            label={t(`reception.bookings.${status}`)}
+          />
+        }
+        lines={[booking.practiceName, details.filter(Boolean).join(' · ')]}
+      />
+      {booking.cancelledBy === 'practice' && (
+        <Notice
+          tone="warning"
+          message={t('reception.bookings.cancelledByPractice')}
+          action={{
+            label: t('reception.bookings.bookAgain'),
+            onPress: () => navigation.navigate('BookAppointment', { practiceId }),
+          }}
+        />
+      )}
+      {isBooked && (
+        <Row wrap>
+          <DiaryButton booking={booking} style={styles.action} />
+          <Button
+            label={t('reception.cancellation.confirm', { count: 1 })}
+            variant="outline"
+            disabled={!isOnline}
+            isLoading={isCancelling}
+            onPress={() => confirmCancellation(id)}
+            style={styles.action}
+          />
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Column } from '../../../components/common/Column';
+import { Field } from '../../../components/common/Field';
+import { FormTextField } from '../../../components/common/FormTextField';
+import { OptionRow } from '../../../components/common/OptionRow';
+import { describeMedication, type RequestInput } from '../../../shared/domain/reception/request';
+import { selectProfileRecords } from '../../../shared/redux/diary/selectors';
+import { useAppSelector } from '../../../shared/redux/hooks';
+
+/** Offers the active medications of the chosen profile, and a field for any other. */
+export function MedicationField(): ReactElement {
+  const { t } = useTranslation();
+  const { control, clearErrors } = useFormContext<RequestInput>();
+  const { field } = useController({ control, name: 'medications' });
+  const profileId = useWatch({ control, name: 'profileId' });
+  const medications = useAppSelector(state =>
+    selectProfileRecords(state, 'medications', profileId ?? ''),
+  );
+  const activeNames = medications.filter(({ active }) => active).map(describeMedication);
+  const names = [...new Set([...activeNames, ...field.value])].sort((first, second) =>
+    first.localeCompare(second),
+  );
+  const label = t('reception.request.medication');
+
+  function toggleMedication(name: string): void {
+    const isChecked = field.value.includes(name);
+    field.onChange(
+      isChecked ? field.value.filter(other => other !== name) : [...field.value, name],
+    );
+    clearErrors('typedMedication');
+  }
+
+  return (
+    <>
+      {names.length > 0 && (
+        <Field label={label}>
+          <Column role="group" aria-label={label}>
+            {names.map(name => (
+              <OptionRow
+                key={name}
+                role="checkbox"
+                label={name}
+                isChecked={field.value.includes(name)}
+                onPress={() => toggleMedication(name)}
+              />
+            ))}
+          </Column>
+        </Field>
+      )}
+      <FormTextField
+        control={control}
+        name="typedMedication"
+        label={names.length > 0 ? t('reception.request.otherMedication') : label}
+        placeholder={t('reception.request.medicationPlaceholder')}
+        autoCorrect={false}
+      />
+    </>
+  );
+}
