@@ -31,7 +31,7 @@ export async function uploadForm(
   const body = new FormData();
   body.set('title', title);
   body.set('description', description);
-  body.set('file', new Blob([await readFile('e2e/support/form.pdf')]), 'form.pdf');
+  body.set('file', new Blob([await readFile('server/dev/forms/flu-vaccination.pdf')]), 'form.pdf');
   await staff.callApi('POST', `/practices/${id}/forms`, body);
 }
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/common/Screen';
 import { AboutSection } from './components/AboutSection';
+import { AccountSection } from './components/AccountSection';
 import { DiarySection } from './components/DiarySection';
 import { SettingsSection } from './components/SettingsSection';
 
@@ -9,6 +10,7 @@ export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen title={t('common.tabs.more')} hasBand>
+      <AccountSection />
       <DiarySection />
       <SettingsSection />
       <AboutSection />
