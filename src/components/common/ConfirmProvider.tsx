@@ -11,7 +11,7 @@ import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { Text } from './Text';
 
-interface ConfirmOptions {
+export interface ConfirmOptions {
   title: string;
   message: string;
   confirmLabel: string;

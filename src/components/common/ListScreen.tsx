@@ -9,7 +9,8 @@ import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { SectionHeader } from './SectionHeader';
 import { useScrollProps, type ScrollingScreenProps } from './useScrollProps';
 
-interface ListScreenProps<Item> extends Omit<ScreenFrameProps, 'children'>, ScrollingScreenProps {
+export interface ListScreenProps<Item>
+  extends Omit<ScreenFrameProps, 'children'>, ScrollingScreenProps {
   items: readonly Item[];
   renderItem: (item: Item) => ReactElement;
   /** `cards`: each item draws its own card. `rows`: the items of a section share one card. */

@@ -7,7 +7,7 @@ import { useUser } from '../../hooks/useUser';
 import { getListMyBookingsQueryKey, listMyBookings } from '../../services/api/generated/api';
 import { AccountListPlaceholder } from './components/AccountListPlaceholder';
 import { BookingCard } from './components/BookingCard';
-import { StaleNotice } from './components/StaleNotice';
+import { StaleNotice } from '../../components/Reception/StaleNotice';
 
 export function MyBookingsScreen(): ReactElement {
   const { t } = useTranslation();

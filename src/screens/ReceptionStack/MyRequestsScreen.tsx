@@ -19,7 +19,7 @@ import {
 } from '../../shared/domain/reception/request';
 import { AccountListPlaceholder } from './components/AccountListPlaceholder';
 import { RequestCard } from './components/RequestCard';
-import { StaleNotice } from './components/StaleNotice';
+import { StaleNotice } from '../../components/Reception/StaleNotice';
 
 const FILTERS = ['open', 'past'] as const;
 

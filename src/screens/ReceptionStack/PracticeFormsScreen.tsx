@@ -6,9 +6,9 @@ import { Illustration } from '../../components/common/Illustration';
 import { ListScreen } from '../../components/common/ListScreen';
 import { usePractice } from '../../hooks/usePractice';
 import type { ScreenProps } from '../../routes/rootStack';
-import { FormRow } from './components/FormRow';
+import { FormRow } from '../../components/Reception/FormRow';
 import { PracticePlaceholder } from './components/PracticePlaceholder';
-import { StaleNotice } from './components/StaleNotice';
+import { StaleNotice } from '../../components/Reception/StaleNotice';
 
 export function PracticeFormsScreen({
   route,

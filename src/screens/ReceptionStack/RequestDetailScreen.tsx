@@ -7,10 +7,10 @@ import { useUser } from '../../hooks/useUser';
 import type { ScreenProps } from '../../routes/rootStack';
 import { hasErrorCode } from '../../services/api/ApiError';
 import { useGetRequest } from '../../services/api/generated/api';
-import { LoadingPlaceholder } from './components/LoadingPlaceholder';
+import { LoadingPlaceholder } from '../../components/Reception/LoadingPlaceholder';
 import { RequestCard } from './components/RequestCard';
 import { SignInPrompt } from './components/SignInPrompt';
-import { StaleNotice } from './components/StaleNotice';
+import { StaleNotice } from '../../components/Reception/StaleNotice';
 import { UnavailableState } from './components/UnavailableState';
 
 /** What a tapped alert about a request opens. */

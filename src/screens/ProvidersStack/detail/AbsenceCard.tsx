@@ -16,7 +16,7 @@ import type { AbsenceResponse, PracticeDetail } from '../../../services/api/gene
 import { getBerlinDate } from '../../../shared/domain/berlinTime';
 import { OUT_OF_HOURS_NUMBER } from '../../../shared/domain/emergencyNumbers';
 import { getOpenStatus, type OpenStatus } from '../../../shared/domain/practice/openStatus';
-import { ABSENCE_ICONS } from './absenceIcons';
+import { ABSENCE_ICONS } from '../../../components/Providers/absenceIcons';
 import { CoverBox } from './CoverBox';
 
 interface AbsenceCardProps {

@@ -10,7 +10,7 @@ import {
   listAnnouncedAbsences,
 } from '../../../shared/domain/practice/openStatus';
 import type { Provider } from '../../../shared/domain/practice/provider';
-import { ABSENCE_ICONS } from './absenceIcons';
+import { ABSENCE_ICONS } from '../../../components/Providers/absenceIcons';
 
 /** Names today's public holiday, and announces the absences that start soon. */
 export function ClosureNotices({ provider }: { provider: Provider }): ReactElement {

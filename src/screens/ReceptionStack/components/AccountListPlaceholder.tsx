@@ -7,7 +7,7 @@ import type { IconName } from '../../../components/common/Icon';
 import { Illustration } from '../../../components/common/Illustration';
 import type { PagedList } from '../../../hooks/usePagedList';
 import { useUser } from '../../../hooks/useUser';
-import { LoadingPlaceholder } from './LoadingPlaceholder';
+import { LoadingPlaceholder } from '../../../components/Reception/LoadingPlaceholder';
 import { SignInPrompt } from './SignInPrompt';
 
 interface AccountListPlaceholderProps {

@@ -12,7 +12,7 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { BookingResponse } from '../../../services/api/generated/api.schemas';
 import { useDescribeSlot } from '../hooks/useDescribeSlot';
 import { DiaryButton } from './DiaryButton';
-import { RecordHeading } from './RecordHeading';
+import { RecordHeading } from '../../../components/Reception/RecordHeading';
 
 export function BookingCard({ booking }: { booking: BookingResponse }): ReactElement {
   const { t } = useTranslation();

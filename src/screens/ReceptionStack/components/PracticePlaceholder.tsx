@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/common/Screen';
 import type { PracticeResult } from '../../../hooks/usePractice';
-import { LoadingPlaceholder } from './LoadingPlaceholder';
+import { LoadingPlaceholder } from '../../../components/Reception/LoadingPlaceholder';
 import { UnavailableState } from './UnavailableState';
 
 interface PracticePlaceholderProps extends Omit<PracticeResult, 'practice'> {

@@ -9,7 +9,7 @@ import { REQUEST_TYPE_ICONS } from '../../../components/Reception/requestTypeIco
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useNow } from '../../../hooks/useNow';
 import type { RequestResponse } from '../../../services/api/generated/api.schemas';
-import { RecordHeading } from './RecordHeading';
+import { RecordHeading } from '../../../components/Reception/RecordHeading';
 import { WithdrawButton } from './WithdrawButton';
 
 export function RequestCard({ request }: { request: RequestResponse }): ReactElement {

@@ -11,8 +11,8 @@ import {
 import { fetchAllPages } from '../../../services/api/pagination';
 import { newsConsentSet } from '../../../shared/redux/account/accountSlice';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
-import { LoadingPlaceholder } from './LoadingPlaceholder';
-import { StaleNotice } from './StaleNotice';
+import { LoadingPlaceholder } from '../../../components/Reception/LoadingPlaceholder';
+import { StaleNotice } from '../../../components/Reception/StaleNotice';
 import { SubscriptionRow } from './SubscriptionRow';
 
 /** A switch for each saved practice, and for each one that was subscribed on another device. */

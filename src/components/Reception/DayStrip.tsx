@@ -1,23 +1,30 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { DatePicker } from '../../../components/common/DatePicker';
-import { Row } from '../../../components/common/Row';
-import { SectionHeader } from '../../../components/common/SectionHeader';
-import { useFormatter } from '../../../hooks/useFormatter';
-import type { SlotDay } from '../../../services/api/generated/api.schemas';
-import type { CalendarDate } from '../../../shared/domain/calendarDate';
-import { findBookableDate } from '../../../shared/domain/reception/slots';
-import { spacing } from '../../../styles/tokens';
+import { DatePicker } from '../common/DatePicker';
+import { Row } from '../common/Row';
+import { SectionHeader } from '../common/SectionHeader';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { SlotDay } from '../../services/api/generated/api.schemas';
+import type { CalendarDate } from '../../shared/domain/calendarDate';
+import { findBookableDate } from '../../shared/domain/reception/slots';
+import { spacing } from '../../styles/tokens';
 import { DayTile } from './DayTile';
 
 interface DayStripProps {
   days: SlotDay[];
   value: CalendarDate;
   onChange: (date: CalendarDate) => void;
+  /** For staff, who also open days that cannot be booked. */
+  allowsAnyDay?: boolean;
 }
 
-export function DayStrip({ days, value, onChange }: DayStripProps): ReactElement {
+export function DayStrip({
+  days,
+  value,
+  onChange,
+  allowsAnyDay = false,
+}: DayStripProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
@@ -32,7 +39,8 @@ export function DayStrip({ days, value, onChange }: DayStripProps): ReactElement
   }
 
   function selectCalendarDate(pickedValue: string): void {
-    const date = findBookableDate(days, pickedValue.slice(0, 10)) ?? value;
+    const pickedDate = pickedValue.slice(0, 10);
+    const date = allowsAnyDay ? pickedDate : (findBookableDate(days, pickedDate) ?? value);
     onChange(date);
     scrollToDate(date);
   }
@@ -64,6 +72,7 @@ export function DayStrip({ days, value, onChange }: DayStripProps): ReactElement
               key={day.date}
               day={day}
               isSelected={day.date === value}
+              isFull={!allowsAnyDay && day.freeCount === 0}
               onPress={() => onChange(day.date)}
             />
           ))}

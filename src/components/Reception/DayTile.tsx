@@ -1,25 +1,25 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from '../../../components/common/Text';
-import { Touchable } from '../../../components/common/Touchable';
-import { useFormatter } from '../../../hooks/useFormatter';
-import { useIsNarrow } from '../../../hooks/useIsNarrow';
-import type { SlotDay } from '../../../services/api/generated/api.schemas';
-import { createThemedStyles } from '../../../styles/ThemeContext';
-import { radius, spacing } from '../../../styles/tokens';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
+import type { SlotDay } from '../../services/api/generated/api.schemas';
+import { createThemedStyles } from '../../styles/ThemeContext';
+import { radius, spacing } from '../../styles/tokens';
 
 interface DayTileProps {
   day: SlotDay;
   isSelected: boolean;
+  isFull: boolean;
   onPress: () => void;
 }
 
-export function DayTile({ day, isSelected, onPress }: DayTileProps): ReactElement {
+export function DayTile({ day, isSelected, isFull, onPress }: DayTileProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const styles = useStyles();
   const isNarrow = useIsNarrow();
-  const isFull = day.freeCount === 0;
   const availability = isFull
     ? t('reception.booking.full')
     : t('reception.booking.freeCount', { count: day.freeCount });

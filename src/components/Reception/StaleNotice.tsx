@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/common/Notice';
-import { useIsOnline } from '../../../hooks/useIsOnline';
-import { getErrorMessage } from '../../../services/api/getErrorMessage';
+import { Notice } from '../common/Notice';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { getErrorMessage } from '../../services/api/getErrorMessage';
 
 interface StaleNoticeProps {
   error: unknown;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { ErrorState } from '../../../components/common/ErrorState';
-import { Skeleton } from '../../../components/common/Skeleton';
-import { getErrorMessage } from '../../../services/api/getErrorMessage';
+import { ErrorState } from '../common/ErrorState';
+import { Skeleton } from '../common/Skeleton';
+import { getErrorMessage } from '../../services/api/getErrorMessage';
 
 interface LoadingPlaceholderProps {
   error: unknown;

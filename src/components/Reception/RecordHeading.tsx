@@ -1,24 +1,32 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Column } from '../../../components/common/Column';
-import type { IconName } from '../../../components/common/Icon';
-import { IconCircle } from '../../../components/common/IconCircle';
-import { Row } from '../../../components/common/Row';
-import { Text } from '../../../components/common/Text';
-import { useIsNarrow } from '../../../hooks/useIsNarrow';
+import { Column } from '../common/Column';
+import type { IconName } from '../common/Icon';
+import { IconCircle } from '../common/IconCircle';
+import { Row } from '../common/Row';
+import { Text } from '../common/Text';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
+import type { Tone } from '../../styles/themes';
 
 interface RecordHeadingProps {
   icon: IconName;
+  tone?: Tone;
   title: string;
   badge: ReactNode;
   lines: string[];
 }
 
 /** The top of a request's or a booking's card. */
-export function RecordHeading({ icon, title, badge, lines }: RecordHeadingProps): ReactElement {
+export function RecordHeading({
+  icon,
+  tone,
+  title,
+  badge,
+  lines,
+}: RecordHeadingProps): ReactElement {
   const isNarrow = useIsNarrow();
   return (
     <Row gap="md" align="flex-start">
-      {!isNarrow && <IconCircle icon={icon} />}
+      {!isNarrow && <IconCircle icon={icon} tone={tone} />}
       <Column fill>
         <Row wrap gap="xs" justify="space-between">
           <Text role="heading" variant="cardTitle">
