@@ -18,7 +18,6 @@ const DATE_PATTERNS = {
   weekdayFull: { de: 'ddd D. MMM YYYY', en: 'ddd D MMM YYYY' },
   weekday: { de: 'dd', en: 'ddd' },
   month: { de: 'MMMM', en: 'MMMM' },
-  shortMonth: { de: 'MMM', en: 'MMM' },
   monthYear: { de: 'MMMM YYYY', en: 'MMMM YYYY' },
   shortMonthYear: { de: 'MMM YYYY', en: 'MMM YYYY' },
   numeric: { de: 'DD.MM.YYYY', en: 'DD.MM.YYYY' },

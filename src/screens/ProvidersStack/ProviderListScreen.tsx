@@ -5,7 +5,7 @@ import { IconButton } from '../../components/common/IconButton';
 import { ListScreen } from '../../components/common/ListScreen';
 import { useNow } from '../../hooks/useNow';
 import { useSavedProviders } from '../../hooks/useSavedProviders';
-import { findNextAppointment } from '../../shared/domain/diary/findNextAppointment';
+import { findNextAppointment } from '../../shared/domain/diary/appointmentStatus';
 import { selectRecords } from '../../shared/redux/diary/selectors';
 import { useAppSelector } from '../../shared/redux/hooks';
 import { NextAppointmentCard } from './components/NextAppointmentCard';
