@@ -65,15 +65,15 @@ test('detail of a saved practice', async ({ phone }) => {
   await captureWhenVisible(phone, 'Short wait', 'detail');
   await phone.pressButton('Show all');
   await captureWhenVisible(phone, FAMILY_DOCTOR, 'news');
-  await phone.pressButton('Back');
+  await phone.pressButton(/^Back$/);
   await phone.pressButton('Add a note');
   await captureWhenVisible(phone, 'Notes on', 'notes');
-  await phone.pressButton('Back');
+  await phone.pressButton(/^Back$/);
   await phone.setTime('2027-03-26T10:00:00+01:00');
   await phone.updateDevice({ isConnected: false });
   await captureWhenVisible(phone, 'Good Friday', 'detail-holiday-offline');
   await phone.setTime('2027-01-11T10:40:00+01:00');
-  await phone.pressButton('Back');
+  await phone.pressButton(/^Back$/);
   await getProviderRow(phone, PAEDIATRICIAN).click();
   await captureWhenVisible(phone, 'Covering practice', 'detail-cover-offline');
 });

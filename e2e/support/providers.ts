@@ -23,7 +23,7 @@ export async function savePractices(phone: Phone, names: string[]): Promise<void
     await phone.pressButton(`Save ${name}`);
     await phone.getButton(`Remove ${name}`).waitFor();
   }
-  await phone.pressButton('Back');
+  await phone.pressButton(/^Back$/);
   await phone.getText('Last updated').waitFor();
 }
 
