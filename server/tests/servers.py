@@ -2,6 +2,7 @@
 
 import asyncio
 import os
+import ssl
 import subprocess
 import sys
 import threading
@@ -18,7 +19,12 @@ from dev.inbox import HOST, Inbox, find_free_port
 
 TIMEOUT_SECONDS = 60
 POLL_INTERVAL_SECONDS = 0.02
-EXECUTABLE = Path(sys.executable).with_name("sprechzeit")
+# Creating a context for each client would dominate the tests that have hundreds of them.
+SSL_CONTEXT = ssl.create_default_context()
+
+
+def build_command(script_name, *arguments):
+    return [sys.executable, Path(sys.executable).with_name(script_name), *arguments]
 
 
 def wait_until(condition):
@@ -43,17 +49,19 @@ class ServerProcess:
             f"SPRECHZEIT_{name.upper()}": "" if value is None else str(value)
             for name, value in settings
         }
+        # Cached bytecode makes every start after the first several times faster.
+        self.environment.pop("PYTHONDONTWRITEBYTECODE", None)
 
     def start(self):
         with self.log_path.open("a") as log:
-            command = [EXECUTABLE, "serve", "--port", str(self.port)]
+            command = build_command("sprechzeit", "serve", "--port", str(self.port))
             self.process = subprocess.Popen(command, env=self.environment, stdout=log, stderr=log)
         wait_until(self.is_healthy)
 
     def is_healthy(self):
         assert self.process.poll() is None, self.log_path.read_text()
         try:
-            return httpx2.get(f"{self.url}/health", trust_env=False).is_success
+            return httpx2.get(f"{self.url}/health", verify=SSL_CONTEXT, trust_env=False).is_success
         except httpx2.TransportError:
             return False
 
@@ -136,6 +144,7 @@ async def create_async_client(app):
                 base_url=url or "http://testserver",
                 headers=build_headers(token),
                 timeout=TIMEOUT_SECONDS,
+                verify=SSL_CONTEXT,
                 trust_env=False,
             )
             stack.push_async_callback(client.aclose)

@@ -3,6 +3,7 @@ from typing import Annotated
 
 import typer
 
+from sprechzeit.backups.commands import create_backup, restore_backup
 from sprechzeit.command_line import load_settings, report_errors, require_current_database
 from sprechzeit.feedback.commands import list_feedback
 from sprechzeit.main import create_app, run_server
@@ -48,3 +49,5 @@ app.command("list-feedback")(list_feedback)
 app.command()(practice_commands.import_practices)
 app.command()(practice_commands.list_practices)
 app.command()(practice_commands.remove_practice)
+app.command("backup")(create_backup)
+app.command("restore")(restore_backup)

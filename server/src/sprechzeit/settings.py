@@ -35,9 +35,13 @@ class Settings(BaseSettings):
         return self.data_directory / "uploads"
 
     @property
+    def sqlite_path(self) -> Path:
+        return self.data_directory / "sprechzeit.db"
+
+    @property
     def resolved_database_url(self) -> URL:
         if self.database_url is None:
-            return URL.create("sqlite", database=str(self.data_directory / "sprechzeit.db"))
+            return URL.create("sqlite", database=str(self.sqlite_path))
         return make_url(self.database_url)
 
 

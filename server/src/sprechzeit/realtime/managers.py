@@ -3,7 +3,6 @@ from typing import Any
 import socketio
 
 SESSION_END_EVENT = "session:end"
-REDIS_TIMEOUT_SECONDS = 5
 
 
 class SessionManager(socketio.AsyncManager):
@@ -27,8 +26,4 @@ class RedisSessionManager(socketio.AsyncRedisManager, SessionManager):
 def create_manager(redis_url: str | None) -> SessionManager:
     if redis_url is None:
         return SessionManager()
-    return RedisSessionManager(
-        redis_url,
-        channel="sprechzeit",
-        redis_options={"socket_connect_timeout": REDIS_TIMEOUT_SECONDS},
-    )
+    return RedisSessionManager(redis_url, channel="sprechzeit")
