@@ -14,7 +14,7 @@ interface Size {
 }
 
 /** react-native-web fixes the font scale at 1, so the computed sizes are doubled instead. */
-function enlargeText(): () => void {
+export function enlargeText(): () => void {
   // The header and the tab bar cap their own scale, and icons do not scale.
   const getScale = (element: Element): number =>
     element.closest('[role=tablist]')

@@ -1,0 +1,86 @@
+import fc from 'fast-check';
+import { VITAL_RANGES } from '../diary/vitalReading';
+import { createChartGeometry, listAxisDates } from './geometry';
+
+const DAY_MS = 86_400_000;
+const period = { from: '2027-01-01', to: '2027-01-10' };
+const startMs = new Date(2027, 0, 1).getTime();
+
+function createGeometry(valuesByDay, unit = 'kg') {
+  const samples = valuesByDay.map(([day, ...values]) => ({
+    timeMs: startMs + day * DAY_MS,
+    values,
+  }));
+  return createChartGeometry({ samples, period, unit, width: 300, height: 100 });
+}
+
+function listYCoordinates(path) {
+  return [...path.matchAll(/ ([\d.]+)/g)].map(match => Number(match[1]));
+}
+
+test('spaces readings by their time, not by their index', () => {
+  const { series } = createGeometry([0, 1, 9].map(day => [day, 70]));
+
+  expect(series[0].markers.map(({ x }) => x)).toEqual([0, 30, 270]);
+});
+
+test('centres a single reading on the value axis', () => {
+  expect(createGeometry([[5, 70]]).series[0].markers).toEqual([{ x: 150, y: 50 }]);
+});
+
+test('draws blood pressure as two series on round ticks', () => {
+  const { series, valueTicks } = createGeometry([[1, 147, 82]], 'mmHg');
+
+  expect(series).toHaveLength(2);
+  expect(valueTicks.map(({ value }) => value)).toEqual([80, 100, 120, 140, 160]);
+});
+
+test('the value axis has 3 to 6 ticks and spans all valid values', () => {
+  const valuesOfUnit = fc
+    .constantFrom(...Object.entries(VITAL_RANGES))
+    .chain(([unit, range]) =>
+      fc.tuple(fc.constant(unit), fc.array(fc.double({ ...range, noNaN: true }), { minLength: 1 })),
+    );
+
+  fc.assert(
+    fc.property(valuesOfUnit, ([unit, values]) => {
+      const ticks = createGeometry(
+        values.map(value => [1, value]),
+        unit,
+      ).valueTicks;
+
+      expect([3, 4, 5, 6]).toContain(ticks.length);
+      expect(ticks[0].value).toBeLessThanOrEqual(Math.min(...values));
+      expect(ticks.at(-1).value).toBeGreaterThanOrEqual(Math.max(...values));
+    }),
+    { seed: 3 },
+  );
+});
+
+describe('with 20,000 readings', () => {
+  const outliers = { 7001: 95, 13_003: 52 };
+  const readings = Array.from({ length: 20_000 }, (_, index) => [
+    index / 2000,
+    outliers[index] ?? 70,
+  ]);
+  const { series, getY } = createGeometry(readings);
+
+  test('the number of points follows the width', () => {
+    expect(listYCoordinates(series[0].linePath)).toHaveLength(75);
+  });
+
+  test('the range keeps a single highest and lowest value', () => {
+    const yCoordinates = listYCoordinates(series[0].rangePath);
+
+    expect(Math.min(...yCoordinates)).toBeCloseTo(getY(95), 0);
+    expect(Math.max(...yCoordinates)).toBeCloseTo(getY(52), 0);
+  });
+});
+
+test('labels the time axis at both ends and the centre', () => {
+  expect(listAxisDates({ from: '2027-01-05', to: '2027-01-11' })).toEqual([
+    '2027-01-05',
+    '2027-01-08',
+    '2027-01-11',
+  ]);
+});
