@@ -2,9 +2,9 @@ import type { TFunction } from 'i18next';
 import { ALL_WEEKDAYS, type Medication } from '../shared/domain/diary/medication';
 import type { Formatter } from './formatter';
 
-/** "After breakfast · 08:00, 19:00" or "Mon, Thu 08:00" */
+/** "Daily 08:00, 19:00 · After breakfast" or "Mon, Thu 08:00 · 0.5 per dose" */
 export function describeSchedule(
-  { schedule, doseTimes, weekdays }: Medication,
+  { schedule, doseTimes, weekdays, unitsPerDose }: Medication,
   t: TFunction,
   formatter: Formatter,
 ): string {
@@ -15,5 +15,7 @@ export function describeSchedule(
     weekdays.length === ALL_WEEKDAYS.length
       ? t('diary.medications.daily')
       : weekdays.map(weekday => formatter.formatWeekday(weekday, 'short')).join(', ');
-  return [`${days} ${doseTimes.join(', ')}`, schedule].filter(Boolean).join(' · ');
+  const amount =
+    unitsPerDose !== 1 && t('daily.doses.amount', { amount: formatter.formatNumber(unitsPerDose) });
+  return [`${days} ${doseTimes.join(', ')}`, amount, schedule].filter(Boolean).join(' · ');
 }

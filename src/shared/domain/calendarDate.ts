@@ -27,6 +27,10 @@ export function countDaysBetween(from: CalendarDate, to: CalendarDate): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
+export function getAgeInYears(birthDate: CalendarDate, today: CalendarDate): number {
+  return moment.utc(today).diff(moment.utc(birthDate), 'years');
+}
+
 /** Returns 1 for Monday to 7 for Sunday. */
 export function getWeekday(date: CalendarDate): number {
   return new Date(date).getUTCDay() || 7;

@@ -66,6 +66,11 @@ export const medicationInputSchema = z
 export const medicationSchema = medicationInputSchema.safeExtend(profileRecordFields);
 export type Medication = z.output<typeof medicationSchema>;
 
+/** "Ramipril 5 mg" */
+export function getMedicationLabel({ name, dose }: Pick<Medication, 'name' | 'dose'>): string {
+  return `${name} ${dose}`.trim();
+}
+
 export function isMedicationCurrent(medication: Medication, date: CalendarDate): boolean {
   const { active, startDate, endDate } = medication;
   return active && startDate <= date && (endDate === null || date <= endDate);
