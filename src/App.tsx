@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DiaryGate } from './components/App/DiaryGate';
 import { ErrorBoundary } from './components/App/ErrorBoundary';
+import { ReminderSync } from './components/App/ReminderSync';
 import { ServerSync } from './components/App/ServerSync';
 import { StoreProvider } from './components/App/StoreProvider';
 import { ThemeProvider } from './components/App/ThemeProvider';
@@ -51,6 +52,7 @@ function AppContent(): ReactElement {
         <ConfirmProvider>
           <DiaryGate>
             <ServerSync />
+            <ReminderSync />
             <AppNavigator />
           </DiaryGate>
         </ConfirmProvider>

@@ -3,12 +3,13 @@ import { useDevice } from '../services/device/DeviceContext';
 import type { PermissionStatus } from '../services/device/types';
 import { syncAccount } from '../shared/redux/account/syncAccount';
 import { useAppDispatch } from '../shared/redux/hooks';
+import { applyReminderSchedule } from '../shared/redux/reminderThunks';
 import { useAutoRefresh } from './useAutoRefresh';
 
 interface NotificationPermission {
   /** Null until it has been read. */
   status: PermissionStatus | null;
-  /** Shows the system's prompt, and registers the session for alerts if the user allows them. */
+  /** Shows the system's prompt, and sets up alerts and reminders if the user allows them. */
   requestPermission(): Promise<void>;
 }
 
@@ -22,6 +23,7 @@ export function useNotificationPermission(): NotificationPermission {
     requestPermission: async () => {
       setStatus(await notifications.requestPermission());
       void dispatch(syncAccount());
+      await dispatch(applyReminderSchedule());
     },
   };
 }

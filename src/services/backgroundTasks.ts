@@ -1,4 +1,5 @@
 import { collectAlerts } from '../shared/redux/account/alertThunks';
+import { applyReminderSchedule } from '../shared/redux/reminderThunks';
 import type { AppStore, StoreLoader } from '../shared/redux/store';
 import type { DeviceServices } from './device/DeviceServices';
 
@@ -7,6 +8,7 @@ export type BackgroundTask = (store: AppStore, services: DeviceServices) => Prom
 
 const BACKGROUND_TASKS: Record<string, BackgroundTask> = {
   collectAlerts: store => store.dispatch(collectAlerts()),
+  scheduleReminders: store => store.dispatch(applyReminderSchedule()),
 };
 
 /** Never rejects: a failed task is logged by name and does not stop the others. */

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -16,15 +16,20 @@ import { selectCurrentProfile } from '../../shared/redux/diary/selectors';
 import { useAppSelector } from '../../shared/redux/hooks';
 import { spacing } from '../../styles/tokens';
 import { AppointmentTile } from './appointments/AppointmentTile';
+import { ReminderPermissionNotice } from './doses/ReminderPermissionNotice';
+import { TodayDoses } from './doses/TodayDoses';
 import { MedicationTile } from './medications/MedicationTile';
 import { NoteTile } from './notes/NoteTile';
 import { ProfileRow } from './profiles/ProfileRow';
+import { RefillWarnings } from './refill/RefillWarnings';
+import { SummaryTile } from './summary/SummaryTile';
 import { VaccinationTile } from './vaccinations/VaccinationTile';
 import { VitalsTile } from './vitals/VitalsTile';
 
 export function DiaryScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const isNarrow = useIsNarrow();
   const profile = useAppSelector(selectCurrentProfile);
   const isProfileNamed = profile.name !== '';
@@ -32,25 +37,32 @@ export function DiaryScreen(): ReactElement {
   return (
     <Screen title={t('common.tabs.diary')} hasBand headerActions={!isNarrow && privacyNote}>
       <ListCard>
-        <Row style={styles.switcher}>
-          <Column fill>
-            <ProfileSwitcher />
-          </Column>
-          <IconButton
-            icon="person-add"
-            variant="tonal"
-            label={t('diary.profile.add')}
-            onPress={() => navigation.navigate('ProfileForm')}
-          />
-        </Row>
+        <Column>
+          <Row style={styles.switcher}>
+            <Column fill>
+              <ProfileSwitcher />
+            </Column>
+            <IconButton
+              icon="person-add"
+              variant="tonal"
+              label={t('diary.profile.add')}
+              onPress={() => navigation.navigate('ProfileForm')}
+            />
+          </Row>
+          <TodayDoses profileId={profile.id} />
+        </Column>
         {!isProfileNamed && <ProfileRow profile={profile} />}
       </ListCard>
+      {/* The key makes it read the permission again after a form has asked for it. */}
+      <ReminderPermissionNotice key={String(isFocused)} />
+      <RefillWarnings profileId={profile.id} />
       <Grid>
         <AppointmentTile profileId={profile.id} />
         <MedicationTile profileId={profile.id} />
         <VaccinationTile profileId={profile.id} />
         <VitalsTile profileId={profile.id} />
         <NoteTile profileId={profile.id} />
+        <SummaryTile profileId={profile.id} />
       </Grid>
       {isProfileNamed && (
         <ListCard>

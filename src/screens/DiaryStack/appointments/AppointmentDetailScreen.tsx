@@ -22,6 +22,7 @@ import { useProfileTitle } from '../hooks/useProfileTitle';
 import { BookingBadge } from './BookingBadge';
 import { describeReminder, describeStart } from './describeAppointment';
 import { ProviderRow } from './ProviderRow';
+import { ShareAppointmentButton } from './ShareAppointmentButton';
 
 export function AppointmentDetailScreen({
   route,
@@ -84,6 +85,7 @@ export function AppointmentDetailScreen({
         />
       </Card>
       <ProviderRow appointment={appointment} />
+      {isActive && <ShareAppointmentButton appointment={appointment} />}
       {bookings.map(({ bookingId }) => (
         <Button
           key={bookingId}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { EmptyState } from '../../../components/common/EmptyState';
@@ -9,12 +9,15 @@ interface SectionEmptyStateProps {
   section: SectionName;
   addLabel: string;
   onAdd: () => void;
+  /** A second way to fill the section. */
+  children?: ReactNode;
 }
 
 export function SectionEmptyState({
   section,
   addLabel,
   onAdd,
+  children,
 }: SectionEmptyStateProps): ReactElement {
   const { t } = useTranslation();
   return (
@@ -24,6 +27,7 @@ export function SectionEmptyState({
       message={t(`diary.${section}.emptyMessage`)}
     >
       <Button label={addLabel} icon="add" onPress={onAdd} />
+      {children}
     </EmptyState>
   );
 }

@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/common/Button';
 import { ChipGroup } from '../../../components/common/ChipGroup';
 import { IconButton } from '../../../components/common/IconButton';
 import { ListScreen } from '../../../components/common/ListScreen';
@@ -30,13 +31,21 @@ export function VitalsScreen({ route, navigation }: ScreenProps<'Vitals'>): Reac
   const newestFirst = useMemo(() => [...readings].reverse(), [readings]);
   const addLabel = t(`diary.vitals.add.${type}`);
   const openForm = (): void => navigation.navigate('ReadingForm', { profileId, type });
+  const openTransfer = (): void => navigation.navigate('VitalsTransfer', { profileId });
 
   return (
     <ListScreen
       title={useProfileTitle(t('diary.vitals.title'), profileId)}
       headerActions={
         status === 'ready' && (
-          <IconButton icon="add" variant="filled" label={addLabel} onPress={openForm} />
+          <>
+            <IconButton
+              icon="swap-vertical"
+              label={t('daily.transfer.title')}
+              onPress={openTransfer}
+            />
+            <IconButton icon="add" variant="filled" label={addLabel} onPress={openForm} />
+          </>
         )
       }
       listHeader={
@@ -72,7 +81,9 @@ export function VitalsScreen({ route, navigation }: ScreenProps<'Vitals'>): Reac
       renderItem={reading => <ReadingRow reading={reading} glucoseUnit={glucoseUnit} now={now} />}
       placeholder={
         status === 'ready' ? (
-          <SectionEmptyState section="vitals" addLabel={addLabel} onAdd={openForm} />
+          <SectionEmptyState section="vitals" addLabel={addLabel} onAdd={openForm}>
+            <Button label={t('daily.import.title')} variant="tonal" onPress={openTransfer} />
+          </SectionEmptyState>
         ) : (
           <HistoryPlaceholder status={status} />
         )

@@ -1,11 +1,10 @@
-import moment from 'moment';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '../../../components/common/Column';
 import { Row } from '../../../components/common/Row';
 import { Text } from '../../../components/common/Text';
 import { useFormatter } from '../../../hooks/useFormatter';
-import type { CalendarDate } from '../../../shared/domain/calendarDate';
+import { getAgeInYears, type CalendarDate } from '../../../shared/domain/calendarDate';
 import type { Profile } from '../../../shared/domain/diary/profile';
 import { createThemedStyles } from '../../../styles/ThemeContext';
 import { radius, spacing } from '../../../styles/tokens';
@@ -30,7 +29,7 @@ export function EmergencyCardHeader({
         </Text>
         <Text variant="cardTitle" weight="semibold" color="onEmergency">
           {birthDate
-            ? `${formatDate(birthDate)} · ${t('emergency.card.age', { count: moment.utc(today).diff(moment.utc(birthDate), 'years') })}`
+            ? `${formatDate(birthDate)} · ${t('emergency.card.age', { count: getAgeInYears(birthDate, today) })}`
             : t('emergency.card.birthDateNotRecorded')}
         </Text>
       </Column>

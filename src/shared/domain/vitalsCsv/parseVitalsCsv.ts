@@ -34,8 +34,8 @@ export interface DateOrderQuestion extends Record<DateOrder, Date> {
   value: string;
 }
 
-export type ParseResult =
-  ParsedVitals | DateOrderQuestion | { status: 'empty' | 'noHeader' | 'noReadings' };
+export type FileProblem = 'empty' | 'noHeader' | 'noReadings';
+export type ParseResult = ParsedVitals | DateOrderQuestion | { status: FileProblem };
 
 interface DatedRow extends TimestampCandidates {
   row: TableRow;

@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { truncateText } from '../truncateText';
 import type { ValidationMessage } from '../validationMessage';
 
 export type RejectionReason =
@@ -32,7 +33,8 @@ export function isRejection(result: object): result is Rejection {
 }
 
 export function describeRejection({ reason, value, rule }: Rejection, t: TFunction): string {
-  const excerpt = value.length > MAX_VALUE_LENGTH ? `${value.slice(0, MAX_VALUE_LENGTH)}…` : value;
-  const cause = t(`daily.import.rejections.${reason}`, { value: excerpt });
+  const cause = t(`daily.import.rejections.${reason}`, {
+    value: truncateText(value, MAX_VALUE_LENGTH),
+  });
   return rule ? `${cause} ${t(rule.messageKey, rule.values)}` : cause;
 }
