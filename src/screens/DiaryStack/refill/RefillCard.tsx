@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
@@ -5,6 +6,7 @@ import { ButtonRow } from '../../../components/common/ButtonRow';
 import { Card } from '../../../components/common/Card';
 import { Column } from '../../../components/common/Column';
 import { IconCircle } from '../../../components/common/IconCircle';
+import { Notice } from '../../../components/common/Notice';
 import { Row } from '../../../components/common/Row';
 import { Text } from '../../../components/common/Text';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -26,9 +28,10 @@ interface RefillCardProps {
 export function RefillCard({ refill, today, hasNewPackButton }: RefillCardProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const navigation = useNavigation();
   const isNarrow = useIsNarrow();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { medication, runOutDate, absence } = refill;
+  const { medication, runOutDate, absence, requestDate } = refill;
   return (
     <Card>
       <Row gap="md">
@@ -42,11 +45,27 @@ export function RefillCard({ refill, today, hasNewPackButton }: RefillCardProps)
           </Text>
         </Column>
       </Row>
-      {absence && (
+      {requestDate && (
+        <Notice
+          tone="success"
+          message={t('daily.refill.requested', {
+            date: formatter.formatRelativeDate(requestDate, today),
+          })}
+        />
+      )}
+      {absence && !requestDate && (
         <PrescriberAbsenceNotice medication={medication} absence={absence} today={today} />
       )}
       <ButtonRow>
-        <RefillButton medication={medication} />
+        {requestDate ? (
+          <Button
+            label={t('daily.refill.showRequests')}
+            variant="tonal"
+            onPress={() => navigation.navigate('MyRequests')}
+          />
+        ) : (
+          <RefillButton medication={medication} />
+        )}
         {hasNewPackButton && (
           <Button
             label={t('daily.stock.newPack')}

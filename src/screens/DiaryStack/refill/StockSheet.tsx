@@ -43,7 +43,7 @@ export function StockSheet({ medication, change, onClose }: StockSheetProps): Re
     const now = clock.getNow();
     const fields =
       change === 'newPack'
-        ? { stock: addToStock(medication, units, now), packSize: units }
+        ? { stock: addToStock(medication, units, now), packSize: units, refillRequestedAt: null }
         : { stock: { units, countedAt: now.toISOString() } };
     try {
       await dispatch(updateRecord('medications', medication.id, fields));

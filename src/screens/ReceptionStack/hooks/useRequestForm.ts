@@ -18,6 +18,7 @@ import {
   getRequestContent,
   type RequestInput,
 } from '../../../shared/domain/reception/request';
+import { markRefillsRequested } from '../../../shared/redux/daily/doseThunks';
 import { selectProfiles, selectRecords } from '../../../shared/redux/diary/selectors';
 import { useAppStore } from '../../../shared/redux/hooks';
 import type { RootState } from '../../../shared/redux/rootReducer';
@@ -65,6 +66,11 @@ export function useRequestForm({ route, navigation }: ScreenProps<'NewRequest'>)
         requestIdRef.current = createId();
       }
       throw failure;
+    }
+    if (input.type === 'prescription' && input.profileId) {
+      store
+        .dispatch(markRefillsRequested(input.profileId, input.medications))
+        .catch(() => console.warn('The request was sent, but refillRequestedAt was not saved'));
     }
     queryClient.removeQueries({ queryKey: getListMyRequestsQueryKey(), type: 'inactive' });
     void queryClient.invalidateQueries({ queryKey: getListMyRequestsQueryKey() });

@@ -57,6 +57,8 @@ export const medicationInputSchema = z
       .default(1),
     stock: z.object({ units: stockUnitsSchema, countedAt: instantSchema }).nullable().default(null),
     packSize: stockUnitsSchema.min(1).nullable().default(null),
+    /** When a prescription request was last sent. A new pack clears it. */
+    refillRequestedAt: instantSchema.nullable().default(null),
   })
   .refine(({ startDate, endDate }) => endDate === null || endDate >= startDate, {
     path: ['endDate'],

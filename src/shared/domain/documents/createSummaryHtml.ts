@@ -1,12 +1,13 @@
 import { describeSchedule } from '../../../locales/describeSchedule';
 import { lightTheme } from '../../../styles/themes';
-import { getMedicationLabel, isMedicationCurrent, type Medication } from '../diary/medication';
+import { isMedicationCurrent, type Medication } from '../diary/medication';
 import type { EmergencyContact, Profile } from '../diary/profile';
 import type { TreatmentNote } from '../diary/treatmentNote';
 import type { Vaccination } from '../diary/vaccination';
 import { listPendingVaccinations } from '../diary/vaccinationStatus';
 import type { Period } from '../vitalChart/samples';
 import {
+  createPageFooterStyles,
   describeBirthDate,
   joinParts,
   renderPage,
@@ -29,6 +30,8 @@ export interface SummaryData {
 
 const { colors, tints } = lightTheme;
 
+const MAX_COLUMN_LENGTH = 180;
+
 const STYLES = `
   header { display: flex; justify-content: space-between; align-items: flex-end;
     padding-bottom: 7pt; border-bottom: 2pt solid ${colors.primary}; }
@@ -39,6 +42,8 @@ const STYLES = `
   .facts { display: flex; margin: 8pt -3pt 0; }
   .fact { flex: 1; min-width: 0; margin: 0 3pt; padding: 6pt 8pt; border-radius: 5pt;
     background: ${tints.neutral}; }
+  .stacked { display: block; }
+  .stacked .fact { margin-bottom: 4pt; }
   .fact h3, th { font-size: 8pt; color: ${colors.textMuted}; }
   .allergies { background: ${tints.danger}; font-weight: bold; }
   .allergies, .allergies h3 { color: ${colors.danger}; }
@@ -95,7 +100,8 @@ function renderFacts({ profile, contacts }: SummaryData, context: DocumentContex
       <h3>${title}</h3>
       <p>${renderRecordedText(text, context)}</p>
     </div>`;
-  return html`<div class="facts">
+  const isLong = Math.max(profile.allergies.length, profile.conditions.length) > MAX_COLUMN_LENGTH;
+  return html`<div class="facts ${isLong && 'stacked'}">
     ${renderFact(t('diary.profile.allergies'), profile.allergies, profile.allergies && 'allergies')}
     ${renderFact(t('diary.profile.conditions'), profile.conditions)}
     ${renderFact(t('diary.contacts.title'), contactLines.join('\n'))}
@@ -122,7 +128,7 @@ function renderMedicationTable(medications: Medication[], context: DocumentConte
       [t('diary.medications.prescriber'), 25],
     ],
     medications.map(medication => [
-      html`<b>${getMedicationLabel(medication)}</b>`,
+      html`<b>${medication.name} ${medication.dose.replace(' ', '\u00a0')}</b>`,
       describeSchedule(medication, t, formatter),
       describeMedicationPeriod(medication, context),
       medication.providerName,
@@ -147,8 +153,8 @@ function renderMedications({ medications, period }: SummaryData, context: Docume
     }`;
 }
 
-function renderVitals({ vitals, period }: SummaryData, context: DocumentContext): Content {
-  const charts = vitals.flatMap(series => renderVitalChart(series, period, context) ?? []);
+function renderVitals({ vitals }: SummaryData, context: DocumentContext): Content {
+  const charts = vitals.flatMap(series => renderVitalChart(series, context) ?? []);
   return (
     charts.length > 0 &&
     html`<section>
@@ -217,5 +223,6 @@ export function createSummaryHtml(data: SummaryData, context: DocumentContext): 
     renderNotes,
   ].map(renderSection => renderSection(data, context));
   const title = context.t('daily.document.summary');
-  return renderPage({ title, fontSizePt: 9.5, styles: STYLES, body }, context);
+  const styles = STYLES + createPageFooterStyles(data.profile.name);
+  return renderPage({ title, fontSizePt: 9.5, styles, body }, context);
 }

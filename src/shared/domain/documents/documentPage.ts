@@ -34,6 +34,16 @@ const BASE_STYLES = `
   footer { margin-top: 12pt; font-size: 8pt; color: ${colors.textMuted}; page-break-before: avoid; }
 `;
 
+/** Puts `name` and the page number on every page, where the renderer supports margin boxes. */
+export function createPageFooterStyles(name: string): string {
+  const escapedName = [...name].map(character => `\\${character.codePointAt(0)?.toString(16)} `);
+  const font = `font: 8pt sans-serif; color: ${colors.textMuted};`;
+  return `@page {
+    @bottom-left { content: "${escapedName.join('')}"; ${font} }
+    @bottom-right { content: counter(page) " / " counter(pages); ${font} }
+  }`;
+}
+
 export function joinParts(parts: (string | false | null)[]): string {
   return parts.filter(Boolean).join(' · ');
 }

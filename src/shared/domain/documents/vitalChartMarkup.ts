@@ -3,7 +3,7 @@ import { lightTheme } from '../../../styles/themes';
 import { getLocalDate } from '../calendarDate';
 import type { VitalType, VitalUnit } from '../diary/vitalReading';
 import { createChartGeometry, listAxisDates, type SeriesGeometry } from '../vitalChart/geometry';
-import type { Period, Sample } from '../vitalChart/samples';
+import { getRangePeriod, type Sample } from '../vitalChart/samples';
 import { calculateStatistics } from '../vitalChart/statistics';
 import type { DocumentContext } from './documentPage';
 import { html, type Markup } from './html';
@@ -21,9 +21,9 @@ const MARGIN = { left: 28, top: 6, right: 6, bottom: 16 };
 const LABEL_ANCHORS = ['start', 'middle', 'end'];
 
 export const CHART_STYLES = `
-  .chart { display: inline-block; vertical-align: top; width: 48.5%; margin-top: 5pt;
+  .chart { display: inline-block; vertical-align: top; width: 47%; margin: 3pt 0 6pt;
     page-break-inside: avoid; }
-  .chart:nth-of-type(odd) { margin-right: 2%; }
+  .chart:nth-of-type(odd) { margin-right: 5.5%; }
   .chart h3 { font-size: 1em; }
   .chart svg { display: block; width: 100%; font-size: 9px; fill: ${colors.textMuted}; }
   .statistics { display: flex; justify-content: space-between; margin: 2pt 0; }
@@ -45,7 +45,9 @@ function renderSeries({ linePath, rangePath, markers }: SeriesGeometry, index: n
   </g>`;
 }
 
-function renderPlot(series: VitalSeries, period: Period, { formatter }: DocumentContext): Markup {
+function renderPlot(series: VitalSeries, { formatter, today }: DocumentContext): Markup {
+  // The axis starts at the first reading, so that a short history fills the width.
+  const period = getRangePeriod('all', series.samples, today);
   const geometry = createChartGeometry({ ...series, period, ...PLOT });
   const { left, top, right, bottom } = MARGIN;
   const viewBox = [-left, -top, left + PLOT.width + right, top + PLOT.height + bottom].join(' ');
@@ -66,11 +68,7 @@ function renderPlot(series: VitalSeries, period: Period, { formatter }: Document
 }
 
 /** Returns null if `series` has no samples. */
-export function renderVitalChart(
-  series: VitalSeries,
-  period: Period,
-  context: DocumentContext,
-): Markup | null {
+export function renderVitalChart(series: VitalSeries, context: DocumentContext): Markup | null {
   const { t, formatter } = context;
   const { type, unit, samples } = series;
   const statistics = calculateStatistics(samples);
@@ -95,6 +93,6 @@ export function renderVitalChart(
         renderFigure(t(`diary.vitals.${name}`), statistics[name]),
       )}
     </div>
-    ${renderPlot(series, period, context)}
+    ${renderPlot(series, context)}
   </div>`;
 }

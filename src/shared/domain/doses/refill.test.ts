@@ -45,3 +45,10 @@ test.each([
 test('a medication without a stock needs no refill', () => {
   expect(getRefill({ ...medication, stock: null }, [], TODAY)).toBeNull();
 });
+
+test.each([
+  ['2026-12-28T09:00:00Z', '2026-12-28'],
+  ['2026-12-27T09:00:00Z', null],
+])('a request sent at %s gives the request date %s', (refillRequestedAt, expected) => {
+  expect(getRefill({ ...medication, refillRequestedAt }, [], TODAY).requestDate).toBe(expected);
+});

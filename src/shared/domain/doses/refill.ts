@@ -1,8 +1,9 @@
-import { addDays, type CalendarDate } from '../calendarDate';
+import { addDays, getLocalDate, type CalendarDate } from '../calendarDate';
 import type { Medication } from '../diary/medication';
 import { getRunOutDate } from './stock';
 
 const REFILL_NOTICE_DAYS = 7;
+const REQUEST_NOTICE_DAYS = 14;
 
 export interface DateRange {
   from: CalendarDate;
@@ -16,6 +17,8 @@ export interface Refill {
   warningDate: CalendarDate;
   /** The prescriber's absence in the days before `runOutDate`. */
   absence: DateRange | null;
+  /** The date of a recent prescription request, so that the user does not send a second one. */
+  requestDate: CalendarDate | null;
 }
 
 function mergeAdjacentRanges(ranges: readonly DateRange[]): DateRange[] {
@@ -29,6 +32,14 @@ function mergeAdjacentRanges(ranges: readonly DateRange[]): DateRange[] {
     }
   }
   return merged;
+}
+
+function getRecentRequestDate(
+  { refillRequestedAt }: Medication,
+  today: CalendarDate,
+): CalendarDate | null {
+  const date = refillRequestedAt && getLocalDate(refillRequestedAt);
+  return date && today <= addDays(date, REQUEST_NOTICE_DAYS) ? date : null;
 }
 
 /** Returns null if the stock does not run out. `absences` are those of the prescriber. */
@@ -48,5 +59,11 @@ export function getRefill(
   );
   const deadline = absence && absence.from < runOutDate ? absence.from : runOutDate;
   const warningDate = addDays(deadline, -REFILL_NOTICE_DAYS);
-  return { medication, runOutDate, warningDate, absence: absence ?? null };
+  return {
+    medication,
+    runOutDate,
+    warningDate,
+    absence: absence ?? null,
+    requestDate: getRecentRequestDate(medication, today),
+  };
 }
