@@ -1,3 +1,4 @@
+import { createStaffedPractice } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { createPractice, runCommand } from '../support/operator';
 import type { Phone } from '../support/Phone';
@@ -160,6 +161,31 @@ test('opening a provider marks its news as read', async ({ phone }) => {
   await phone.pressButton(/^Back$/);
 
   await expect(row).not.toContainText(/\d new/);
+});
+
+test('all news loads older pages while scrolling', async ({ phone }) => {
+  const { id, name, staff } = await createStaffedPractice();
+  for (let number = 1; number <= 22; number++) {
+    await staff.callApi('POST', `/practices/${id}/news`, { title: `Item ${number}`, body: 'Text' });
+  }
+  await openPractice(phone, name);
+  await phone.pressButton('Show all');
+
+  await expect(async () => {
+    await phone
+      .getText(/^Item \d+$/)
+      .last()
+      .scrollIntoViewIfNeeded();
+    await expect(phone.getText(/^Item 1$/)).toBeVisible({ timeout: 500 });
+  }).toPass();
+});
+
+test('the next appointment opens in the diary', async ({ phone }) => {
+  await phone.loadSampleData();
+
+  await phone.pressButton('Next appointment');
+
+  await expect(phone.page.getByRole('heading', { name: 'Appointment', exact: true })).toBeVisible();
 });
 
 test('search ignores case and the spelling of umlauts', async ({ phone }) => {

@@ -23,7 +23,7 @@ export function AddProviderScreen({ navigation }: ScreenProps<'AddProvider'>): R
       <DirectorySearch
         hasKindFilter
         onSelect={practice => navigation.navigate('ProviderDetail', { practiceId: practice.id })}
-        renderTrailing={practice => <SaveToggle practice={practice} />}
+        renderTrailing={practice => <SaveToggle practice={practice} container="row" />}
         renderNoResultAction={name =>
           name !== '' && (
             <Button

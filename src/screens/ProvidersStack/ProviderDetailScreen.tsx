@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/common/Button';
 import { IconButton } from '../../components/common/IconButton';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
@@ -23,7 +24,7 @@ export function ProviderDetailScreen({
 }: ScreenProps<'ProviderDetail'>): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { removeProvider } = useProviderActions();
+  const { addPractice, removeProvider } = useProviderActions();
   const detail = useProviderDetail(route.params);
   const { provider, saved, error, refresh } = detail;
 
@@ -44,6 +45,7 @@ export function ProviderDetailScreen({
   }
 
   const isPreview = 'isPreview' in route.params && route.params.isPreview === true;
+  const savablePractice = isPreview ? null : provider.practice;
   const isManual = saved?.practiceId === null;
   const isUnreachable = error instanceof ApiError && error.kind === 'connection';
   const refreshStatus = (
@@ -61,6 +63,17 @@ export function ProviderDetailScreen({
       title={t(isPreview ? 'providers.detail.previewTitle' : 'providers.detail.title')}
       hasBand
       onRefresh={isManual ? undefined : refresh}
+      footer={
+        savablePractice &&
+        !saved && (
+          <Button
+            label={t('providers.detail.save')}
+            icon="bookmark-outline"
+            variant="outline"
+            onPress={() => addPractice(savablePractice)}
+          />
+        )
+      }
       headerActions={
         <>
           <ShareContactButton provider={provider} />
@@ -71,7 +84,7 @@ export function ProviderDetailScreen({
               onPress={() => navigation.navigate('ProviderForm', { providerId: saved.id })}
             />
           )}
-          {provider.practice && !isPreview && <SaveToggle practice={provider.practice} />}
+          {savablePractice && <SaveToggle practice={savablePractice} container="header" />}
         </>
       }
     >

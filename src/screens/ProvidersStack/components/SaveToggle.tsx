@@ -6,14 +6,29 @@ import { selectProviderByPracticeId } from '../../../shared/redux/diary/selector
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { useProviderActions } from '../hooks/useProviderActions';
 
-export function SaveToggle({ practice }: { practice: DirectoryEntry }): ReactElement {
+const APPEARANCES = {
+  header: {
+    saved: { icon: 'bookmark', color: 'primary' },
+    unsaved: { icon: 'bookmark-outline', color: 'primary' },
+  },
+  row: {
+    saved: { icon: 'checkmark', variant: 'filled' },
+    unsaved: { icon: 'add', variant: 'tonal' },
+  },
+} as const;
+
+interface SaveToggleProps {
+  practice: DirectoryEntry;
+  container: keyof typeof APPEARANCES;
+}
+
+export function SaveToggle({ practice, container }: SaveToggleProps): ReactElement {
   const { t } = useTranslation();
   const { addPractice, removeProvider } = useProviderActions();
   const saved = useAppSelector(state => selectProviderByPracticeId(state, practice.id));
   return (
     <IconButton
-      icon={saved ? 'bookmark' : 'bookmark-outline'}
-      color="primary"
+      {...APPEARANCES[container][saved ? 'saved' : 'unsaved']}
       label={t(saved ? 'providers.removeName' : 'providers.saveName', { name: practice.name })}
       onPress={() => (saved ? removeProvider(saved) : addPractice(practice))}
     />

@@ -1,10 +1,11 @@
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useAutoRefresh } from '../../../hooks/useAutoRefresh';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { refreshSavedPractices } from '../../../shared/redux/practices/providerThunks';
 import {
   selectCachedPractice,
+  selectCachedPractices,
   selectRefreshError,
   selectSavedPracticeIds,
 } from '../../../shared/redux/practices/selectors';
@@ -25,6 +26,15 @@ export function useListRefresh(): ListRefresh {
     [dispatch, practiceIds],
   );
   useAutoRefresh(refresh);
+
+  // A restore empties the cache, even if it leaves the same practices saved.
+  const isCacheEmpty = useAppSelector(state => selectCachedPractices(state).length === 0);
+  useEffect(() => {
+    if (isCacheEmpty) {
+      void refresh();
+    }
+  }, [isCacheEmpty, refresh]);
+
   const fetchedAt = useAppSelector(
     state => practiceIds.flatMap(id => selectCachedPractice(state, id)?.fetchedAt ?? []).sort()[0],
   );
