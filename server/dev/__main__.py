@@ -10,7 +10,8 @@ from sqlalchemy import select
 
 from dev.demo_practices import seed_practices
 from dev.demo_reception import seed_reception
-from dev.inbox import Inbox, create_inbox_router
+from dev.inbox import INBOX_PATH, Inbox, create_inbox_router
+from sprechzeit.logs import access_logger
 from sprechzeit.main import create_app, run_server
 from sprechzeit.migrations import upgrade_database
 from sprechzeit.practices.models import Practice
@@ -56,6 +57,8 @@ def main() -> None:
         allow_headers=["*"],
         expose_headers=["ETag", "Retry-After"],
     )
+    # The preview polls the inbox, and those lines would bury the codes.
+    access_logger.addFilter(lambda record: INBOX_PATH not in record.getMessage())
     with inbox:
         run_server(app, arguments.host, arguments.port)
 

@@ -14,6 +14,7 @@ from sprechzeit.schemas import Schema
 from sprechzeit.settings import Settings
 
 HOST = "127.0.0.1"
+INBOX_PATH = "/dev/inbox"
 MAX_MAIL_COUNT = 1000
 
 
@@ -67,7 +68,7 @@ class Inbox:
 def create_inbox_router(inbox: Inbox) -> APIRouter:
     router = APIRouter(include_in_schema=False)
 
-    @router.get("/dev/inbox")
+    @router.get(INBOX_PATH)
     async def list_mails(to: str | None = None) -> dict[str, list[ReceivedMail]]:
         return {"items": inbox.list_mails(to)}
 

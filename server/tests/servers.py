@@ -1,14 +1,13 @@
 """Real servers on loopback: the SMTP inbox, the API in a thread, and the API in a process."""
 
 import asyncio
+import multiprocessing
 import os
 import ssl
-import subprocess
 import sys
 import threading
 import time
 from contextlib import AsyncExitStack
-from pathlib import Path
 
 import httpx2
 import pytest
@@ -16,15 +15,15 @@ import socketio
 import uvicorn
 
 from dev.inbox import HOST, Inbox, find_free_port
+from sprechzeit import cli
 
 TIMEOUT_SECONDS = 60
 POLL_INTERVAL_SECONDS = 0.02
 # Creating a context for each client would dominate the tests that have hundreds of them.
 SSL_CONTEXT = ssl.create_default_context()
-
-
-def build_command(script_name, *arguments):
-    return [sys.executable, Path(sys.executable).with_name(script_name), *arguments]
+# Forking from a process that has the modules loaded saves seconds on each server start.
+FORK_SERVER = multiprocessing.get_context("forkserver")
+FORK_SERVER.set_forkserver_preload([__name__])
 
 
 def wait_until(condition):
@@ -38,28 +37,29 @@ def build_headers(token):
     return {"Authorization": f"Bearer {token}"} if token else {}
 
 
+def run_serve_command(settings, port, log_path):
+    for name, value in settings:
+        os.environ[f"SPRECHZEIT_{name.upper()}"] = "" if value is None else str(value)
+    with log_path.open("a") as log:
+        os.dup2(log.fileno(), sys.stdout.fileno())
+        os.dup2(log.fileno(), sys.stderr.fileno())
+    cli.app(["serve", "--port", str(port)])
+
+
 class ServerProcess:
     """`sprechzeit serve` with the test's settings. Its output goes to `log_path`."""
 
     def __init__(self, settings):
-        self.port = find_free_port()
-        self.url = f"http://{HOST}:{self.port}"
-        self.log_path = settings.data_directory.parent / f"server-{self.port}.log"
-        self.environment = os.environ | {
-            f"SPRECHZEIT_{name.upper()}": "" if value is None else str(value)
-            for name, value in settings
-        }
-        # Cached bytecode makes every start after the first several times faster.
-        self.environment.pop("PYTHONDONTWRITEBYTECODE", None)
-
-    def start(self):
-        with self.log_path.open("a") as log:
-            command = build_command("sprechzeit", "serve", "--port", str(self.port))
-            self.process = subprocess.Popen(command, env=self.environment, stdout=log, stderr=log)
-        wait_until(self.is_healthy)
+        port = find_free_port()
+        self.url = f"http://{HOST}:{port}"
+        self.log_path = settings.data_directory.parent / f"server-{port}.log"
+        self.process = FORK_SERVER.Process(
+            target=run_serve_command, args=(settings, port, self.log_path)
+        )
+        self.process.start()
 
     def is_healthy(self):
-        assert self.process.poll() is None, self.log_path.read_text()
+        assert self.process.is_alive(), self.log_path.read_text()
         try:
             return httpx2.get(f"{self.url}/health", verify=SSL_CONTEXT, trust_env=False).is_success
         except httpx2.TransportError:
@@ -67,7 +67,7 @@ class ServerProcess:
 
     def kill(self):
         self.process.kill()
-        self.process.wait()
+        self.process.join()
 
 
 class SocketClient(socketio.AsyncClient):
@@ -125,7 +125,7 @@ def start_server(settings):
     def start():
         server = ServerProcess(settings)
         servers.append(server)
-        server.start()
+        wait_until(server.is_healthy)
         return server
 
     yield start

@@ -42,7 +42,7 @@ class Mailer:
             await asyncio.wait_for(
                 asyncio.wrap_future(delivery), self.settings.smtp_timeout_seconds
             )
-        except OSError as error:
+        except (OSError, UnicodeError) as error:
             # The message of an SMTP error can quote the recipient.
             logger.warning(
                 "Mail delivery via %s:%d failed with %s",

@@ -2,11 +2,13 @@ import asyncio
 from collections import Counter
 from uuid import uuid4
 
+import httpx2
 import pytest
 import socketio
 
+from sprechzeit.auth.sessions import authenticate_token
 from sprechzeit.realtime.server import MAX_PRACTICE_ROOMS
-from tests.servers import SocketClient
+from tests.servers import SocketClient, build_headers
 
 pytestmark = pytest.mark.anyio
 
@@ -33,6 +35,23 @@ async def test_sign_out_disconnects_only_that_session(
     await phone_socket.wait_for_disconnect()
     assert phone_socket.events == [("session:end", {})]
     assert (await tablet_socket.join_practices(uuid4()))["ok"]
+
+
+async def test_sign_out_during_the_handshake_refuses_the_socket(
+    monkeypatch, server_url, connect_socket, create_token, patient
+):
+    def authenticate_then_sign_out(session, token):
+        user_session = authenticate_token(session, token)
+        with httpx2.Client(base_url=server_url, headers=build_headers(token)) as client:
+            client.delete("/auth/session")
+            # Gives the event loop the turns that it needs to emit `session:end`.
+            client.get("/health")
+        return user_session
+
+    monkeypatch.setattr("sprechzeit.realtime.server.authenticate_token", authenticate_then_sign_out)
+
+    with pytest.raises(socketio.exceptions.ConnectionError):
+        await connect_socket(server_url, create_token(patient))
 
 
 async def test_account_deletion_disconnects_other_sessions(

@@ -1,5 +1,6 @@
 import asyncio
 import random
+import signal
 from collections import Counter
 
 import httpx2
@@ -39,7 +40,7 @@ async def write_until_killed(server, clients, practice, slots, kill_threshold):
                     server.kill()
 
     await asyncio.gather(*map(send_writes, clients))
-    assert server.process.poll() is not None
+    assert server.process.exitcode == -signal.SIGKILL
     return acknowledged_ids
 
 

@@ -2,10 +2,11 @@
 
 import os
 import subprocess
+import sys
+from pathlib import Path
 
 import pytest
 
-from tests.servers import build_command
 from tests.system.rules import Access, list_operation_ids
 
 SEED = os.environ.get("SCHEMATHESIS_SEED", "1")
@@ -34,8 +35,9 @@ def test_generated_requests_give_no_server_error_or_schema_violation(
 ):
     parameters = "".join(f'"path.{name}" = "{value}"\n' for name, value in path_values.items())
     (tmp_path / "schemathesis.toml").write_text(f"[parameters]\n{parameters}")
-    command = build_command(
-        "schemathesis",
+    command = [
+        sys.executable,
+        Path(sys.executable).with_name("schemathesis"),
         "run",
         f"{server_url}/openapi.json",
         f"--checks={','.join(CHECKS)}",
@@ -48,7 +50,7 @@ def test_generated_requests_give_no_server_error_or_schema_violation(
             for operation_id in list_operation_ids(*accesses)
             if operation_id not in EXCLUDED_OPERATION_IDS
         ),
-    )
+    ]
     if user := {"patient": patient, "staff": staff}.get(role):
         command.append(f"--header=Authorization: Bearer {create_token(user)}")
 

@@ -6,7 +6,7 @@ SESSION_END_EVENT = "session:end"
 
 
 class SessionManager(socketio.AsyncManager):
-    """Disconnects the sockets to which it delivers `session:end`."""
+    """After sending `session:end` to a list of rooms, disconnects their sockets and closes them."""
 
     server: socketio.AsyncServer
 
@@ -17,6 +17,8 @@ class SessionManager(socketio.AsyncManager):
         if event == SESSION_END_EVENT:
             for sid, _engine_sid in list(self.get_participants(namespace, room)):
                 await self.server.disconnect(sid, namespace, ignore_queue=True)
+            for room_name in room:
+                self.basic_close_room(room_name, namespace)
 
 
 class RedisSessionManager(socketio.AsyncRedisManager, SessionManager):

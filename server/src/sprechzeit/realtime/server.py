@@ -1,3 +1,4 @@
+import logging
 from uuid import UUID
 
 import socketio
@@ -32,10 +33,11 @@ class SocketHandlers:
             raise socketio.exceptions.ConnectionRefusedError(ErrorCode.UNAUTHORIZED) from error
         if not token:
             return
-        # The room comes first, so that a sign-out during the lookup cannot miss this socket.
-        await self.server.enter_room(sid, get_session_room(hash_token(token)))
+        # A sign-out during the lookup cannot disconnect this socket yet, but closes the room.
+        session_room = get_session_room(hash_token(token))
+        await self.server.enter_room(sid, session_room)
         user_session = await self.database.run_read(authenticate_token, token)
-        if user_session is None:
+        if user_session is None or session_room not in self.server.rooms(sid):
             raise socketio.exceptions.ConnectionRefusedError(ErrorCode.UNAUTHORIZED)
         await self.server.enter_room(sid, get_user_room(user_session.user_id))
 
@@ -75,6 +77,9 @@ def create_socket_server(settings: Settings, database: Database) -> socketio.Asy
         max_http_buffer_size=MAX_MESSAGE_BYTES,
         # Clients authenticate with a token and never with a cookie, so no origin gains anything.
         cors_allowed_origins=[],
+        # The default loggers have their own handler, which prints the message of an exception.
+        logger=logging.getLogger("socketio"),
+        engineio_logger=logging.getLogger("engineio"),
     )
     handlers = SocketHandlers(server, database)
     server.on("connect", handlers.connect_socket)
