@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { PracticeSummary } from '../../services/api/generated/api.schemas';
 import { getErrorMessage } from '../../services/api/getErrorMessage';
 import type { ProviderKind } from '../../shared/domain/diary/savedProvider';
@@ -21,7 +22,7 @@ import { useDirectorySearch } from './useDirectorySearch';
 export interface DirectoryResultOptions {
   onSelect: (practice: PracticeSummary) => void;
   excludedPracticeId?: string;
-  /** A control at the end of each row, in place of the chevron. */
+  /** A control at the end of each row, in place of the chevron. A narrow layout leaves it out. */
   renderTrailing?: (practice: PracticeSummary) => ReactNode;
   /** The action to offer when nothing matches `query`. */
   renderNoResultAction?: (query: string) => ReactNode;
@@ -41,6 +42,7 @@ export function DirectoryResults({
   renderNoResultAction,
 }: DirectoryResultsProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const search = useDirectorySearch(query, kind);
   const practices = search.data?.filter(practice => practice.id !== excludedPracticeId);
 
@@ -72,7 +74,8 @@ export function DirectoryResults({
             titleWeight="bold"
             subtitle={describeKind(practice)}
             leading={<KindIcon kind={practice.kind} size={40} />}
-            trailing={renderTrailing?.(practice)}
+            trailing={!isNarrow && renderTrailing?.(practice)}
+            hasChevron={!isNarrow && !renderTrailing}
             onPress={() => onSelect(practice)}
           >
             <Text variant="secondary" color="textMuted">

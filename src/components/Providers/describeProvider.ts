@@ -10,11 +10,11 @@ import { END_OF_DAY, START_OF_DAY } from '../../shared/domain/practice/weeklyHou
 export function describeKind(
   details: Pick<ContactDetails, 'kind' | 'specialty' | 'specialtyEn'>,
 ): string {
-  const labels = [
-    i18n.t(`providers.kinds.${details.kind}`),
-    getSpecialtyLabel(details, i18n.language),
-  ];
-  return [...new Set(labels)].filter(Boolean).join(' · ');
+  const kindKey = `providers.kinds.${details.kind}` as const;
+  // The directory's specialties are German, and some only repeat the kind.
+  const isRepeated = details.specialty === i18n.t(kindKey, { lng: 'de' });
+  const specialty = isRepeated ? '' : getSpecialtyLabel(details, i18n.language);
+  return [i18n.t(kindKey), specialty].filter(Boolean).join(' · ');
 }
 
 /** Adds "(German time)" to a practice's time if the device is in another time zone. */

@@ -23,6 +23,7 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Controls with their own touch targets; they replace the chevron. */
   trailing?: ReactNode;
+  hasChevron?: boolean;
   /** Further lines below the subtitle. */
   children?: ReactNode;
   onPress?: () => void;
@@ -38,6 +39,7 @@ export function ListRow({
   value,
   leading,
   trailing,
+  hasChevron = !trailing,
   children,
   onPress,
 }: ListRowProps): ReactElement {
@@ -68,7 +70,7 @@ export function ListRow({
         )}
         {children}
       </Column>
-      {onPress && !trailing && <Icon name="chevron-forward" size={18} color="textMuted" />}
+      {onPress && hasChevron && <Icon name="chevron-forward" size={18} color="textMuted" />}
     </>
   );
   return (

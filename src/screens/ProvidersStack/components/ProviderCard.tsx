@@ -3,15 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../../components/common/Badge';
-import { CallButton } from '../../../components/common/CallButton';
 import { Card } from '../../../components/common/Card';
-import { ListRow } from '../../../components/common/ListRow';
 import { Text } from '../../../components/common/Text';
 import { describeKind } from '../../../components/Providers/describeProvider';
 import { KindIcon } from '../../../components/Providers/KindIcon';
 import { StatusLine } from '../../../components/Providers/StatusLine';
 import type { ProviderListItem } from '../../../hooks/useSavedProviders';
 import { spacing } from '../../../styles/tokens';
+import { CallableRow } from './CallableRow';
 
 export function ProviderCard({ provider }: { provider: ProviderListItem }): ReactElement {
   const { t } = useTranslation();
@@ -19,13 +18,13 @@ export function ProviderCard({ provider }: { provider: ProviderListItem }): Reac
   const { name, kind, phone } = provider.details;
   return (
     <Card style={styles.card}>
-      <ListRow
+      <CallableRow
         title={name}
         titleVariant="cardTitle"
         titleWeight="bold"
         subtitle={describeKind(provider.details)}
         leading={<KindIcon kind={kind} />}
-        trailing={phone !== '' && <CallButton name={name} phoneNumber={phone} />}
+        phoneNumber={phone}
         onPress={() => navigation.navigate('ProviderDetail', { providerId: provider.id })}
       >
         <StatusLine status={provider.status}>
@@ -41,7 +40,7 @@ export function ProviderCard({ provider }: { provider: ProviderListItem }): Reac
             </Text>
           )}
         </StatusLine>
-      </ListRow>
+      </CallableRow>
     </Card>
   );
 }

@@ -12,29 +12,25 @@ import { useContactActions } from '../../../hooks/useContactActions';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useNow } from '../../../hooks/useNow';
 import { capitalize } from '../../../locales/formatter';
-import type { AbsenceResponse, PracticeDetail } from '../../../services/api/generated/api.schemas';
+import type { AbsenceResponse } from '../../../services/api/generated/api.schemas';
 import { getBerlinDate } from '../../../shared/domain/berlinTime';
-import { OUT_OF_HOURS_NUMBER } from '../../../shared/domain/emergencyNumbers';
+import type { CoverGap } from '../../../shared/domain/practice/coverGap';
 import { getOpenStatus, type OpenStatus } from '../../../shared/domain/practice/openStatus';
 import { ABSENCE_ICONS } from '../../../components/Providers/absenceIcons';
 import { CoverBox } from './CoverBox';
 
 interface AbsenceCardProps {
-  practice: PracticeDetail;
   absence: AbsenceResponse;
   status: OpenStatus;
+  coverGap: CoverGap | null;
 }
 
-export function AbsenceCard({ practice, absence, status }: AbsenceCardProps): ReactElement {
+export function AbsenceCard({ absence, status, coverGap }: AbsenceCardProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const now = useNow();
   const { callPhone } = useContactActions();
   const { cover, coverText, reason } = absence;
-  const coverStatus = cover && getOpenStatus(cover, now);
-  const isCoverAbsent = coverStatus?.state === 'absent';
-  const needsOtherHelp = isCoverAbsent || (!cover && !coverText && practice.kind === 'doctor');
-  const helpNumber = practice.onCallPhone || cover?.onCallPhone || OUT_OF_HOURS_NUMBER;
   const reopening = describeNextChange(status, now, formatter);
 
   return (
@@ -54,21 +50,16 @@ export function AbsenceCard({ practice, absence, status }: AbsenceCardProps): Re
           )}
         </Column>
       </Row>
-      {cover && coverStatus && <CoverBox cover={cover} status={coverStatus} />}
+      {cover && <CoverBox cover={cover} status={getOpenStatus(cover, now)} />}
       {!!coverText && <Text selectable>{t('providers.absence.cover', { name: coverText })}</Text>}
-      {needsOtherHelp && (
+      {coverGap && (
         <>
-          <Notice
-            tone="warning"
-            message={t(
-              isCoverAbsent ? 'providers.absence.coverAbsent' : 'providers.absence.noCover',
-            )}
-          />
+          <Notice tone="warning" message={t(`providers.absence.${coverGap.cause}`)} />
           <Button
-            label={t('common.callName', { name: helpNumber })}
+            label={t('common.callName', { name: coverGap.phoneNumber })}
             icon="call"
             variant="tonal"
-            onPress={() => callPhone(helpNumber)}
+            onPress={() => callPhone(coverGap.phoneNumber)}
           />
         </>
       )}

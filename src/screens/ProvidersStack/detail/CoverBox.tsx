@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CallButton } from '../../../components/common/CallButton';
-import { ListRow } from '../../../components/common/ListRow';
 import { StatusLine } from '../../../components/Providers/StatusLine';
 import type { CoverPractice } from '../../../services/api/generated/api.schemas';
 import type { OpenStatus } from '../../../shared/domain/practice/openStatus';
 import { createThemedStyles } from '../../../styles/ThemeContext';
 import { radius, spacing } from '../../../styles/tokens';
+import { CallableRow } from '../components/CallableRow';
 import { useOpenPractice } from '../hooks/useOpenPractice';
 
 interface CoverBoxProps {
@@ -19,20 +18,19 @@ export function CoverBox({ cover, status }: CoverBoxProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const openPractice = useOpenPractice();
-  const hasPhone = cover.phone !== '';
   return (
     <View style={styles.box}>
-      <ListRow
+      <CallableRow
         caption={t('providers.absence.coveringPractice')}
         title={cover.name}
         titleVariant="cardTitle"
         titleWeight="bold"
         subtitle={cover.phone}
-        trailing={hasPhone && <CallButton name={cover.name} phoneNumber={cover.phone} />}
+        phoneNumber={cover.phone}
         onPress={() => openPractice(cover.id)}
       >
         <StatusLine status={status} />
-      </ListRow>
+      </CallableRow>
     </View>
   );
 }

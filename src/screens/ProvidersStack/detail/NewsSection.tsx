@@ -7,7 +7,7 @@ import type { PracticeDetail } from '../../../services/api/generated/api.schemas
 import { NewsCard } from '../components/NewsCard';
 import { useMarkNewsRead } from '../hooks/useMarkNewsRead';
 
-const PREVIEW_ITEM_COUNT = 2;
+const PREVIEW_ITEM_COUNT = 3;
 
 export function NewsSection({ practice }: { practice: PracticeDetail }): ReactElement {
   const { t } = useTranslation();

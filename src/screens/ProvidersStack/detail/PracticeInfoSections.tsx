@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../components/common/Avatar';
-import { CallButton } from '../../../components/common/CallButton';
 import { ListCard } from '../../../components/common/ListCard';
-import { ListRow } from '../../../components/common/ListRow';
 import { SectionHeader } from '../../../components/common/SectionHeader';
 import type { PracticeDetail } from '../../../services/api/generated/api.schemas';
+import { CallableRow } from '../components/CallableRow';
 import { TextSection } from './TextSection';
 
 export function PracticeInfoSections({ practice }: { practice: PracticeDetail }): ReactElement {
@@ -17,12 +16,12 @@ export function PracticeInfoSections({ practice }: { practice: PracticeDetail })
           <SectionHeader title={t('providers.detail.contactPersons')} />
           <ListCard>
             {practice.contacts.map(({ id, name, role, phone }, index) => (
-              <ListRow
+              <CallableRow
                 key={id}
                 title={name}
-                subtitle={[role, phone].filter(Boolean).join(' · ')}
+                subtitle={[role, phone].filter(Boolean).join('\n')}
                 leading={<Avatar name={name} tone={index % 2 === 0 ? 'accent' : 'info'} />}
-                trailing={!!phone && <CallButton name={name} phoneNumber={phone} />}
+                phoneNumber={phone}
               />
             ))}
           </ListCard>

@@ -7,6 +7,8 @@ import { ListRow } from '../../../components/common/ListRow';
 import { Notice } from '../../../components/common/Notice';
 import { SectionHeader } from '../../../components/common/SectionHeader';
 import { HoursTable } from '../../../components/Providers/HoursTable';
+import { useNow } from '../../../hooks/useNow';
+import { findCoverGap } from '../../../shared/domain/practice/coverGap';
 import type { Provider } from '../../../shared/domain/practice/provider';
 import { AbsenceCard } from './AbsenceCard';
 import { ClosureNotices } from './ClosureNotices';
@@ -25,9 +27,13 @@ interface ProviderSectionsProps {
 export function ProviderSections({ provider, errorNotice }: ProviderSectionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const now = useNow();
   const { details, practice, schedule, absence, status } = provider;
   const isOpen = status.state === 'open';
-  const onCallCard = !!practice?.onCallPhone && <OnCallCard phoneNumber={practice.onCallPhone} />;
+  const coverGap = practice && absence ? findCoverGap(practice, absence, now) : null;
+  const onCallCard = !coverGap && !!practice?.onCallPhone && (
+    <OnCallCard phoneNumber={practice.onCallPhone} />
+  );
   return (
     <>
       {provider.isRemoved && (
@@ -37,7 +43,7 @@ export function ProviderSections({ provider, errorNotice }: ProviderSectionsProp
           message={t('providers.detail.removedMessage')}
         />
       )}
-      {practice && absence && <AbsenceCard practice={practice} absence={absence} status={status} />}
+      {absence && <AbsenceCard coverGap={coverGap} absence={absence} status={status} />}
       <ClosureNotices provider={provider} />
       {!isOpen && onCallCard}
       {errorNotice}

@@ -29,7 +29,7 @@ export function SummaryCard({ provider, isConnected }: SummaryCardProps): ReactE
       <Row gap="md" align="flex-start">
         {!isNarrow && <KindIcon kind={details.kind} size={52} />}
         <Column fill>
-          <Text role="heading" variant="screenTitle">
+          <Text role="heading" variant={isNarrow ? 'cardTitle' : 'screenTitle'}>
             {details.name}
           </Text>
           <Text variant="secondary" color="textMuted">

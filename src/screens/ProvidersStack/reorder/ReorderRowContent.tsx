@@ -27,7 +27,11 @@ export function ReorderRowContent({
   return (
     <>
       <Column fill style={styles.text}>
-        <Text weight="bold" numberOfLines={isNarrow ? 3 : 2}>
+        <Text
+          variant={isNarrow ? 'caption' : 'body'}
+          weight="bold"
+          numberOfLines={isNarrow ? 3 : 2}
+        >
           {name}
         </Text>
         {!isNarrow && (
