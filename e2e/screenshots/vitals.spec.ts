@@ -73,7 +73,7 @@ test('charts with 20,000 readings', async ({ phone }) => {
 
   for (const range of ['Month', 'Year', 'All']) {
     await phone.selectOption(range);
-    await captureScreen(phone, `vitals-20000-readings-${range.toLowerCase()}`);
+    await captureScreen(phone, `vitals-20000-readings-${range.toLowerCase()}`, { maxHeight: 1400 });
   }
 });
 

@@ -53,9 +53,15 @@ async function resizePage(page: Page, size: Size): Promise<void> {
 }
 
 /** Makes the page tall enough to show everything that scrolls. */
-async function savePicture(page: Page, name: string, variant: string, size: Size): Promise<void> {
+async function savePicture(
+  page: Page,
+  name: string,
+  variant: string,
+  size: Size,
+  maxHeight: number,
+): Promise<void> {
   await resizePage(page, size);
-  const height = Math.min(MAX_HEIGHT, size.height + (await page.evaluate(measureHiddenHeight)));
+  const height = Math.min(maxHeight, size.height + (await page.evaluate(measureHiddenHeight)));
   await resizePage(page, { ...size, height });
   await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${variant}/${name}.png` });
 }
@@ -81,23 +87,23 @@ async function checkAccessibility(page: Page, name: string): Promise<void> {
 export async function captureScreen(
   phone: Phone,
   name: string,
-  { withTablet = false } = {},
+  { withTablet = false, maxHeight = MAX_HEIGHT } = {},
 ): Promise<void> {
   const { page } = phone;
-  await savePicture(page, name, 'light', PHONE);
+  await savePicture(page, name, 'light', PHONE, maxHeight);
   await checkAccessibility(page, name);
   if (withTablet) {
-    await savePicture(page, name, 'tablet', TABLET);
+    await savePicture(page, name, 'tablet', TABLET, maxHeight);
   }
 
   await page.emulateMedia({ colorScheme: 'dark' });
-  await savePicture(page, name, 'dark', PHONE);
+  await savePicture(page, name, 'dark', PHONE, maxHeight);
   await page.emulateMedia({ colorScheme: 'light' });
 
   await phone.updateAppSettings({ language: 'de' });
   await resizePage(page, SMALL_PHONE);
   const restoreText = await page.evaluateHandle(enlargeText);
-  await savePicture(page, name, 'large-german', SMALL_PHONE);
+  await savePicture(page, name, 'large-german', SMALL_PHONE, maxHeight);
   await restoreText.evaluate(restore => restore());
   await phone.updateAppSettings({ language: 'system' });
   await resizePage(page, PHONE);

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 import { useTheme } from '../../styles/ThemeContext';
 import { MIN_TOUCH_SIZE, spacing } from '../../styles/tokens';
 import { Text } from './Text';
@@ -12,6 +12,7 @@ export interface ChipProps {
   role?: 'radio' | 'checkbox' | 'button';
   /** What the chip lies on, which decides its unselected colour. */
   container?: 'card' | 'screen';
+  onLayout?: ViewProps['onLayout'];
 }
 
 export function Chip({
@@ -20,6 +21,7 @@ export function Chip({
   onPress,
   role = 'radio',
   container = 'card',
+  onLayout,
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
   const isOnCard = container === 'card';
@@ -30,6 +32,7 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : isSelected}
       hitSlop={(MIN_TOUCH_SIZE - CHIP_HEIGHT) / 2}
       onPress={() => onPress()}
+      onLayout={onLayout}
       style={[styles.chip, { backgroundColor: isSelected ? colors.primary : unselectedColor }]}
     >
       <Text variant="label" color={isSelected ? 'onPrimary' : isOnCard ? 'primary' : 'text'}>

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useRef, type ComponentRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, type LayoutRectangle } from 'react-native';
 import { spacing } from '../../styles/tokens';
 import { Chip, type ChipProps } from './Chip';
 import type { Option } from './option';
@@ -21,6 +21,17 @@ export function ChipGroup<Value>({
   onChange,
   container = 'card',
 }: ChipGroupProps<Value>): ReactElement {
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const { width: windowWidth } = useWindowDimensions();
+
+  // The initial selection may lie beyond the edge of the screen.
+  function scrollToChip({ x, width }: LayoutRectangle): void {
+    const overflow = x + width + 2 * spacing.lg - windowWidth;
+    if (overflow > 0) {
+      scrollViewRef.current?.scrollTo({ x: overflow, animated: false });
+    }
+  }
+
   const chips = (
     <Row role="radiogroup" aria-label={label} wrap={container === 'card'}>
       {options.map(option => (
@@ -30,6 +41,11 @@ export function ChipGroup<Value>({
           container={container}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
+          onLayout={({ nativeEvent }) => {
+            if (option.value === value) {
+              scrollToChip(nativeEvent.layout);
+            }
+          }}
         />
       ))}
     </Row>
@@ -39,6 +55,7 @@ export function ChipGroup<Value>({
   }
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

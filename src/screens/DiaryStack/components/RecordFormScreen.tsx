@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { Notice } from '../../../components/common/Notice';
 import { Screen } from '../../../components/common/Screen';
@@ -50,6 +51,8 @@ export function RecordFormScreen<Input extends FieldValues, Output>({
     try {
       await onSave(input);
     } catch {
+      // With large text, the message and the keyboard do not fit together.
+      Keyboard.dismiss();
       setHasSaveFailed(true);
       return;
     }

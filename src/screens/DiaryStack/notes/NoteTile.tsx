@@ -22,7 +22,7 @@ export function NoteTile({ profileId }: { profileId: string }): ReactElement {
   return (
     <Tile
       {...SECTION_APPEARANCE.notes}
-      title={t('diary.notes.tile')}
+      title={t('diary.notes.title')}
       summary={
         lastDate
           ? t('diary.notes.last', { date: formatRelativeDate(lastDate, today) })

@@ -6,6 +6,7 @@ import { CallButton } from '../../../components/common/CallButton';
 import { IconCircle } from '../../../components/common/IconCircle';
 import { ListCard } from '../../../components/common/ListCard';
 import { ListRow } from '../../../components/common/ListRow';
+import { Text } from '../../../components/common/Text';
 import { selectProfileRecords } from '../../../shared/redux/diary/selectors';
 import { useAppSelector } from '../../../shared/redux/hooks';
 
@@ -20,10 +21,14 @@ export function ContactList({ profileId }: { profileId: string }): ReactElement 
           key={id}
           leading={<Avatar name={name} />}
           title={name}
-          subtitle={[relation, phone].filter(Boolean).join(' · ')}
+          subtitle={relation}
           trailing={<CallButton name={name} phoneNumber={phone} />}
           onPress={() => navigation.navigate('ContactForm', { profileId, contactId: id })}
-        />
+        >
+          <Text variant="secondary" color="textMuted">
+            {phone}
+          </Text>
+        </ListRow>
       ))}
       <ListRow
         leading={<IconCircle icon="add" />}

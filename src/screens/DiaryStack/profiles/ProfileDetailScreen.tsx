@@ -13,6 +13,7 @@ import { Text } from '../../../components/common/Text';
 import { DeletedRecordScreen } from '../../../components/Diary/DeletedRecordScreen';
 import { DetailRow } from '../../../components/Diary/DetailRow';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import type { ScreenProps } from '../../../routes/rootStack';
 import { getProfileName } from '../../../shared/domain/diary/profile';
 import { selectProfiles, selectRecord } from '../../../shared/redux/diary/selectors';
@@ -28,6 +29,7 @@ export function ProfileDetailScreen({
   const { profileId } = route.params;
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
+  const isNarrow = useIsNarrow();
   const profile = useAppSelector(state => selectRecord(state, 'profiles', profileId));
   const isOnlyProfile = useAppSelector(state => selectProfiles(state).length === 1);
   const confirmAndDelete = useDeleteProfile();
@@ -40,7 +42,7 @@ export function ProfileDetailScreen({
     <Screen title={t('diary.profile.label')} hasBand>
       <Card>
         <Row gap="md">
-          <IconCircle icon="person" size={48} />
+          {!isNarrow && <IconCircle icon="person" size={48} />}
           <Column fill>
             <Text role="heading" variant="heading">
               {name}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/common/Card';
 import { Column } from '../../../components/common/Column';
+import { Footnote } from '../../../components/common/Footnote';
 import { IconCircle } from '../../../components/common/IconCircle';
 import { Row } from '../../../components/common/Row';
 import { SegmentedControl } from '../../../components/common/SegmentedControl';
@@ -16,6 +17,7 @@ import {
   type VitalReading,
   type VitalType,
 } from '../../../shared/domain/diary/vitalReading';
+import { needsDownsampling } from '../../../shared/domain/vitalChart/geometry';
 import {
   CHART_RANGES,
   type ChartRange,
@@ -104,6 +106,7 @@ export function ChartCard({ type, readings, glucoseUnit, now }: ChartCardProps):
         onChange={setChosenRange}
       />
       {statistics && <StatisticsRow statistics={statistics} unit={unit} />}
+      {needsDownsampling(samples) && <Footnote text={t('diary.vitals.bandHint')} />}
     </Card>
   );
 }

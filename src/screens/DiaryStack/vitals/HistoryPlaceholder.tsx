@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RestoreButton } from '../../../components/Backup/RestoreButton';
-import { Column } from '../../../components/common/Column';
-import { ErrorState } from '../../../components/common/ErrorState';
+import { Button } from '../../../components/common/Button';
+import { EmptyState } from '../../../components/common/EmptyState';
+import { Illustration } from '../../../components/common/Illustration';
 import { Skeleton } from '../../../components/common/Skeleton';
 import type { LoadStatus } from '../../../shared/redux/diary/loadStatus';
 import { loadDiary } from '../../../shared/redux/diary/storageThunks';
@@ -16,9 +17,13 @@ export function HistoryPlaceholder({ status }: { status: LoadStatus }): ReactEle
     return <Skeleton />;
   }
   return (
-    <Column gap="md">
-      <ErrorState message={t('diary.vitals.loadFailed')} onRetry={() => dispatch(loadDiary())} />
+    <EmptyState
+      illustration={<Illustration icon="alert" tone="warning" />}
+      title={t('common.loadFailed')}
+      message={t('diary.vitals.loadFailed')}
+    >
+      <Button label={t('common.retry')} icon="refresh" onPress={() => dispatch(loadDiary())} />
       {status === 'corrupt' && <RestoreButton />}
-    </Column>
+    </EmptyState>
   );
 }

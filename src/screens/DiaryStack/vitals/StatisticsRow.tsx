@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column } from '../../../components/common/Column';
-import { Row } from '../../../components/common/Row';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/common/Text';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { formatVitalValues } from '../../../locales/vitalFormatter';
 import type { VitalUnit } from '../../../shared/domain/diary/vitalReading';
 import type { Statistics } from '../../../shared/domain/vitalChart/statistics';
+import { spacing } from '../../../styles/tokens';
 
 const STATISTIC_NAMES = ['average', 'lowest', 'highest'] as const;
 
@@ -18,16 +19,29 @@ interface StatisticsRowProps {
 export function StatisticsRow({ statistics, unit }: StatisticsRowProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const isNarrow = useIsNarrow();
   return (
-    <Row wrap justify="space-around" gap="md">
+    <View style={isNarrow ? styles.lines : styles.columns}>
       {STATISTIC_NAMES.map(name => (
-        <Column key={name} accessible align="center">
-          <Text variant="cardTitle">{formatVitalValues(statistics[name], unit, formatter)}</Text>
+        <View key={name} accessible style={isNarrow ? styles.line : styles.column}>
           <Text variant="caption" color="textMuted">
             {t(`diary.vitals.${name}`)}
           </Text>
-        </Column>
+          <Text variant="cardTitle">{formatVitalValues(statistics[name], unit, formatter)}</Text>
+        </View>
       ))}
-    </Row>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', justifyContent: 'space-around' },
+  column: { flexDirection: 'column-reverse', alignItems: 'center' },
+  lines: { gap: spacing.xs },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+  },
+});

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { VITAL_RANGES } from '../diary/vitalReading';
-import { createChartGeometry, listAxisDates } from './geometry';
+import { createChartGeometry, findNearestSample, listAxisDates } from './geometry';
 
 const DAY_MS = 86_400_000;
 const period = { from: '2027-01-01', to: '2027-01-10' };
@@ -11,7 +11,7 @@ function createGeometry(valuesByDay, unit = 'kg') {
     timeMs: startMs + day * DAY_MS,
     values,
   }));
-  return createChartGeometry({ samples, period, unit, width: 300, height: 100 });
+  return { samples, ...createChartGeometry({ samples, period, unit, width: 300, height: 100 }) };
 }
 
 function listYCoordinates(path) {
@@ -22,6 +22,16 @@ test('spaces readings by their time, not by their index', () => {
   const { series } = createGeometry([0, 1, 9].map(day => [day, 70]));
 
   expect(series[0].markers.map(({ x }) => x)).toEqual([0, 30, 270]);
+});
+
+test('a touch selects the reading nearest in time', () => {
+  const geometry = createGeometry([
+    [1, 70],
+    [5, 72],
+    [9, 70],
+  ]);
+
+  expect(findNearestSample(geometry.samples, geometry, { x: 190, y: 100 }).values).toEqual([72]);
 });
 
 test('centres a single reading on the value axis', () => {
@@ -63,10 +73,15 @@ describe('with 20,000 readings', () => {
     index / 2000,
     outliers[index] ?? 70,
   ]);
-  const { series, getY } = createGeometry(readings);
+  const geometry = createGeometry(readings);
+  const { samples, series, getY } = geometry;
 
   test('the number of points follows the width', () => {
     expect(listYCoordinates(series[0].linePath)).toHaveLength(75);
+  });
+
+  test('a touch next to a peak selects the peak', () => {
+    expect(findNearestSample(samples, geometry, { x: 108, y: getY(93) }).values).toEqual([95]);
   });
 
   test('the range keeps a single highest and lowest value', () => {

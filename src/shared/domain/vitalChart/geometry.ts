@@ -24,7 +24,6 @@ export interface ChartGeometry {
   valueTicks: { value: number; y: number }[];
   getX(timeMs: number): number;
   getY(value: number): number;
-  getTimeMs(x: number): number;
 }
 
 interface ChartInput {
@@ -39,16 +38,19 @@ interface ChartInput {
 type Scales = Pick<ChartGeometry, 'getX' | 'getY'>;
 
 const MAX_TICK_INTERVAL_COUNT = 5;
+const MAX_EXACT_SAMPLE_COUNT = 150;
 const BUCKET_WIDTH = 4;
 const MIN_MARKER_SPACING = 12;
+/** A touch selects mainly by time. Its height decides between readings that lie close together. */
+const VERTICAL_DISTANCE_WEIGHT = 0.15;
 
 /** The smallest step of the value axis, so that an ordinary fluctuation does not fill the chart. */
 const MIN_TICK_STEPS: Record<VitalUnit, number> = {
   mmHg: 10,
   bpm: 5,
   kg: 0.5,
-  'mg/dL': 10,
-  'mmol/L': 0.5,
+  'mg/dL': 20,
+  'mmol/L': 1,
   '°C': 0.5,
 };
 const TICK_STEPS = [0.5, 1, 2, 5, 10, 20, 25, 50, 100];
@@ -70,6 +72,10 @@ function listTickValues(lowest: number, highest: number, unit: VitalUnit): numbe
 
 function createPath(points: Point[]): string {
   return `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
+}
+
+export function needsDownsampling(samples: readonly Sample[]): boolean {
+  return samples.length > MAX_EXACT_SAMPLE_COUNT;
 }
 
 function createExactSeries(points: Point[], width: number): SeriesGeometry {
@@ -103,6 +109,25 @@ export function getSamplePoints({ timeMs, values }: Sample, { getX, getY }: Scal
   return values.map(value => ({ x: getX(timeMs), y: getY(value) }));
 }
 
+export function findNearestSample(
+  samples: readonly Sample[],
+  scales: Scales,
+  touch: Point,
+): Sample | undefined {
+  let nearest: Sample | undefined;
+  let nearestDistance = Infinity;
+  for (const sample of samples) {
+    for (const { x, y } of getSamplePoints(sample, scales)) {
+      const distance = Math.abs(x - touch.x) + VERTICAL_DISTANCE_WEIGHT * Math.abs(y - touch.y);
+      if (distance < nearestDistance) {
+        nearest = sample;
+        nearestDistance = distance;
+      }
+    }
+  }
+  return nearest;
+}
+
 export function createChartGeometry(input: ChartInput): ChartGeometry {
   const { samples, period, unit, width, height } = input;
   const summaries = summarizeSeries(samples);
@@ -118,10 +143,9 @@ export function createChartGeometry(input: ChartInput): ChartGeometry {
     getY: value => ((axis.highest - value) / (axis.highest - axis.lowest)) * height,
   };
   const samplePoints = samples.map(sample => getSamplePoints(sample, scales));
-  const isDense = samples.length > (2 * width) / BUCKET_WIDTH;
+  const isDense = needsDownsampling(samples);
   return {
     ...scales,
-    getTimeMs: x => startMs + (x / width) * (endMs - startMs),
     valueTicks: tickValues.map(value => ({ value, y: scales.getY(value) })),
     series: summaries.map((_summary, seriesIndex) => {
       const points = samplePoints.flatMap(pointsOfSample => pointsOfSample[seriesIndex] ?? []);

@@ -60,13 +60,3 @@ export function findDefaultRange(samples: readonly Sample[], today: CalendarDate
     filterSamples(samples.slice(-1), getRangePeriod(range, samples, today)).length > 0;
   return (['month', 'year'] as const).find(containsLatest) ?? 'all';
 }
-
-export function findNearestSample(samples: readonly Sample[], timeMs: number): Sample | undefined {
-  let nearest = samples[0];
-  for (const sample of samples) {
-    if (nearest && Math.abs(sample.timeMs - timeMs) <= Math.abs(nearest.timeMs - timeMs)) {
-      nearest = sample;
-    }
-  }
-  return nearest;
-}
