@@ -6,8 +6,11 @@ import type {
   RequestResponse,
   SlotPage,
 } from '../../src/services/api/generated/api.schemas';
-import type { StaffedPractice, TestAccount } from './accounts';
+import type { LocalNotification } from '../../src/services/device/Notifications';
+import { signIn, type StaffedPractice, type TestAccount } from './accounts';
 import type { TestPractice } from './operator';
+import type { LaunchOptions, Phone } from './Phone';
+import { openPractice } from './providers';
 
 /** `starts` are instants such as `2027-01-14T09:30+01:00`. */
 export async function createSlots(
@@ -58,4 +61,54 @@ export async function bookFirstSlot(
 ): Promise<BookingResponse> {
   const { items } = await patient.callApi<SlotPage>('GET', `/practices/${practice.id}/slots`);
   return patient.callApi('POST', `/slots/${items[0]?.id}/book`, { id: randomUUID(), patientName });
+}
+
+/** Starts the app with the sample family, signed in, on the detail screen of `practice`. */
+export async function launchAtPractice(
+  phone: Phone,
+  practice: TestPractice,
+  options: LaunchOptions = {},
+): Promise<TestAccount> {
+  await phone.launchApp(options);
+  await phone.loadSampleData();
+  const account = await signIn(phone);
+  await openPractice(phone, practice.name);
+  return account;
+}
+
+/** Starts on a practice's detail screen, and leaves the prescription request ready to send. */
+export async function fillPrescriptionRequest(phone: Phone, message: string): Promise<void> {
+  await phone.pressButton(/^Request$/);
+  await phone.selectOption('Anna Weber');
+  await phone.page.getByRole('checkbox', { name: 'Ramipril 5 mg' }).click();
+  await phone.getField('Message').fill(message);
+}
+
+/** Starts on a practice's detail screen, and leaves the booking ready to confirm. */
+export async function selectSlot(phone: Phone, day: string, time: string): Promise<void> {
+  await phone.pressButton(/^Book$/);
+  await phone.selectOption('Anna Weber');
+  await phone.selectOption(new RegExp(day));
+  await phone.selectOption(time);
+}
+
+/** Without its socket, the app learns of a change only through its HTTP calls. */
+export async function blockSocket(phone: Phone): Promise<void> {
+  await phone.page.routeWebSocket(/socket\.io/, socket => socket.close());
+}
+
+export async function listAlertNotifications(phone: Phone): Promise<LocalNotification[]> {
+  const events = await phone.getEvents();
+  return events.flatMap(event => (event.type === 'notification' ? [event.notification] : []));
+}
+
+export async function tapLatestNotification(phone: Phone): Promise<void> {
+  await phone.page.waitForFunction(() => {
+    const { device } = window.preview;
+    const event = device.events.findLast(candidate => 'notification' in candidate);
+    if (event) {
+      device.openNotification(event.notification);
+    }
+    return event;
+  });
 }

@@ -25,17 +25,17 @@ export function AccountSection(): ReactElement {
       <ListCard>
         <ListRow
           title={t('reception.requests.title')}
-          leading={<Icon name="paper-plane-outline" />}
+          leading={<Icon name="paper-plane-outline" size={22} />}
           onPress={() => openAccountScreen('MyRequests')}
         />
         <ListRow
           title={t('reception.bookings.title')}
-          leading={<Icon name="calendar-outline" />}
+          leading={<Icon name="calendar-outline" size={22} />}
           onPress={() => openAccountScreen('MyBookings')}
         />
         <ListRow
           title={t('reception.notifications.title')}
-          leading={<Icon name="notifications-outline" />}
+          leading={<Icon name="notifications-outline" size={22} />}
           onPress={() => navigation.navigate('NotificationSettings')}
         />
       </ListCard>

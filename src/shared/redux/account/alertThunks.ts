@@ -15,7 +15,7 @@ const enqueueAlert = createTaskQueue();
 
 /** Acknowledges only after the notification is shown, so that a failure loses no alert. */
 export function showAlert(alert: AlertResponse): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services }) => {
+  return async (dispatch, getState, { services, flushPersistedSlices }) => {
     await enqueueAlert(async () => {
       const { account, settings } = getState();
       if (account.user !== null && !account.shownAlertIds.includes(alert.id)) {
@@ -24,7 +24,8 @@ export function showAlert(alert: AlertResponse): AppThunk<Promise<void>> {
         dispatch(alertShown(alert.id));
       }
     });
-    await acknowledgeAlert(alert.id);
+    // Either of the two keeps the alert from being shown again.
+    await Promise.all([flushPersistedSlices(), acknowledgeAlert(alert.id)]);
   };
 }
 
@@ -47,7 +48,7 @@ function updatePushRegistration(): AppThunk<Promise<boolean>> {
 
 /** Follows the notification permission, and shows the alerts that this device has missed. */
 export function collectAlerts(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { flushPersistedSlices }) => {
+  return async (dispatch, getState) => {
     if (selectUser(getState()) === null || !(await dispatch(updatePushRegistration()))) {
       return;
     }
@@ -58,6 +59,5 @@ export function collectAlerts(): AppThunk<Promise<void>> {
     for (const alert of alerts.slice(0, -MAX_MISSED_NOTIFICATION_COUNT)) {
       await acknowledgeAlert(alert.id);
     }
-    await flushPersistedSlices();
   };
 }

@@ -1,0 +1,112 @@
+import { createTestDevice } from '../../../../dev/testing/createTestDevice';
+import { startStore } from '../../../../dev/testing/diaryStore';
+import { createPageReply, dropConnection, mockApi } from '../../../../dev/testing/mockApi';
+import { buildAlert, startSignedInStore } from '../../../../dev/testing/receptionFactories';
+import { AlertKind } from '../../../services/api/generated/api.schemas';
+import { runBackgroundTasks } from '../../../services/backgroundTasks';
+import { updateSettings } from '../settingsSlice';
+import { collectAlerts, MAX_MISSED_NOTIFICATION_COUNT, showAlert } from './alertThunks';
+
+async function setUpDevice(alerts = [], handlers = {}) {
+  const { device, services } = createTestDevice();
+  device.updateSettings({ notificationPermission: 'granted' });
+  const calls = mockApi({ 'GET /me/alerts': () => createPageReply(alerts), ...handlers });
+  return {
+    device,
+    services,
+    store: await startSignedInStore(services),
+    listRoutes: () => calls.map(({ route }) => route),
+    listNotifications: () => device.events.map(event => event.notification),
+  };
+}
+
+test.each(Object.values(AlertKind))('by default a %s alert has no details', async kind => {
+  const { store, listNotifications } = await setUpDevice();
+
+  await store.dispatch(showAlert(buildAlert({ kind })));
+
+  expect(listNotifications()).toHaveLength(1);
+  expect(JSON.stringify(listNotifications())).not.toMatch(/Ramipril|Brandt/);
+});
+
+test.each([
+  [{}, 'Praxis Dr. Brandt: Ramipril is on your card.'],
+  [{ detail: null }, 'Praxis Dr. Brandt'],
+  [{ detail: null, start: '2027-11-02T08:00:00Z' }, 'Praxis Dr. Brandt: Tue 2 Nov, 09:00'],
+])('with details on, the alert %j reads "%s"', async (fields, body) => {
+  const { store, listNotifications } = await setUpDevice();
+  store.dispatch(updateSettings({ showNotificationDetails: true }));
+
+  await store.dispatch(showAlert(buildAlert(fields)));
+
+  expect(listNotifications()).toMatchObject([{ id: 'test-alert', body }]);
+});
+
+test('an alert that arrives live while it is being collected is shown once', async () => {
+  const { store, listNotifications } = await setUpDevice([buildAlert()]);
+
+  await Promise.all([store.dispatch(collectAlerts()), store.dispatch(showAlert(buildAlert()))]);
+
+  expect(listNotifications()).toHaveLength(1);
+});
+
+test('an alert whose acknowledgement was lost is not shown again after a restart', async () => {
+  const { store, services, listNotifications } = await setUpDevice([buildAlert()], {
+    'DELETE /me/alerts/test-alert': dropConnection,
+  });
+  await expect(store.dispatch(collectAlerts())).rejects.toMatchObject({ kind: 'connection' });
+
+  const restartedStore = await startStore(services);
+  await expect(restartedStore.dispatch(collectAlerts())).rejects.toMatchObject({
+    kind: 'connection',
+  });
+
+  expect(listNotifications()).toHaveLength(1);
+});
+
+test('an alert that cannot be displayed is not acknowledged', async () => {
+  const { store, services, listRoutes } = await setUpDevice();
+  services.notifications.display = () => Promise.reject(new Error('display failed'));
+
+  await expect(store.dispatch(showAlert(buildAlert()))).rejects.toThrow('display failed');
+
+  expect(listRoutes()).toEqual([]);
+});
+
+test('of many missed alerts the latest are shown and all are acknowledged', async () => {
+  const alerts = Array.from({ length: 25 }, (_, index) => buildAlert({ id: String(index) }));
+  const { store, listNotifications, listRoutes } = await setUpDevice(alerts);
+
+  await store.dispatch(collectAlerts());
+
+  expect(listNotifications()).toHaveLength(MAX_MISSED_NOTIFICATION_COUNT);
+  expect(listNotifications().at(-1).id).toBe('24');
+  expect(listRoutes().filter(route => route.startsWith('DELETE'))).toHaveLength(25);
+});
+
+test('without the permission nothing is registered or collected', async () => {
+  const { device, store, listRoutes } = await setUpDevice([buildAlert()]);
+  device.updateSettings({ notificationPermission: 'denied' });
+
+  await store.dispatch(collectAlerts());
+
+  expect(listRoutes()).toEqual([]);
+});
+
+test('revoking the permission unregisters the push token', async () => {
+  const { device, store, listRoutes } = await setUpDevice();
+  await store.dispatch(collectAlerts());
+  device.updateSettings({ notificationPermission: 'blocked' });
+
+  await store.dispatch(collectAlerts());
+
+  expect(listRoutes()).toEqual(['PUT /me/push-token', 'GET /me/alerts', 'DELETE /me/push-token']);
+});
+
+test('a background run shows a missed alert', async () => {
+  const { store, services, listNotifications } = await setUpDevice([buildAlert()]);
+
+  await runBackgroundTasks(async () => store, services);
+
+  expect(listNotifications()).toMatchObject([{ id: 'test-alert' }]);
+});
