@@ -12,6 +12,7 @@ import { AppLockProvider } from './components/AppLock/AppLockProvider';
 import { ConfirmProvider } from './components/common/ConfirmProvider';
 import { ToastHost } from './components/common/ToastHost';
 import { AppNavigator } from './routes/AppNavigator';
+import { ConsoleUpdates } from './screens/ConsoleStack/components/ConsoleUpdates';
 import { createQueryClient } from './services/api/queryClient';
 import { DeviceContext } from './services/device/DeviceContext';
 import type { DeviceServices } from './services/device/DeviceServices';
@@ -53,6 +54,7 @@ function AppContent(): ReactElement {
           <DiaryGate>
             <ServerSync />
             <ReminderSync />
+            <ConsoleUpdates />
             <AppNavigator />
           </DiaryGate>
         </ConfirmProvider>

@@ -11,7 +11,7 @@ type RouteName = keyof RootStackParamList | keyof TabParamList;
 
 const EXEMPT_ROUTE_NAMES: RouteName[] = ['Emergency', 'EmergencyFromLock', 'EmergencyNumbers'];
 
-interface LockGateProps {
+export interface LockGateProps {
   route: { name: RouteName };
   children: ReactElement;
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/common/Screen';
+import { ConsoleSection } from '../ConsoleStack/components/more/ConsoleSection';
 import { AboutSection } from './components/AboutSection';
 import { AccountSection } from './components/AccountSection';
 import { DiarySection } from './components/DiarySection';
@@ -10,6 +11,7 @@ export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen title={t('common.tabs.more')} hasBand>
+      <ConsoleSection />
       <AccountSection />
       <DiarySection />
       <SettingsSection />

@@ -1,0 +1,67 @@
+import { readFileSync } from 'node:fs';
+import { createStaffedPractice } from '../support/accounts';
+import { openConsole, submitForm } from '../support/console';
+import { expect, test } from '../support/fixtures';
+import { openPractice } from '../support/providers';
+import { uploadForm } from '../support/reception';
+
+const PDF = readFileSync('e2e/support/form.pdf');
+
+async function openSavedForm(phone) {
+  const practice = await createStaffedPractice();
+  await uploadForm(practice, 'Consent');
+  await openConsole(phone, practice.staff);
+  await phone.pressButton(/^Forms/);
+  await phone.pressButton('Consent');
+  return async () => (await practice.staff.callApi('GET', `/practices/${practice.id}/forms`)).items;
+}
+
+test("an uploaded form appears in the patient's open list, and goes when it is deleted", async ({
+  phone,
+  secondPhone,
+}) => {
+  const practice = await createStaffedPractice();
+  await Promise.all([openConsole(phone, practice.staff), secondPhone.launchApp()]);
+  await openPractice(secondPhone, practice.name);
+  await secondPhone.pressButton(/^Forms$/);
+  await phone.pressButton(/^Forms/);
+
+  await phone.pressButton('Add form');
+  await phone.pickFile('Choose PDF', 'Medical_history.pdf', PDF);
+  await submitForm(phone, /^Upload$/);
+  await expect(secondPhone.getText('Medical history')).toBeVisible();
+
+  await phone.pressButton('Medical history');
+  await phone.pressButton('Delete form');
+  await phone.pressButton(/^Delete$/);
+  await expect(secondPhone.getText('Medical history')).toBeHidden();
+});
+
+test("a form's title and file are replaced together", async ({ phone }) => {
+  const listForms = await openSavedForm(phone);
+  const longerPdf = Buffer.concat([PDF, Buffer.from('\n\n')]);
+
+  await phone.getField('Title').fill('Consent 2027');
+  await phone.pickFile('Replace PDF', 'consent.pdf', longerPdf);
+  await submitForm(phone);
+
+  expect(await listForms()).toMatchObject([{ title: 'Consent 2027', fileSize: longerPdf.length }]);
+});
+
+for (const [content, message] of [
+  [Buffer.from('A letter saved as text'), 'This file is not a PDF.'],
+  [Buffer.concat([PDF], 10 * 1024 * 1024 + 1), 'This file is larger than 10 MB.'],
+] as const) {
+  test(`a refused file keeps the input and saves nothing: ${message}`, async ({ phone }) => {
+    const listForms = await openSavedForm(phone);
+
+    await phone.getField('Title').fill('Consent 2027');
+    await phone.pickFile('Replace PDF', 'letter.pdf', content);
+    await phone.getText('letter.pdf').waitFor();
+    await phone.pressButton(/^Save$/);
+
+    await expect(phone.getText(message)).toBeVisible();
+    await expect(phone.getField('Title')).toHaveValue('Consent 2027');
+    expect(await listForms()).toMatchObject([{ title: 'Consent', fileSize: PDF.length }]);
+  });
+}

@@ -1,0 +1,111 @@
+import { createAccount, createStaffedPractice, signIn } from '../support/accounts';
+import { countTaps, openConsole, submitForm } from '../support/console';
+import { expect, test } from '../support/fixtures';
+import { sendRequest } from '../support/reception';
+
+const PRESET = 'It will be on your health card by tomorrow.';
+
+async function openRequest(phone) {
+  const [practice, patient] = await Promise.all([createStaffedPractice(), createAccount()]);
+  const request = await sendRequest(patient, practice);
+  await openConsole(phone, practice.staff);
+  await phone.pressButton('New request');
+  await phone.pressButton('Anna Weber');
+  await phone.getField('Reply').waitFor();
+  return { practice, patient, path: `/requests/${request.id}` };
+}
+
+test(
+  'staff accept a prescription request in four taps, and the patient sees the reply',
+  { tag: '@acceptance-6' },
+  async ({ phone, secondPhone }) => {
+    const [practice, patient] = await Promise.all([createStaffedPractice(), createAccount()]);
+    await sendRequest(patient, practice);
+    await secondPhone.launchApp();
+    await secondPhone.openTab('More');
+    await signIn(secondPhone, patient);
+    await secondPhone.pressButton('My requests');
+    await expect(secondPhone.getText(/^Sent$/)).toBeVisible();
+    await openConsole(phone, practice.staff);
+    const getTapCount = await countTaps(phone);
+
+    await phone.pressButton('1 New request');
+    await phone.pressButton('Anna Weber');
+    await phone.selectOption(PRESET);
+    await phone.pressButton('Accept request');
+
+    await expect(secondPhone.getText(/^Accepted$/)).toBeVisible();
+    await expect(secondPhone.getText(PRESET)).toBeVisible();
+    await expect(phone.getText('All answered')).toBeVisible();
+    expect(await getTapCount()).toBe(4);
+  },
+);
+
+test('the open inbox receives requests live, oldest first, and filters them by type', async ({
+  phone,
+}) => {
+  const [practice, patient] = await Promise.all([createStaffedPractice(), createAccount()]);
+  await openConsole(phone, practice.staff);
+  await phone.pressButton('New requests');
+  await phone.getText('All answered').waitFor();
+
+  await sendRequest(patient, practice, { patientName: 'Zoe Weber' });
+  await sendRequest(patient, practice, { patientName: 'Ben Weber', type: 'referral' });
+  await expect(phone.getText(/Weber$/)).toHaveText(['Zoe Weber', 'Ben Weber']);
+
+  await phone.selectOption('Referral');
+  await expect(phone.getText(/Weber$/)).toHaveText(['Ben Weber']);
+});
+
+test('a declined request carries the typed reply', async ({ phone }) => {
+  const { patient, path } = await openRequest(phone);
+
+  await phone.selectOption(PRESET);
+  await phone.selectOption('Decline');
+  await expect(phone.getField('Reply')).toHaveValue('');
+  await phone.getField('Reply').fill('Please come in first.');
+  await submitForm(phone, 'Decline request');
+
+  expect(await patient.callApi('GET', path)).toMatchObject({
+    status: 'declined',
+    reply: 'Please come in first.',
+  });
+});
+
+test('an accepted request is marked as done from the list', async ({ phone }) => {
+  const { patient, path } = await openRequest(phone);
+  await submitForm(phone, 'Accept request');
+
+  await phone.selectOption('Accepted');
+  await phone.pressButton('Mark as done: Anna Weber');
+
+  await expect(phone.getText('Nothing in progress')).toBeVisible();
+  expect(await patient.callApi('GET', path)).toMatchObject({ status: 'done' });
+});
+
+test('a withdrawal during typing is announced and the draft stays readable', async ({ phone }) => {
+  const { patient, path } = await openRequest(phone);
+  await phone.getField('Reply').fill('Ready at 14:00.');
+
+  await patient.callApi('PATCH', path, { status: 'withdrawn' });
+
+  await expect(phone.getText('The patient has withdrawn this request.')).toBeVisible();
+  await expect(phone.getText('Ready at 14:00.')).toBeVisible();
+  await expect(phone.getButton('Accept request')).toBeHidden();
+});
+
+test("without live updates, a colleague's earlier answer is shown after the refusal", async ({
+  phone,
+}) => {
+  await phone.page.routeWebSocket(/socket\.io/, socket => socket.close());
+  const { practice, path } = await openRequest(phone);
+  await practice.staff.callApi('PATCH', path, {
+    status: 'declined',
+    reply: 'Not without a visit.',
+  });
+
+  await phone.pressButton('Accept request');
+
+  await expect(phone.getText('A colleague has already declined this request.')).toBeVisible();
+  await expect(phone.getText('Not without a visit.')).toBeVisible();
+});

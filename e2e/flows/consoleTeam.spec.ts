@@ -1,0 +1,90 @@
+import {
+  createAccount,
+  createStaffedPractice,
+  signIn,
+  submitSignInForm,
+} from '../support/accounts';
+import { addColleague, openConsole, submitForm } from '../support/console';
+import { expect, test } from '../support/fixtures';
+import { sendRequest } from '../support/reception';
+
+async function inviteFromConsole(phone, colleaguePhone) {
+  const practice = await createStaffedPractice();
+  await Promise.all([openConsole(phone, practice.staff), colleaguePhone.launchApp()]);
+  await colleaguePhone.openTab('More');
+  const { user } = await signIn(colleaguePhone);
+  await phone.pressButton(/^Team/);
+  await phone.pressButton('Invite a colleague');
+  await phone.getField('E-mail address').fill(user.email);
+  await submitForm(phone, 'Send invitation');
+  await phone.getText('Open invitations').waitFor();
+  return user.email;
+}
+
+test('an invited colleague joins from the More tab', async ({ phone, secondPhone }) => {
+  const email = await inviteFromConsole(phone, secondPhone);
+
+  await secondPhone.pressButton('Join the team');
+
+  await expect(secondPhone.getButton('Practice console')).toBeVisible();
+  await expect(phone.getButton(`Remove ${email}`)).toBeVisible();
+});
+
+test('a declined invitation leaves both screens', async ({ phone, secondPhone }) => {
+  await inviteFromConsole(phone, secondPhone);
+
+  await secondPhone.pressButton('Decline');
+
+  await expect(secondPhone.getText('invites you to its team')).toBeHidden();
+  await expect(phone.getText('Open invitations')).toBeHidden();
+});
+
+test('a removed colleague loses the open inbox at once', async ({ phone, secondPhone }) => {
+  const practice = await createStaffedPractice();
+  const colleague = await addColleague(practice);
+  await sendRequest(await createAccount(), practice);
+  await Promise.all([openConsole(phone, practice.staff), openConsole(secondPhone, colleague)]);
+  await secondPhone.pressButton('New request');
+  await secondPhone.getText('Anna Weber').waitFor();
+
+  await phone.pressButton(/^Team/);
+  await phone.pressButton(`Remove ${colleague.user.email}`);
+  await phone.pressButton(/^Remove$/);
+
+  await expect(secondPhone.getText('For practice staff only')).toBeVisible();
+  await expect(secondPhone.page.getByText('Anna Weber')).toHaveCount(0);
+  await secondPhone.pressButton('Leave the console');
+  await expect(secondPhone.getButton('My requests')).toBeVisible();
+  await expect(secondPhone.getButton('Practice console')).toBeHidden();
+});
+
+test('feedback is listed with its average', async ({ phone }) => {
+  const practice = await createStaffedPractice();
+  for (const [stars, text] of [
+    [5, 'Very kind'],
+    [2, 'Long wait'],
+  ]) {
+    await (
+      await createAccount()
+    ).callApi('POST', '/feedback', { practiceId: practice.id, stars, text });
+  }
+  await openConsole(phone, practice.staff);
+
+  await phone.pressButton(/^Feedback/);
+
+  await expect(phone.getText('Very kind')).toBeVisible();
+  await expect(phone.page.getByRole('img', { name: '3.5 out of 5 stars' })).toBeVisible();
+});
+
+test('a draft survives an expired session', async ({ phone }) => {
+  const { staff } = await createStaffedPractice();
+  await openConsole(phone, staff);
+  await phone.pressButton(/^News/);
+  await phone.pressButton('Write news');
+  await phone.getField('Headline').fill('Flu vaccine');
+
+  await staff.callApi('DELETE', '/auth/session');
+  await submitSignInForm(phone, staff.user.email);
+
+  await expect(phone.getField('Headline')).toHaveValue('Flu vaccine');
+});

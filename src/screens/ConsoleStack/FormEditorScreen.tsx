@@ -1,0 +1,105 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/common/Card';
+import { Footnote } from '../../components/common/Footnote';
+import { FormTextField } from '../../components/common/FormTextField';
+import { ProgressBar } from '../../components/common/ProgressBar';
+import { Screen } from '../../components/common/Screen';
+import { useZodForm } from '../../hooks/useZodForm';
+import type { ScreenProps } from '../../routes/rootStack';
+import { deleteForm } from '../../services/api/generated/api';
+import type { PickedFile } from '../../services/device/Files';
+import {
+  CONTENT_LIMITS,
+  formEditSchema,
+  formUploadSchema,
+} from '../../shared/domain/console/contentSchemas';
+import { DeleteButton } from './components/DeleteButton';
+import { FileCard } from './components/forms/FileCard';
+import { SubmitFooter } from './components/SubmitFooter';
+import { useFormUpload } from './hooks/useFormUpload';
+import { usePracticeId } from './hooks/usePracticeId';
+import { useSaveAndLeave } from './hooks/useSaveAndLeave';
+
+export function FormEditorScreen({ route }: ScreenProps<'ConsoleFormEditor'>): ReactElement {
+  const { t } = useTranslation();
+  const practiceId = usePracticeId();
+  const savedForm = route.params?.form;
+  const form = useZodForm(savedForm ? formEditSchema : formUploadSchema, {
+    title: savedForm?.title ?? '',
+    description: savedForm?.description ?? '',
+    file: null,
+  });
+  const { field: fileField, fieldState: fileState } = useController({
+    control: form.control,
+    name: 'file',
+  });
+  const leaveWithToast = useSaveAndLeave(form.formState.isDirty);
+  const { mutation, progress } = useFormUpload(savedForm?.id);
+
+  function selectFile(file: PickedFile): void {
+    mutation.reset();
+    fileField.onChange(file);
+    void form.trigger('file');
+    if (form.getValues('title') === '') {
+      form.setValue('title', file.name.replace(/\.pdf$/i, '').replace(/_/g, ' '), {
+        shouldValidate: true,
+      });
+    }
+  }
+
+  const submit = form.handleSubmit(input =>
+    mutation.mutate(input, { onSuccess: () => leaveWithToast(t('console.forms.saved')) }),
+  );
+
+  return (
+    <Screen
+      title={t(savedForm ? 'console.forms.edit' : 'console.forms.add')}
+      footer={
+        <>
+          {progress !== null && (
+            <>
+              <Footnote
+                text={t('console.forms.progress', { percent: Math.round(progress * 100) })}
+              />
+              <ProgressBar label={t('console.forms.upload')} fraction={progress} />
+            </>
+          )}
+          <SubmitFooter
+            label={t(savedForm ? 'common.save' : 'console.forms.upload')}
+            mutation={mutation}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <FileCard
+        savedForm={savedForm}
+        pickedFile={fileField.value}
+        error={fileState.error?.message}
+        disabled={mutation.isPending}
+        onPick={selectFile}
+      />
+      <Card>
+        <FormTextField control={form.control} name="title" label={t('console.forms.formTitle')} />
+        <FormTextField
+          control={form.control}
+          name="description"
+          label={t('console.forms.description')}
+          placeholder={t('console.forms.descriptionPlaceholder')}
+          isOptional
+          multiline
+          characterLimit={CONTENT_LIMITS.description}
+        />
+      </Card>
+      {savedForm && (
+        <DeleteButton
+          subject="forms"
+          onDelete={() => deleteForm(practiceId, savedForm.id)}
+          onDeleted={leaveWithToast}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/common/Button';
+import { useConfirmedAction } from '../hooks/useConfirmedAction';
+
+interface DeleteButtonProps {
+  /** The section of the console's texts that has the wording. */
+  subject: 'absences' | 'news' | 'forms';
+  onDelete: () => Promise<unknown>;
+  onDeleted: (message: string) => void;
+}
+
+export function DeleteButton({ subject, onDelete, onDeleted }: DeleteButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const successMessage = t(`console.${subject}.delete.done`);
+  const { startAction, isPending } = useConfirmedAction({
+    confirmation: {
+      title: t(`console.${subject}.delete.title`),
+      message: t(`console.${subject}.delete.message`),
+      confirmLabel: t('common.delete'),
+    },
+    perform: onDelete,
+    successMessage,
+    onDone: () => onDeleted(successMessage),
+  });
+  return (
+    <Button
+      label={t(`console.${subject}.delete.label`)}
+      icon="trash-outline"
+      variant="dangerTonal"
+      isLoading={isPending}
+      onPress={startAction}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import { capitalize, type Formatter } from '../../../locales/formatter';
+import type { CalendarDate } from '../../../shared/domain/calendarDate';
+import type { DateRange } from '../../../shared/domain/console/dateRange';
+
+export function joinDetails(...details: (string | null | false | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+/** "Mon 15 Feb – Fri 19 Feb", or one date for a single day. */
+export function formatDateRange(
+  { from, to }: DateRange,
+  today: CalendarDate,
+  formatter: Formatter,
+): string {
+  const dates = from === to ? [from] : [from, to];
+  return capitalize(dates.map(date => formatter.formatRelativeDate(date, today)).join(' – '));
+}

@@ -1,0 +1,11 @@
+import { showToast } from '../../../components/common/toast';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+
+/** Guards a form's unsaved input. The returned function leaves the screen with a toast. */
+export function useSaveAndLeave(hasChanges: boolean): (message: string) => void {
+  const leaveScreen = useDiscardGuard(hasChanges);
+  return message => {
+    showToast(message);
+    leaveScreen();
+  };
+}
