@@ -107,6 +107,16 @@ test('detail while loading and after a failure', async ({ phone }) => {
   await captureWhenVisible(phone, 'This could not be loaded', 'detail-error');
 });
 
+test('detail of an unsaved practice that is no longer listed', async ({ phone }) => {
+  await phone.page.route('**/practices/*', route =>
+    route.fulfill({ ...SERVER_ERROR, status: 404, json: { code: 'practice_not_found' } }),
+  );
+  await phone.pressButton('Add provider');
+  await searchDirectory(phone, FAMILY_DOCTOR);
+  await getProviderRow(phone, FAMILY_DOCTOR).click();
+  await captureWhenVisible(phone, 'No longer listed', 'detail-missing');
+});
+
 test('detail of a practice that left the directory', async ({ phone }) => {
   const practice = await createPractice({ name: 'Landarztpraxis Dr. Thomsen' });
   await savePractices(phone, [practice.name]);
@@ -143,6 +153,9 @@ test('manual entry', async ({ phone }) => {
   await getProviderRow(phone, 'Dr. Müller').click();
   await waitForToastToClose(phone);
   await captureWhenVisible(phone, 'My notes', 'detail-manual');
+  await phone.pressButton('Remove from my providers');
+  await captureWhenVisible(phone, 'Your diary records stay', 'remove');
+  await phone.pressButton('Cancel');
   await phone.pressButton('Link to the directory');
   await captureWhenVisible(phone, 'Zahnarztpraxis Dr. Müller', 'link');
 });

@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
   },
 });

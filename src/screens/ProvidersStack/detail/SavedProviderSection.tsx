@@ -54,6 +54,7 @@ export function SavedProviderSection({
         <ListRow
           title={t('providers.remove.action')}
           titleColor="danger"
+          hasChevron={false}
           leading={<IconCircle icon="trash" tone="danger" />}
           onPress={onRemove}
         />

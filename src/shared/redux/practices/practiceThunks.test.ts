@@ -71,7 +71,7 @@ describe('the cache', () => {
 
   test('ignores a response that arrives after a newer one', async () => {
     const { store } = await startWithCachedPractice();
-    let resolveSlowRequest = (_response: unknown) => {};
+    let resolveSlowRequest!: (response: unknown) => void;
     requestSpy.mockReturnValueOnce(new Promise(resolve => (resolveSlowRequest = resolve)));
     requestSpy.mockResolvedValueOnce({ data: { ...practice, name: 'Newer' } });
     const slowRefresh = store.dispatch(refreshPractice(practice.id));
