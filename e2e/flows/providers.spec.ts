@@ -185,7 +185,7 @@ test('the next appointment opens in the diary', async ({ phone }) => {
 
   await phone.pressButton('Next appointment');
 
-  await expect(phone.page.getByRole('heading', { name: 'Appointment', exact: true })).toBeVisible();
+  await expect(phone.page.getByRole('heading', { name: 'Blood pressure check' })).toBeVisible();
 });
 
 test('search ignores case and the spelling of umlauts', async ({ phone }) => {

@@ -21,7 +21,7 @@ import {
 import { spacing } from '../../../styles/tokens';
 
 interface OpenPracticeRowProps {
-  details: ContactDetails;
+  details: Omit<ContactDetails, 'email'>;
   status: OpenStatus;
   distanceKm?: number | null;
   onPress: () => void;
