@@ -22,7 +22,7 @@ export type DiaryParamList = {
   ContactForm: { profileId: string; contactId?: string };
   AppointmentList: { profileId: string };
   AppointmentDetail: { appointmentId: string };
-  AppointmentForm: { profileId: string; appointmentId?: string; providerId?: string };
+  AppointmentForm: { profileId: string; appointmentId?: string };
   MedicationList: { profileId: string };
   MedicationForm: { profileId: string; medicationId?: string };
   VaccinationList: { profileId: string };

@@ -11,6 +11,8 @@ import { useNow } from '../../../hooks/useNow';
 import { useZodForm } from '../../../hooks/useZodForm';
 import type { ScreenProps } from '../../../routes/rootStack';
 import { appointmentInputSchema } from '../../../shared/domain/diary/appointment';
+import { useAppDispatch } from '../../../shared/redux/hooks';
+import { requestReminderPermission } from '../../../shared/redux/reminderThunks';
 import { FormDateTimeField } from '../components/FormDateTimeField';
 import { ProviderField } from '../components/ProviderField';
 import { RecordFormScreen } from '../components/RecordFormScreen';
@@ -22,12 +24,12 @@ const REMINDER_MINUTES = [null, 30, 60, 120, 1440, 2880, 10_080];
 
 type AppointmentInput = z.output<typeof appointmentInputSchema>;
 
-function createDefaults(now: Date, providerId: string | undefined): AppointmentInput {
+function createDefaults(now: Date): AppointmentInput {
   return {
     title: '',
     start: moment(now).add(1, 'day').startOf('day').hour(9).toISOString(),
     minutes: null,
-    providerId: providerId ?? null,
+    providerId: null,
     providerName: '',
     notes: '',
     reminderMinutesBefore: 120,
@@ -40,17 +42,21 @@ function includeValue(presets: (number | null)[], value: number | null): (number
 }
 
 export function AppointmentFormScreen({ route }: ScreenProps<'AppointmentForm'>): ReactElement {
-  const { profileId, appointmentId, providerId } = route.params;
+  const { profileId, appointmentId } = route.params;
   const { t } = useTranslation();
   const formatter = useFormatter();
   const now = useNow();
+  const dispatch = useAppDispatch();
   const editor = useRecordEditor('appointments', appointmentId);
-  const defaults = editor.record ?? createDefaults(now, providerId);
+  const defaults = editor.record ?? createDefaults(now);
   const form = useZodForm(appointmentInputSchema, defaults);
   const { control } = form;
 
   async function saveAppointment(input: AppointmentInput): Promise<void> {
     await editor.saveInput({ ...input, profileId });
+    if (input.reminderMinutesBefore !== null && new Date(input.start) > now) {
+      void dispatch(requestReminderPermission());
+    }
   }
 
   return (
@@ -72,7 +78,11 @@ export function AppointmentFormScreen({ route }: ScreenProps<'AppointmentForm'>)
           <Notice
             tone="info"
             title={describeStart(editor.record, formatter)}
-            message={t('diary.appointments.bookedHint')}
+            message={t(
+              editor.record.cancelledBy === null
+                ? 'diary.appointments.bookedHint'
+                : `diary.appointments.cancelledBy.${editor.record.cancelledBy}`,
+            )}
           />
         ) : (
           <>

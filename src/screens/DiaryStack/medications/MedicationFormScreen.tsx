@@ -7,6 +7,8 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { useNow } from '../../../hooks/useNow';
 import { useZodForm } from '../../../hooks/useZodForm';
 import type { ScreenProps } from '../../../routes/rootStack';
+import { useAppDispatch } from '../../../shared/redux/hooks';
+import { requestReminderPermission } from '../../../shared/redux/reminderThunks';
 import { FormSwitchRow } from '../components/FormSwitchRow';
 import { RecordFormScreen } from '../components/RecordFormScreen';
 import { useRecordEditor } from '../hooks/useRecordEditor';
@@ -25,6 +27,7 @@ export function MedicationFormScreen({
 }: ScreenProps<'MedicationForm'>): ReactElement {
   const { profileId, medicationId } = route.params;
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const editor = useRecordEditor('medications', medicationId);
   const defaults = createMedicationFormValues(editor.record, useNow(), useFormatter());
   const form = useZodForm(medicationFormSchema, defaults);
@@ -32,10 +35,13 @@ export function MedicationFormScreen({
 
   async function saveMedication(input: MedicationInput): Promise<void> {
     await editor.saveInput({ ...input, profileId });
+    if (input.isReminderEnabled) {
+      void dispatch(requestReminderPermission());
+    }
   }
 
   function leaveDeletedMedication(): void {
-    const isAboveDetail = String(navigation.getState().routes.at(-2)?.name) === 'MedicationDetail';
+    const isAboveDetail = navigation.getState().routes.at(-2)?.name === 'MedicationDetail';
     navigation.pop(isAboveDetail ? 2 : 1);
   }
 
@@ -78,9 +84,6 @@ export function MedicationFormScreen({
           isOptional
         />
       </Card>
-      <ScheduleSection />
-      <RefillSection />
-      <PeriodSection />
       {editor.record && (
         <ListCard>
           <FormSwitchRow
@@ -91,6 +94,9 @@ export function MedicationFormScreen({
           />
         </ListCard>
       )}
+      <ScheduleSection />
+      <RefillSection />
+      <PeriodSection />
     </RecordFormScreen>
   );
 }

@@ -7,7 +7,7 @@ import { Text } from '../../../components/common/Text';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { describeSchedule } from '../../../locales/describeSchedule';
 import type { CalendarDate } from '../../../shared/domain/calendarDate';
-import type { Medication } from '../../../shared/domain/diary/medication';
+import { getMedicationLabel, type Medication } from '../../../shared/domain/diary/medication';
 import { getMedicationStatus } from '../../../shared/domain/diary/medicationStatus';
 import { SECTION_APPEARANCE } from '../sectionAppearance';
 
@@ -20,7 +20,7 @@ export function MedicationRow({ medication, today }: MedicationRowProps): ReactE
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useFormatter();
-  const { id, name, dose, startDate, endDate } = medication;
+  const { id, startDate, endDate } = medication;
   const { icon, tone } = SECTION_APPEARANCE.medications;
   const status = getMedicationStatus(medication, today);
   const period = [
@@ -31,10 +31,10 @@ export function MedicationRow({ medication, today }: MedicationRowProps): ReactE
   return (
     <ListRow
       leading={<IconCircle icon={icon} tone={status === 'active' ? tone : 'neutral'} />}
-      title={`${name} ${dose}`.trim()}
+      title={getMedicationLabel(medication)}
       titleWeight="bold"
       subtitle={describeSchedule(medication, t, formatter)}
-      onPress={() => navigation.navigate('MedicationForm', { profileId: medication.profileId, medicationId: id })}
+      onPress={() => navigation.navigate('MedicationDetail', { medicationId: id })}
     >
       {period.length > 0 && (
         <Text variant="secondary" color="textMuted">

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../../components/common/Chip';
@@ -6,6 +6,7 @@ import { Column } from '../../../components/common/Column';
 import { Field } from '../../../components/common/Field';
 import { Row } from '../../../components/common/Row';
 import { SegmentedControl } from '../../../components/common/SegmentedControl';
+import { showErrorToast } from '../../../components/common/toast';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { ALL_WEEKDAYS } from '../../../shared/domain/diary/medication';
 import type { MedicationFormValues } from './medicationForm';
@@ -13,11 +14,19 @@ import type { MedicationFormValues } from './medicationForm';
 export function WeekdaysField(): ReactElement {
   const { t } = useTranslation();
   const { formatWeekday } = useFormatter();
-  const { field, fieldState } = useController<MedicationFormValues, 'weekdays'>({
+  const { field, fieldState, formState } = useController<MedicationFormValues, 'weekdays'>({
     name: 'weekdays',
   });
   const weekdays = field.value;
   const [isDaily, setIsDaily] = useState(weekdays.length === ALL_WEEKDAYS.length);
+  const error = fieldState.error?.message;
+
+  // Unlike an input, the chips cannot take the focus, so the form does not scroll to their error.
+  useEffect(() => {
+    if (error) {
+      showErrorToast(error);
+    }
+  }, [error, formState.submitCount]);
 
   function toggleWeekday(weekday: number): void {
     const isSelected = weekdays.includes(weekday);
@@ -25,7 +34,7 @@ export function WeekdaysField(): ReactElement {
   }
 
   return (
-    <Field label={t('diary.medications.weekdays')} error={fieldState.error?.message}>
+    <Field label={t('diary.medications.weekdays')} error={error}>
       <Column gap="sm">
         <SegmentedControl
           label={t('diary.medications.weekdays')}

@@ -8,6 +8,7 @@ import { SectionHeader } from '../../../components/common/SectionHeader';
 import { useNow } from '../../../hooks/useNow';
 import { useZodForm } from '../../../hooks/useZodForm';
 import type { ScreenProps } from '../../../routes/rootStack';
+import type { RecordInput } from '../../../shared/domain/diary/collections';
 import { BLOOD_TYPES, createProfileInputSchema } from '../../../shared/domain/diary/profile';
 import { switchProfile } from '../../../shared/redux/diary/profileSelectionSlice';
 import { useAppDispatch } from '../../../shared/redux/hooks';
@@ -23,12 +24,20 @@ export function ProfileFormScreen({ route }: ScreenProps<'ProfileForm'>): ReactE
   const editor = useRecordEditor('profiles', profileId);
   const form = useZodForm(createProfileInputSchema(useNow()), editor.record ?? NEW_PROFILE);
   const { control } = form;
+
+  async function saveProfile(input: RecordInput<'profiles'>): Promise<void> {
+    const savedId = await editor.saveInput(input);
+    if (profileId === undefined) {
+      dispatch(switchProfile(savedId));
+    }
+  }
+
   return (
     <RecordFormScreen
       title={t(profileId ? 'diary.profile.edit' : 'diary.profile.add')}
       editor={editor}
       form={form}
-      onSave={async input => dispatch(switchProfile(await editor.saveInput(input)))}
+      onSave={saveProfile}
     >
       <Card>
         <FormTextField

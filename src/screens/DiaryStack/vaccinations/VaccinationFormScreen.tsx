@@ -14,6 +14,8 @@ import {
   createVaccinationInputSchema,
   vaccinationInputSchema,
 } from '../../../shared/domain/diary/vaccination';
+import { useAppDispatch } from '../../../shared/redux/hooks';
+import { requestReminderPermission } from '../../../shared/redux/reminderThunks';
 import { FormSwitchRow } from '../components/FormSwitchRow';
 import { RecordFormScreen } from '../components/RecordFormScreen';
 import { SuggestionChips } from '../components/SuggestionChips';
@@ -33,6 +35,7 @@ export function VaccinationFormScreen({ route }: ScreenProps<'VaccinationForm'>)
   const { profileId, vaccinationId } = route.params;
   const { t } = useTranslation();
   const now = useNow();
+  const dispatch = useAppDispatch();
   const editor = useRecordEditor('vaccinations', vaccinationId);
   const form = useZodForm(
     createVaccinationInputSchema(now),
@@ -53,6 +56,9 @@ export function VaccinationFormScreen({ route }: ScreenProps<'VaccinationForm'>)
 
   async function saveVaccination(input: z.output<typeof vaccinationInputSchema>): Promise<void> {
     await editor.saveInput({ ...input, profileId });
+    if (input.isReminderEnabled && input.nextDue !== null) {
+      void dispatch(requestReminderPermission());
+    }
   }
 
   return (

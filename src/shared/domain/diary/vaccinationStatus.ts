@@ -6,22 +6,21 @@ const DUE_SOON_DAY_COUNT = 90;
 export type DueStatus = 'overdue' | 'dueSoon' | 'dueLater';
 export type PendingVaccination = Vaccination & { nextDue: CalendarDate };
 
-function isSuperseded(vaccination: Vaccination, vaccinations: readonly Vaccination[]): boolean {
-  return vaccinations.some(
-    other =>
-      other.profileId === vaccination.profileId &&
-      other.date > vaccination.date &&
-      other.vaccine.toLowerCase() === vaccination.vaccine.toLowerCase(),
-  );
+function getSeriesKey({ profileId, vaccine }: Vaccination): string {
+  return `${profileId}/${vaccine.toLowerCase()}`;
 }
 
 /** Returns those with a `nextDue` and no later dose of the same vaccine, earliest due first. */
 export function listPendingVaccinations(
   vaccinations: readonly Vaccination[],
 ): PendingVaccination[] {
+  const oldestFirst = [...vaccinations].sort((first, second) =>
+    first.date.localeCompare(second.date),
+  );
+  const latestDates = new Map(oldestFirst.map(dose => [getSeriesKey(dose), dose.date]));
   return vaccinations
     .filter((vaccination): vaccination is PendingVaccination => vaccination.nextDue !== null)
-    .filter(vaccination => !isSuperseded(vaccination, vaccinations))
+    .filter(vaccination => vaccination.date === latestDates.get(getSeriesKey(vaccination)))
     .sort((first, second) => first.nextDue.localeCompare(second.nextDue));
 }
 

@@ -1,0 +1,140 @@
+import { PROFILE_IDS } from '../../dev/sampleDiary/sampleContext';
+import { captureScreen } from '../support/captureScreen';
+import {
+  createBookedAppointment,
+  fillFields,
+  goBack,
+  openDiary,
+  openSection,
+} from '../support/diary';
+import { test } from '../support/fixtures';
+
+test('an empty diary', async ({ phone }) => {
+  await openDiary(phone);
+  await captureScreen(phone, 'diary-tab-empty');
+
+  for (const [title, name, addLabel] of [
+    ['Appointments', 'appointment', 'Add appointment'],
+    ['Medications', 'medication', 'Add medication'],
+    ['Vaccinations', 'vaccination', 'Add vaccination'],
+    ['Treatment notes', 'note', 'Add note'],
+  ]) {
+    await openSection(phone, title);
+    await captureScreen(phone, `diary-${name}-list-empty`);
+    await phone.pressButton(addLabel);
+    await captureScreen(phone, `diary-${name}-form-new`);
+    await goBack(phone);
+    await goBack(phone);
+  }
+
+  await phone.pressButton('Set up your profile');
+  await captureScreen(phone, 'diary-profile-empty');
+});
+
+test('the Diary tab and profiles', async ({ phone }) => {
+  await openDiary(phone, { withSampleData: true });
+  await captureScreen(phone, 'diary-tab', { withTablet: true });
+
+  await phone.pressButton('Profile and emergency details');
+  await captureScreen(phone, 'diary-profile');
+  await phone.pressButton('Edit profile');
+  await captureScreen(phone, 'diary-profile-form');
+  await goBack(phone);
+  await phone.pressButton(/^Tom Weber/);
+  await captureScreen(phone, 'diary-contact-form');
+  await goBack(phone);
+  await phone.pressButton('Delete profile');
+  await captureScreen(phone, 'diary-profile-delete');
+});
+
+test('appointments', async ({ phone }) => {
+  await openDiary(phone, { withSampleData: true });
+  await phone.saveRecords({
+    appointments: [
+      createBookedAppointment({ id: 'booked', bookingId: 'booked', reminderMinutesBefore: 1440 }),
+      createBookedAppointment({
+        title: 'Vaccination advice',
+        start: '2027-01-21T11:20:00+01:00',
+        cancelledBy: 'practice',
+      }),
+    ],
+  });
+  await openSection(phone, 'Appointments');
+  await captureScreen(phone, 'diary-appointment-list');
+
+  await phone.pressButton('Blood pressure check');
+  await captureScreen(phone, 'diary-appointment');
+  await goBack(phone);
+  await phone.pressButton('Vaccination advice');
+  await captureScreen(phone, 'diary-appointment-cancelled');
+  await goBack(phone);
+  await phone.pressButton('Online booking');
+  await captureScreen(phone, 'diary-appointment-booked');
+  await phone.pressButton('Edit appointment');
+  await captureScreen(phone, 'diary-appointment-form-booked');
+  await goBack(phone);
+  await phone.page.evaluate(() =>
+    window.preview.changeDiary({ delete: { appointments: ['booked'] } }),
+  );
+  await captureScreen(phone, 'diary-record-deleted');
+});
+
+test('medications', async ({ phone }) => {
+  await openDiary(phone, { withSampleData: true });
+  const medication = { profileId: PROFILE_IDS.anna, startDate: '2026-11-02' };
+  await phone.saveRecords({
+    providers: [{ id: 'doctor', name: 'Praxis Dr. Brandt', kind: 'doctor', sortOrder: 0 }],
+    medications: [
+      { ...medication, name: 'Iron', dose: '100 mg', active: false },
+      {
+        ...medication,
+        name: 'Methotrexate',
+        dose: '15 mg',
+        startDate: '2027-02-01',
+        endDate: '2027-07-31',
+        doseTimes: ['08:00', '19:00'],
+        weekdays: [1],
+        stock: { units: 30, countedAt: '2027-01-10T10:00:00Z' },
+        providerId: 'doctor',
+      },
+    ],
+  });
+  await openSection(phone, 'Medications');
+  await captureScreen(phone, 'diary-medication-list');
+
+  await phone.pressButton('Methotrexate');
+  await phone.pressButton(/^Edit/);
+  await captureScreen(phone, 'diary-medication-form');
+});
+
+test('vaccinations', async ({ phone }) => {
+  await openDiary(phone, { withSampleData: true });
+  await openSection(phone, 'Vaccinations');
+  await captureScreen(phone, 'diary-vaccination-list');
+
+  await phone.pressButton(/^Influenza/);
+  await fillFields(phone, { 'Next due': '01.01.2020' });
+  await phone.pressButton(/^Save$/);
+  await captureScreen(phone, 'diary-vaccination-form-invalid');
+  await goBack(phone);
+  await captureScreen(phone, 'diary-form-discard');
+});
+
+test('treatment notes', async ({ phone }) => {
+  await openDiary(phone, { withSampleData: true });
+  await openSection(phone, 'Treatment notes');
+  await captureScreen(phone, 'diary-note-list');
+
+  await phone.page.getByRole('searchbox').fill('knee');
+  await captureScreen(phone, 'diary-note-list-no-match');
+  await phone.pressButton('Show all notes');
+  await phone.pressButton('Bronchitis');
+  await phone.updateDevice({ storageFault: 'write' });
+  await fillFields(phone, { Note: 'Bronchitis. Come back if the cough lasts.' });
+  await phone.pressButton(/^Save$/);
+  await captureScreen(phone, 'diary-form-save-failed');
+
+  await phone.updateDevice({ storageFault: 'none' });
+  await phone.pressButton('Delete note');
+  await captureScreen(phone, 'diary-note-list-undo');
+});
