@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  summary: { flex: 1, rowGap: 0 },
+  summary: { flex: 1, rowGap: 0, paddingVertical: spacing.sm },
   button: { marginBottom: spacing.md },
 });

@@ -115,6 +115,7 @@ describe('rejections', () => {
     ['2026-05-14,,,11 st,', 'unknownUnit'],
     ['2026-05-14,,,,25', 'ambiguousUnit'],
     ['2026-05-14,,,70,5,', 'extraCells'],
+    ['2026-05-14;120;80', 'otherDelimiter'],
     ['2026-02-30,,,70,', 'invalidDate'],
     [',,,70,', 'missingDate'],
     ['2027-01-11 18:00,120,80,70,', 'futureDate'],

@@ -4,7 +4,7 @@ import type { ValidationMessage } from '../validationMessage';
 import { findCell, parseMeasurements, type Measurement } from './parseMeasurements';
 import { parseTimestamp, type DateOrder, type TimestampCandidates } from './parseTimestamp';
 import { findDelimiter, readCsvRows } from './readCsvRows';
-import { getDateCell, readTables, type TableRow } from './readTables';
+import { getDateCell, hasOtherDelimiter, readTables, type TableRow } from './readTables';
 import { isRejection, type RejectedRow, type Rejection } from './rejection';
 
 export const MAX_CSV_MEGABYTES = 20;
@@ -113,6 +113,9 @@ function parseRow(
 ): (ImportedReading | Rejection)[] {
   if (row.hasMalformedQuotes) {
     return [{ reason: 'malformedQuotes', value: '' }];
+  }
+  if (hasOtherDelimiter(row)) {
+    return [{ reason: 'otherDelimiter', value: '' }];
   }
   if (hasShiftedCells(row)) {
     return [{ reason: 'extraCells', value: '' }];

@@ -29,6 +29,13 @@ export function getDateCell({ cells, columns }: TableRow): string {
   return cells[findDateColumn(columns)?.index ?? -1] ?? '';
 }
 
+/** True for a row of numbers that the file's delimiter did not split. */
+export function hasOtherDelimiter({ cells, columns }: TableRow): boolean {
+  return (
+    cells.length === 1 && columns.some(isValueColumn) && /\d"?[;,|\t]"?\d/.test(cells[0] ?? '')
+  );
+}
+
 function applyUnitRow(columns: Column[], cells: string[]): Column[] {
   return columns.map(column => ({
     ...column,
@@ -47,7 +54,7 @@ export async function readTables(csvRows: CsvRow[]): Promise<Tables> {
     const row = { ...csvRow, columns };
     const hasDate = /\d.*\d/.test(getDateCell(row));
     const header = hasDate ? null : recognizeHeader(cells);
-    if (hasMalformedQuotes) {
+    if (hasMalformedQuotes || hasOtherDelimiter(row)) {
       rows.push(row);
     } else if (header) {
       columns = header;

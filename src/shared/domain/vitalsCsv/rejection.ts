@@ -4,6 +4,7 @@ import type { ValidationMessage } from '../validationMessage';
 
 export type RejectionReason =
   | 'malformedQuotes'
+  | 'otherDelimiter'
   | 'extraCells'
   | 'missingDate'
   | 'invalidDate'
