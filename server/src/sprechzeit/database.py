@@ -9,7 +9,7 @@ import sqlalchemy
 from fastapi import Depends, Request
 from fastapi.concurrency import run_in_threadpool
 from pydantic_core import from_json, to_json
-from sqlalchemy import DateTime, Dialect, MetaData, TypeDecorator, create_engine, event
+from sqlalchemy import Connection, DateTime, Dialect, MetaData, TypeDecorator, create_engine, event
 from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
 
 from sprechzeit.settings import Settings
@@ -100,6 +100,18 @@ class Database:
     ) -> Result:
         async with self.write_semaphore:
             return await run_in_threadpool(lambda: self.call_with_session(operation, *arguments))
+
+    async def run_query(
+        self, query: Callable[[Connection, *Arguments], Result], *arguments: *Arguments
+    ) -> Result:
+        """Like `run_read`, but on a plain connection, which costs less than a session."""
+
+        def call_with_connection() -> Result:
+            with self.engine.connect() as connection:
+                return query(connection, *arguments)
+
+        async with self.read_semaphore:
+            return await run_in_threadpool(call_with_connection)
 
     def call_with_session(
         self, operation: Callable[[Session, *Arguments], Result], *arguments: *Arguments

@@ -3,10 +3,12 @@ from typing import Literal
 from fastapi import APIRouter
 from sqlalchemy import select
 
-from sprechzeit.database import DatabaseSession
+from sprechzeit.database import AppDatabase
 from sprechzeit.schemas import Schema
 
 router = APIRouter(tags=["health"])
+
+SELECT_ONE = select(1)
 
 
 class HealthResponse(Schema):
@@ -14,6 +16,6 @@ class HealthResponse(Schema):
 
 
 @router.get("/health")
-def get_health(session: DatabaseSession) -> HealthResponse:
-    session.execute(select(1))
+async def get_health(database: AppDatabase) -> HealthResponse:
+    await database.run_query(lambda connection: connection.scalar(SELECT_ONE))
     return HealthResponse()

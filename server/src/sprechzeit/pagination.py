@@ -10,6 +10,7 @@ from sprechzeit.schemas import Schema
 
 DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 100
+CURSOR_PATTERN = r"^[0-9]{1,6}$"
 
 Item = TypeVar("Item")
 
@@ -39,7 +40,7 @@ class PageRequest:
 
 async def get_page_request(
     limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE,
-    cursor: Annotated[str | None, Query(pattern=r"^[0-9]{1,6}$")] = None,
+    cursor: Annotated[str | None, Query(pattern=CURSOR_PATTERN)] = None,
 ) -> PageRequest:
     return PageRequest(limit, int(cursor or 0))
 

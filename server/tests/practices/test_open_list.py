@@ -6,6 +6,7 @@ import pytest
 
 from sprechzeit.practices.enums import OpenState
 from sprechzeit.practices.schedule import get_open_status, to_instant
+from sprechzeit.practices.schemas import OpenPracticePage
 from sprechzeit.practices.service import load_schedule
 from tests.practices.factories import CENTRE, MONDAY, MONDAY_MORNING
 
@@ -42,6 +43,14 @@ def test_item_has_its_distance(client, create_practice_north):
     response = client.get("/practices/open", params=CENTRE | {"openAt": MONDAY_MORNING})
 
     assert response.json()["items"][0]["distanceKm"] == pytest.approx(12, abs=0.01)
+
+
+def test_response_has_the_documented_schema(client, create_practice):
+    create_practice()
+
+    body = client.get("/practices/open", params=CENTRE | {"openAt": MONDAY_MORNING}).json()
+
+    assert OpenPracticePage.model_validate(body).model_dump(mode="json") == body
 
 
 def test_second_page_continues_in_a_wider_radius(create_practice_north, list_open_names):

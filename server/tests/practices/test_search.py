@@ -1,5 +1,6 @@
 import pytest
 
+from sprechzeit.practices.schemas import PracticePage
 from sprechzeit.practices.specialties import SPECIALTIES
 from tests.practices.factories import MONDAY, MONDAY_MORNING
 
@@ -52,6 +53,12 @@ def test_synonyms_find_the_same_practices(create_practice, search_names, query):
     create_practice(name="Dr. Conrad", specialty="Hausarzt")
 
     assert search_names(query) == ["Dr. Adler", "Dr. Busch"]
+
+
+def test_parts_of_different_words_do_not_add_up_to_a_term(create_practice, search_names):
+    create_practice(name="Dr. Weber-Erbach")
+
+    assert search_names("berb") == []
 
 
 def test_urology_does_not_find_neurologists(create_practice, search_names):
@@ -132,6 +139,14 @@ def test_result_names_the_cover_of_an_absent_practice(client, create_practice, c
 
     assert item["openStatus"]["state"] == "absent"
     assert item["openStatus"]["coverName"] == "Praxis Nord"
+
+
+def test_response_has_the_documented_schema(client, create_practice):
+    create_practice()
+
+    body = client.get("/practices").json()
+
+    assert PracticePage.model_validate(body).model_dump(mode="json") == body
 
 
 @pytest.mark.parametrize("specialty_id", ["gynaecology", "out-of-hours"])

@@ -8,7 +8,8 @@ from sqlalchemy import URL, Connection, Engine, NullPool, create_engine, func, s
 
 from sprechzeit.database import Base
 from sprechzeit.forms.models import Form
-from sprechzeit.practices.trigram_index import optimize_index
+from sprechzeit.practices.models import SearchDocument
+from sprechzeit.practices.search_index import add_documents, optimize_index
 from sprechzeit.settings import Settings
 
 COPY_BATCH_SIZE = 5000
@@ -71,7 +72,11 @@ def copy_tables(source: Connection, target: Connection) -> None:
     for table in Base.metadata.sorted_tables:
         rows = source.execute(select(table)).mappings()
         for batch in rows.partitions(COPY_BATCH_SIZE):
-            target.execute(table.insert(), [dict(row) for row in batch])
+            values = [dict(row) for row in batch]
+            if table is SearchDocument.__table__:
+                add_documents(target, values)
+            else:
+                target.execute(table.insert(), values)
         key = table.autoincrement_column
         if key is not None and target.dialect.supports_sequences:
             sequence_name = func.pg_get_serial_sequence(table.name, key.name)

@@ -10,7 +10,7 @@ from sprechzeit.settings import Settings
 
 def include_name(name: str | None, _type: str, _parent_names: object) -> bool:
     """Hide the search index, which differs by database and has no model, from autogenerate."""
-    return not (name or "").startswith("trigram_")
+    return not (name or "").startswith("ngram_")
 
 
 def render_item(_type: str, item: object, _context: object) -> str | Literal[False]:

@@ -62,7 +62,7 @@ def save_absence(session: Session, absence: Absence, body: AbsenceInput) -> Abse
     absence.start_date, absence.end_date = body.start_date, body.end_date
     absence.reason = body.reason
     session.add(absence)
-    cover = load_cover(session, cover_id, get_today()) if cover_id else None
+    cover = load_cover(session.connection(), cover_id, get_today()) if cover_id else None
     session.commit()
     return AbsenceResponse.model_validate(
         body.model_dump() | {"id": absence.id, "coverText": absence.cover_text, "cover": cover}

@@ -10,6 +10,7 @@ from sprechzeit.forms.models import Form
 from sprechzeit.practices.indexing import index_towns
 from sprechzeit.practices.models import Absence, Practice
 from sprechzeit.practices.search import find_practice_keys
+from sprechzeit.practices.search_index import remove_documents
 from sprechzeit.practices.service import STAFF_COUNT, lock_practice
 from sprechzeit.practices.text import split_words
 from sprechzeit.settings import Settings
@@ -40,6 +41,7 @@ def remove_practice(session: Session, settings: Settings, practice_id: UUID) -> 
         .where(Absence.cover_practice_key == practice.key)
         .values(cover_text=func.coalesce(Absence.cover_text, cover_text))
     )
+    remove_documents(session.connection(), [practice.key])
     session.delete(practice)
     index_towns(session, [practice.town_key])
     session.commit()

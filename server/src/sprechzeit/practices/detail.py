@@ -1,10 +1,8 @@
-from collections.abc import Sequence
 from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, select
-from sqlalchemy.orm import Session
+from sqlalchemy import Connection, Executable, bindparam, exists, select
 
 from sprechzeit.clock import get_today
 from sprechzeit.forms.models import Form
@@ -48,12 +46,20 @@ SELECT_FORMS = (
 )
 
 
-def load_practice_fields(session: Session, practice_id: UUID) -> dict[str, Any]:
+def load_rows(
+    connection: Connection, statement: Executable, parameters: dict[str, Any]
+) -> list[dict[str, Any]]:
+    result = connection.execute(statement, parameters)
+    column_names = tuple(result.keys())
+    return [dict(zip(column_names, row, strict=True)) for row in result.all()]
+
+
+def load_practice_fields(connection: Connection, practice_id: UUID) -> dict[str, Any]:
     """Return the practice's columns and the fields of `PracticeInfo`, with the switches as set."""
-    row = session.connection().execute(SELECT_PRACTICE_ROW, {"practice_id": practice_id}).first()
-    if row is None:
+    rows = load_rows(connection, SELECT_PRACTICE_ROW, {"practice_id": practice_id})
+    if not rows:
         raise PracticeNotFoundError(practice_id)
-    fields = dict(zip(row._fields, row, strict=True))
+    fields = rows[0]
     return fields | {
         "specialty_en": get_english_label(fields["specialty_key"], fields["specialty"]),
         "hours": to_opening_rows(fields["hours"]),
@@ -67,33 +73,39 @@ def load_practice_fields(session: Session, practice_id: UUID) -> dict[str, Any]:
     }
 
 
-def load_public_fields(session: Session, practice_id: UUID) -> dict[str, Any]:
-    fields = load_practice_fields(session, practice_id)
+def load_public_fields(connection: Connection, practice_id: UUID) -> dict[str, Any]:
+    fields = load_practice_fields(connection, practice_id)
     if fields["staff_count"] == 0:
         fields["features"] |= {"requests": False, "booking": False, "feedback": False}
     return fields
 
 
-def load_cover(session: Session, practice_id: UUID, day: date) -> CoverPractice:
-    fields = load_public_fields(session, practice_id)
-    absences = load_absence_periods(session.connection(), [fields["key"]], day)[fields["key"]]
+def load_cover(connection: Connection, practice_id: UUID, day: date) -> CoverPractice:
+    fields = load_public_fields(connection, practice_id)
+    absences = load_absence_periods(connection, [fields["key"]], day)[fields["key"]]
     return CoverPractice.model_validate(fields | {"absences": absences})
 
 
-def load_absences(session: Session, practice_key: int) -> list[AbsenceResponse]:
+def load_absences(connection: Connection, practice_key: int) -> list[AbsenceResponse]:
     day = get_today()
     parameters = {"practice_key": practice_key, "day": day}
-    rows = session.connection().execute(SELECT_ABSENCES, parameters).all()
+    rows = connection.execute(SELECT_ABSENCES, parameters).all()
     cover_ids = {row.cover_practice_id for row in rows} - {None}
-    covers = {cover_id: load_cover(session, cover_id, day) for cover_id in cover_ids}
+    covers = {cover_id: load_cover(connection, cover_id, day) for cover_id in cover_ids}
     return [
         AbsenceResponse.model_validate(row._asdict() | {"cover": covers.get(row.cover_practice_id)})
         for row in rows
     ]
 
 
-def load_contacts(session: Session, practice_id: UUID) -> Sequence[ContactPerson]:
-    return session.scalars(SELECT_CONTACTS, {"practice_id": practice_id}).all()
+def load_contacts(connection: Connection, practice_id: UUID) -> list[dict[str, Any]]:
+    return load_rows(connection, SELECT_CONTACTS, {"practice_id": practice_id})
+
+
+def load_forms(connection: Connection, practice_id: UUID) -> list[Form]:
+    return [
+        Form(**row) for row in load_rows(connection, SELECT_FORMS, {"practice_id": practice_id})
+    ]
 
 
 def get_waiting_status(fields: dict[str, Any]) -> dict[str, Any] | None:
@@ -102,15 +114,15 @@ def get_waiting_status(fields: dict[str, Any]) -> dict[str, Any] | None:
     return {"level": fields["waiting_level"], "updated_at": fields["waiting_updated_at"]}
 
 
-def load_practice_detail(session: Session, practice_id: UUID) -> PracticeDetail:
-    fields = load_public_fields(session, practice_id)
+def load_practice_detail(connection: Connection, practice_id: UUID) -> PracticeDetail:
+    fields = load_public_fields(connection, practice_id)
     parameters = {"practice_id": practice_id}
     shows_forms = fields["has_forms"] and fields["forms_enabled"]
     fields |= {
-        "absences": load_absences(session, fields["key"]) if fields["has_absences"] else [],
-        "contacts": load_contacts(session, practice_id) if fields["has_contacts"] else [],
-        "news": session.scalars(SELECT_NEWS, parameters).all() if fields["has_news"] else [],
-        "forms": session.scalars(SELECT_FORMS, parameters).all() if shows_forms else [],
+        "absences": load_absences(connection, fields["key"]) if fields["has_absences"] else [],
+        "contacts": load_contacts(connection, practice_id) if fields["has_contacts"] else [],
+        "news": load_rows(connection, SELECT_NEWS, parameters) if fields["has_news"] else [],
+        "forms": load_forms(connection, practice_id) if shows_forms else [],
         "waiting_status": get_waiting_status(fields) if fields["waiting_room_enabled"] else None,
     }
     return PracticeDetail.model_validate(fields)

@@ -10,10 +10,10 @@ from sprechzeit.practices.csv_rows import CellError, parse_row
 from sprechzeit.practices.csv_table import CsvTable, ImportFileError
 from sprechzeit.practices.indexing import index_practices, index_towns
 from sprechzeit.practices.models import Practice
+from sprechzeit.practices.search_index import optimize_index
 from sprechzeit.practices.service import STAFF_COUNT
 from sprechzeit.practices.specialties import get_specialty_key
 from sprechzeit.practices.text import build_match_key
-from sprechzeit.practices.trigram_index import optimize_index
 
 BATCH_SIZE = 1000
 MAX_REPORTED_ERRORS = 20

@@ -5,9 +5,10 @@ from collections.abc import Collection, Sequence
 from sqlalchemy import delete, insert, select
 from sqlalchemy.orm import Session
 
-from sprechzeit.practices.models import OpenBlock, Practice, SearchDocument, Town
+from sprechzeit.practices.models import OpenBlock, Practice, Town
 from sprechzeit.practices.open_list import build_open_blocks
 from sprechzeit.practices.search import build_search_document
+from sprechzeit.practices.search_index import add_documents, remove_documents
 from sprechzeit.practices.towns import SELECT_TOWN_AGGREGATES
 
 
@@ -18,12 +19,9 @@ def index_practices(session: Session, practices: Sequence[Practice]) -> None:
     session.flush()
     connection = session.connection()
     keys = [practice.key for practice in practices]
-    connection.execute(delete(SearchDocument).where(SearchDocument.practice_key.in_(keys)))
+    remove_documents(connection, keys)
+    add_documents(connection, list(map(build_search_document, practices)))
     connection.execute(delete(OpenBlock).where(OpenBlock.practice_key.in_(keys)))
-
-    # RETURNING makes SQLAlchemy send many rows a statement. FTS5 writes a segment after each one.
-    insert_documents = insert(SearchDocument).returning(SearchDocument.practice_key)
-    connection.execute(insert_documents, list(map(build_search_document, practices)))
     if blocks := [block for practice in practices for block in build_open_blocks(practice)]:
         connection.execute(insert(OpenBlock), blocks)
 

@@ -93,11 +93,11 @@ class ContactPerson(Base):
     phone: Mapped[str | None]
 
 
-# The tables below are derived from `practices`, and only `indexing.py` writes them.
+# The tables below are derived from `practices`, and `indexing.py` keeps them current.
 
 
 class SearchDocument(Base):
-    """The folded text of a practice, on which each database has its own trigram index."""
+    """The folded text of a practice, on which each database has its own n-gram index."""
 
     __tablename__ = "search_documents"
 
@@ -125,7 +125,7 @@ class OpenBlock(Base):
     weekday_mask: Mapped[int] = mapped_column(SmallInteger)
     x: Mapped[int] = mapped_column(BigInteger)
     z: Mapped[int] = mapped_column(BigInteger)
-    # The state whose public holidays close the practice, or "" if none do.
+    # The state whose public holidays close the practice, or "--" if none do.
     holiday_state: Mapped[str]
     specialty_key: Mapped[str]
 

@@ -6,30 +6,31 @@ from collections.abc import Iterator, Sequence
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import Boolean, Connection, String, bindparam, exists, or_, select
+from sqlalchemy import Boolean, Connection, Integer, String, bindparam, cast, exists, or_, select
 
 from sprechzeit.error_codes import ErrorCode
 from sprechzeit.errors import InvalidInputError
-from sprechzeit.pagination import PageRequest
 from sprechzeit.practices import geometry
 from sprechzeit.practices.enums import PracticeKind
 from sprechzeit.practices.models import Absence, OpenBlock, Practice
 from sprechzeit.practices.public_holidays import get_states_with_holiday
+from sprechzeit.practices.queries import OpenListQuery
 from sprechzeit.practices.schedule import to_local_time
-from sprechzeit.practices.schemas import OpenPracticePage, OpenPracticeQuery
 from sprechzeit.practices.specialties import OUT_OF_HOURS_KEY, get_specialty_key
 from sprechzeit.practices.summaries import load_summaries
 from sprechzeit.practices.towns import build_town_condition
 
 SEARCH_RADII_KM = (1, 5, 25, 100)
 UNLISTED_KINDS = (PracticeKind.INSURER, PracticeKind.SELFHELP)
+NO_HOLIDAY_STATE = "--"
 
+# The statements hold no list parameter, for which SQLAlchemy would rewrite the SQL on each call.
 OPEN_CONDITIONS = (
     OpenBlock.time_block == bindparam("time_block"),
     OpenBlock.weekday_mask.bitwise_and(bindparam("weekday_bit")) != 0,
     OpenBlock.opens <= bindparam("minute"),
     OpenBlock.closes > bindparam("minute"),
-    OpenBlock.holiday_state.not_in(bindparam("holiday_states")),
+    ~bindparam("holiday_states", type_=String).contains(OpenBlock.holiday_state),
     or_(
         bindparam("is_any_specialty", type_=Boolean),
         OpenBlock.specialty_key == bindparam("specialty_key", type_=String),
@@ -46,10 +47,14 @@ SQUARED_CHORD_LENGTH = (
     + (OpenBlock.y - bindparam("y")) * (OpenBlock.y - bindparam("y"))
     + (OpenBlock.z - bindparam("z")) * (OpenBlock.z - bindparam("z"))
 ).label("squared_chord_length")
+FIRST_BAND = select(cast(bindparam("first_band"), Integer).label("band")).cte(recursive=True)
+BANDS = FIRST_BAND.union_all(
+    select(FIRST_BAND.c.band + 1).where(FIRST_BAND.c.band < bindparam("last_band"))
+)
 SELECT_NEAREST = (
     select(OpenBlock.practice_key, SQUARED_CHORD_LENGTH)
     .where(
-        OpenBlock.z_band.in_(bindparam("bands")),
+        OpenBlock.z_band.in_(select(BANDS)),
         OpenBlock.y.between(bindparam("min_y"), bindparam("max_y")),
         bindparam("squared_radius") >= SQUARED_CHORD_LENGTH,
         *OPEN_CONDITIONS,
@@ -79,7 +84,9 @@ def build_open_blocks(practice: Practice) -> Iterator[dict[str, object]]:
     shared_values = point._asdict() | {
         "z_band": geometry.get_band(point.z),
         "practice_key": practice.key,
-        "holiday_state": "" if practice.open_on_public_holidays else str(practice.state),
+        "holiday_state": NO_HOLIDAY_STATE
+        if practice.open_on_public_holidays
+        else str(practice.state),
         "specialty_key": practice.specialty_key,
     }
     for (time_block, opens, closes), weekday_mask in weekday_masks.items():
@@ -99,7 +106,7 @@ def build_open_parameters(open_at: datetime, specialty: str) -> dict[str, Any]:
         "minute": minute,
         "time_block": get_time_block(day.weekday(), minute),
         "weekday_bit": 1 << day.weekday(),
-        "holiday_states": [state.value for state in get_states_with_holiday(day)],
+        "holiday_states": " ".join(get_states_with_holiday(day)),
         "is_any_specialty": not specialty_key,
         "specialty_key": specialty_key,
     }
@@ -111,9 +118,9 @@ def find_nearest(
     """Return up to `row_count` practice keys with their distance in km, nearest first."""
     for radius_km in SEARCH_RADII_KM:
         radius = geometry.to_chord_length(radius_km)
-        first_band = geometry.get_band(origin.z - radius)
         area = origin._asdict() | {
-            "bands": list(range(first_band, geometry.get_band(origin.z + radius) + 1)),
+            "first_band": geometry.get_band(origin.z - radius),
+            "last_band": geometry.get_band(origin.z + radius),
             "min_y": origin.y - radius,
             "max_y": origin.y + radius,
             "squared_radius": radius**2,
@@ -126,7 +133,7 @@ def find_nearest(
 
 
 def find_in_town(
-    connection: Connection, query: OpenPracticeQuery, parameters: dict[str, Any], row_count: int
+    connection: Connection, query: OpenListQuery, parameters: dict[str, Any], row_count: int
 ) -> Sequence[tuple[int, float | None]]:
     statement = (
         select(Practice.key)
@@ -137,9 +144,9 @@ def find_in_town(
     return [(key, None) for key in connection.scalars(statement, parameters)]
 
 
-def list_open_practices(
-    connection: Connection, query: OpenPracticeQuery, page: PageRequest
-) -> OpenPracticePage:
+def list_open_practices(connection: Connection, query: OpenListQuery) -> dict[str, Any]:
+    """Return the body of an `OpenPracticePage`."""
+    page = query.page
     parameters = build_open_parameters(query.open_at, query.specialty)
     if query.lat is not None and query.lng is not None:
         origin = geometry.to_point(query.lat, query.lng)
@@ -155,6 +162,5 @@ def list_open_practices(
     distances = dict(page_matches)
     summaries = load_summaries(connection, list(distances), query.open_at)
     for key, summary in summaries.items():
-        summary["distance_km"] = distances[key]
-    items = list(summaries.values())
-    return OpenPracticePage.model_validate({"items": items, "next_cursor": next_cursor})
+        summary["distanceKm"] = distances[key]
+    return {"items": list(summaries.values()), "nextCursor": next_cursor}

@@ -25,8 +25,8 @@ from sprechzeit.realtime.events import EventPublisher
 
 
 def load_profile(session: Session, practice_id: UUID) -> PracticeProfile:
-    fields = load_practice_fields(session, practice_id)
-    fields["contacts"] = load_contacts(session, practice_id)
+    fields = load_practice_fields(session.connection(), practice_id)
+    fields["contacts"] = load_contacts(session.connection(), practice_id)
     fields["waiting_status"] = get_waiting_status(fields)
     return PracticeProfile.model_validate(fields)
 

@@ -1,7 +1,7 @@
 """The public directory.
 
-These routes serialize their own response, which saves FastAPI a second validation in a second
-worker thread.
+The busy routes make one call to a worker thread, use no ORM session and serialize their own
+response. `docs/performance.md` has the figures.
 """
 
 from hashlib import sha256
@@ -9,71 +9,49 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query, Request, Response
-from pydantic import BaseModel
+from pydantic_core import to_json
 
-from sprechzeit.clock import get_now
-from sprechzeit.database import DatabaseSession
+from sprechzeit.database import get_database
 from sprechzeit.pagination import Pagination
 from sprechzeit.practices import detail, open_list, search, towns
-from sprechzeit.practices.enums import FederalState, PracticeKind
+from sprechzeit.practices.queries import (
+    OpenListQuery,
+    QueryText,
+    SearchQuery,
+    describe_query,
+    parse_query,
+)
 from sprechzeit.practices.schemas import (
     OpenPracticePage,
-    OpenPracticeQuery,
     PracticeDetail,
     PracticePage,
     SpecialtyPage,
     TownPage,
 )
 from sprechzeit.practices.specialties import SPECIALTIES
-from sprechzeit.schemas import Instant
 
 router = APIRouter(tags=["practices"])
 
-QueryText = Annotated[str, Query(max_length=200)]
-OpenAt = Annotated[Instant | None, Query(alias="openAt", description="Defaults to now")]
+
+def build_json_response(body: object) -> Response:
+    return Response(to_json(body), media_type="application/json")
 
 
-def build_json_response(body: BaseModel) -> Response:
-    return Response(body.model_dump_json(), media_type="application/json")
+@router.get("/practices", response_model=PracticePage, openapi_extra=describe_query(SearchQuery))
+async def search_practices(request: Request) -> Response:
+    query = parse_query(SearchQuery, request)
+    database = await get_database(request)
+    return build_json_response(await database.run_query(search.search_practices, query))
 
 
-@router.get("/specialties")
-async def list_specialties() -> SpecialtyPage:
-    """The whole catalogue, in one page."""
-    return SpecialtyPage.model_validate({"items": SPECIALTIES, "next_cursor": None})
-
-
-@router.get("/towns", response_model=TownPage)
-def list_towns(session: DatabaseSession, page: Pagination, q: QueryText = "") -> Response:
-    return build_json_response(towns.list_towns(session.connection(), q, page))
-
-
-@router.get("/practices", response_model=PracticePage)
-def search_practices(
-    session: DatabaseSession,
-    page: Pagination,
-    q: QueryText = "",
-    kind: PracticeKind | None = None,
-    open_at: OpenAt = None,
-) -> Response:
-    body = search.search_practices(session.connection(), q, kind, open_at or get_now(), page)
-    return build_json_response(body)
-
-
-@router.get("/practices/open", response_model=OpenPracticePage)
-def list_open_practices(
-    session: DatabaseSession,
-    page: Pagination,
-    lat: Annotated[float | None, Query(ge=-90, le=90, allow_inf_nan=False)] = None,
-    lng: Annotated[float | None, Query(ge=-180, le=180, allow_inf_nan=False)] = None,
-    town: QueryText = "",
-    state: FederalState | None = None,
-    specialty: QueryText = "",
-    open_at: OpenAt = None,
-) -> Response:
+@router.get(
+    "/practices/open", response_model=OpenPracticePage, openapi_extra=describe_query(OpenListQuery)
+)
+async def list_open_practices(request: Request) -> Response:
     """Nearest first within 100 km of `lat` and `lng`, or by name in a town or postal code."""
-    query = OpenPracticeQuery(lat, lng, town, state, specialty, open_at or get_now())
-    return build_json_response(open_list.list_open_practices(session.connection(), query, page))
+    query = parse_query(OpenListQuery, request)
+    database = await get_database(request)
+    return build_json_response(await database.run_query(open_list.list_open_practices, query))
 
 
 @router.get(
@@ -81,10 +59,24 @@ def list_open_practices(
     response_model=PracticeDetail,
     responses={304: {"description": "The ETag in If-None-Match is current"}},
 )
-def get_practice(practice_id: UUID, request: Request, session: DatabaseSession) -> Response:
-    response = build_json_response(detail.load_practice_detail(session, practice_id))
-    etag = f'"{sha256(response.body).hexdigest()[:32]}"'
-    if etag in request.headers.get("If-None-Match", ""):
-        response = Response(status_code=304)
-    response.headers.update({"ETag": etag, "Cache-Control": "no-cache"})
-    return response
+async def get_practice(practice_id: UUID, request: Request) -> Response:
+    database = await get_database(request)
+    content = to_json(await database.run_query(detail.load_practice_detail, practice_id))
+    headers = {"ETag": f'"{sha256(content).hexdigest()[:32]}"', "Cache-Control": "no-cache"}
+    if headers["ETag"] in request.headers.get("If-None-Match", ""):
+        return Response(status_code=304, headers=headers)
+    return Response(content, headers=headers, media_type="application/json")
+
+
+@router.get("/towns")
+async def list_towns(
+    request: Request, page: Pagination, q: Annotated[QueryText, Query()] = ""
+) -> TownPage:
+    database = await get_database(request)
+    return await database.run_query(towns.list_towns, q, page)
+
+
+@router.get("/specialties")
+async def list_specialties() -> SpecialtyPage:
+    """The whole catalogue, in one page."""
+    return SpecialtyPage.model_validate({"items": SPECIALTIES, "next_cursor": None})

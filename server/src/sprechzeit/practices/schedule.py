@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from datetime import UTC, date, datetime, timedelta
+from functools import lru_cache
 from typing import NamedTuple
 
 from sprechzeit.clock import PRACTICE_TIME_ZONE
@@ -43,7 +44,8 @@ class Schedule(NamedTuple):
 
     def get_ranges(self, day: date) -> Sequence[Sequence[int]]:
         """Return the (opens, closes) pairs of `day`, which are none on a day off."""
-        return () if self.is_day_off(day) else self.hours[day.weekday()]
+        ranges = self.hours[day.weekday()]
+        return ranges if ranges and not self.is_day_off(day) else ()
 
 
 class OpenStatus(NamedTuple):
@@ -53,6 +55,7 @@ class OpenStatus(NamedTuple):
     cover_name: str | None = None
 
 
+@lru_cache(maxsize=4096)
 def to_instant(day: date, minute: int) -> datetime:
     """Return the UTC instant at which German clocks show `minute` (0-1440) on `day`."""
     midnight = datetime(day.year, day.month, day.day, tzinfo=PRACTICE_TIME_ZONE)

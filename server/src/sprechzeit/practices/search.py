@@ -1,19 +1,23 @@
 from collections.abc import Iterator
-from datetime import datetime
+from typing import Any
 
 from sqlalchemy import Connection
 
-from sprechzeit.pagination import PageRequest
 from sprechzeit.practices.enums import PracticeKind
 from sprechzeit.practices.models import Practice
-from sprechzeit.practices.schemas import PracticePage
+from sprechzeit.practices.queries import SearchQuery
+from sprechzeit.practices.search_index import SHORT_NGRAM_LENGTH, SearchColumn, find_matching_keys
 from sprechzeit.practices.specialties import SPECIALTIES_BY_KEY, find_specialty_keys
 from sprechzeit.practices.summaries import load_summaries
-from sprechzeit.practices.text import WORD_START, build_search_text, split_words
-from sprechzeit.practices.trigram_index import SearchColumn, find_matching_keys
+from sprechzeit.practices.text import (
+    WORD_START,
+    build_match_key,
+    build_search_text,
+    collapse_umlauts,
+    split_words,
+)
 
 MAX_SEARCH_TERMS = 10
-TRIGRAM_LENGTH = 3
 # Folded text has no punctuation, so a query cannot contain a marker.
 KIND_MARKERS = {kind: f"#{kind[:2]}" for kind in PracticeKind}
 
@@ -25,7 +29,7 @@ def build_search_document(practice: Practice) -> dict[str, int | str]:
     else:
         specialty_text = build_search_text(practice.specialty)
     town_text = build_search_text(f"{practice.postal_code} {practice.town}")
-    # The index is case-sensitive, so only the last resort in `find_practice_keys` matches the
+    # Matching is case-sensitive, so only the last resort in `find_practice_keys` matches the
     # street. Otherwise a search for Köln would list every Kölner Straße in the country.
     street_text = build_search_text(practice.street).upper()
     return {
@@ -37,7 +41,7 @@ def build_search_document(practice: Practice) -> dict[str, int | str]:
 
 def to_pattern(term: str) -> str:
     """Return the substring to look for. A term shorter than a trigram matches word starts."""
-    return term.rjust(TRIGRAM_LENGTH)
+    return term.rjust(SHORT_NGRAM_LENGTH)
 
 
 def generate_tiers(terms: list[str]) -> Iterator[tuple[SearchColumn, list[list[str]]]]:
@@ -70,28 +74,27 @@ def find_practice_keys(
     return list(find_matching_keys(connection, "full_text", street_groups + kind_groups, row_count))
 
 
-def get_rank(name: str, terms: list[str]) -> tuple[int, int, int, str]:
-    """Return a sort key by the terms in the name, at its word starts, and as its whole words."""
-    text = build_search_text(name) + " "
-    matches = [term for term in terms if to_pattern(term) in text]
-    word_starts = [term for term in matches if f" {term}" in text]
-    words = [term for term in word_starts if f" {term} " in text]
-    return -len(matches), -len(word_starts), -len(words), text
+def get_rank(name: str, term_keys: list[str]) -> tuple[int, int, str]:
+    """Return a sort key: most terms in the name first, then whole words and word starts."""
+    text = f" {build_match_key(name)} "
+    match_count = boundary_count = 0
+    for term in term_keys:
+        if term in text:
+            match_count += 1
+            boundary_count += (f" {term}" in text) + (f" {term} " in text)
+    return -match_count, -boundary_count, text
 
 
-def search_practices(
-    connection: Connection,
-    query: str,
-    kind: PracticeKind | None,
-    open_at: datetime,
-    page: PageRequest,
-) -> PracticePage:
-    terms = list(dict.fromkeys(split_words(query)))[:MAX_SEARCH_TERMS]
-    if query.strip() and not terms:
-        return PracticePage(items=[], next_cursor=None)
+def search_practices(connection: Connection, query: SearchQuery) -> dict[str, Any]:
+    """Return the body of a `PracticePage`."""
+    terms = list(dict.fromkeys(split_words(query.q)))[:MAX_SEARCH_TERMS]
+    if query.q.strip() and not terms:
+        return {"items": [], "nextCursor": None}
 
-    keys = find_practice_keys(connection, terms, kind, page.fetch_count)
+    page = query.page
+    keys = find_practice_keys(connection, terms, query.kind, page.fetch_count)
     page_keys, next_cursor = page.split_rows(keys[page.offset :])
-    summaries = load_summaries(connection, page_keys, open_at).values()
-    items = sorted(summaries, key=lambda summary: get_rank(summary["name"], terms))
-    return PracticePage.model_validate({"items": items, "next_cursor": next_cursor})
+    summaries = load_summaries(connection, page_keys, query.open_at).values()
+    term_keys = list(map(collapse_umlauts, terms))
+    items = sorted(summaries, key=lambda summary: get_rank(summary["name"], term_keys))
+    return {"items": items, "nextCursor": next_cursor}

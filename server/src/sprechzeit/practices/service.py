@@ -73,6 +73,8 @@ def load_absence_periods(
 ) -> dict[int, list[AbsencePeriod]]:
     """Return the absences that end on or after `first_date`, by practice key."""
     periods: dict[int, list[AbsencePeriod]] = defaultdict(list)
+    if not practice_keys:
+        return periods
     parameters = {"practice_keys": list(practice_keys), "first_date": first_date}
     rows = connection.execute(SELECT_ABSENCE_PERIODS, parameters)
     for practice_key, start_date, end_date, cover_name in rows:

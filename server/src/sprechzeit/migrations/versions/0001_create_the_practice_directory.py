@@ -178,35 +178,18 @@ def upgrade() -> None:
     )
 
     for column in ("name_text", "full_text"):
-        if op.get_context().dialect.name == "sqlite":
-            create_sqlite_trigram_index(column)
-        else:
-            create_postgresql_trigram_index(column)
+        create_ngram_index(column)
 
 
-def create_sqlite_trigram_index(column: str) -> None:
-    index = f"trigram_{column}"
-    op.execute(
-        f"""CREATE VIRTUAL TABLE {index} USING fts5(
-            {column}, content='search_documents', content_rowid='practice_key',
-            tokenize='trigram case_sensitive 1', columnsize=0
-        )"""
-    )
-    op.execute(
-        f"""CREATE TRIGGER {index}_insert AFTER INSERT ON search_documents BEGIN
-            INSERT INTO {index} (rowid, {column}) VALUES (new.practice_key, new.{column});
-        END"""
-    )
-    op.execute(
-        f"""CREATE TRIGGER {index}_delete AFTER DELETE ON search_documents BEGIN
-            INSERT INTO {index} ({index}, rowid, {column})
-            VALUES ('delete', old.practice_key, old.{column});
-        END"""
-    )
-
-
-def create_postgresql_trigram_index(column: str) -> None:
-    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
-    op.execute(
-        f"CREATE INDEX trigram_{column} ON search_documents USING gin ({column} gin_trgm_ops)"
-    )
+def create_ngram_index(column: str) -> None:
+    if op.get_context().dialect.name == "sqlite":
+        op.execute(
+            f"""CREATE VIRTUAL TABLE ngram_{column} USING fts5(
+                tokens, content='', detail=none, columnsize=0, tokenize="ascii tokenchars '_@#'"
+            )"""
+        )
+    else:
+        op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+        op.execute(
+            f"CREATE INDEX ngram_{column} ON search_documents USING gin ({column} gin_trgm_ops)"
+        )
