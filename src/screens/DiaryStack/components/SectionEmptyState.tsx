@@ -20,9 +20,11 @@ export function SectionEmptyState({
   children,
 }: SectionEmptyStateProps): ReactElement {
   const { t } = useTranslation();
+  const { icon, tone } = SECTION_APPEARANCE[section];
   return (
     <EmptyState
-      illustration={<Illustration {...SECTION_APPEARANCE[section]} />}
+      // A large red picture would read as an error.
+      illustration={<Illustration icon={icon} tone={tone === 'danger' ? 'primary' : tone} />}
       title={t(`diary.${section}.emptyTitle`)}
       message={t(`diary.${section}.emptyMessage`)}
     >
