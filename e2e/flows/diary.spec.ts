@@ -27,7 +27,7 @@ test(
       ['Vaccinations', 'No vaccinations yet'],
       ['Vitals', 'No readings yet'],
       ['Treatment notes', 'No treatment notes yet'],
-    ]) {
+    ] as const) {
       await openSection(phone, section);
       await expect(phone.getText(emptyTitle)).toBeVisible();
       await goBack(phone);
@@ -63,7 +63,7 @@ test(
   { tag: '@acceptance-11' },
   async ({ phone }) => {
     test.slow();
-    const traffic = [];
+    const traffic: string[] = [];
     phone.page.context().on('request', request => {
       traffic.push(`${request.method()} ${request.url()} ${request.postData() ?? ''}`);
     });
@@ -93,7 +93,7 @@ test(
       ['Vaccinations', 'Add vaccination', { Vaccine: 'Secret vaccine' }],
       ['Vitals', 'Add blood pressure', { Systolic: '137', Diastolic: '89' }],
       ['Treatment notes', 'Add note', { Note: 'Secret finding' }],
-    ]) {
+    ] as const) {
       await openSection(phone, section);
       await phone.pressButton(addLabel);
       await submitForm(phone, values);

@@ -9,7 +9,7 @@ import {
 import { expect, test } from '../support/fixtures';
 import { Phone } from '../support/Phone';
 
-function readDiaryText(phone) {
+function readDiaryText(phone: Phone) {
   return phone.page.evaluate(async () =>
     JSON.stringify((await window.preview.loadStore()).getState().diary),
   );

@@ -10,15 +10,16 @@ import {
 } from '../support/diary';
 import { START_TIME } from '../support/environment';
 import { expect, test } from '../support/fixtures';
+import type { Phone } from '../support/Phone';
 
-async function openReadingForm(phone, type) {
+async function openReadingForm(phone: Phone, type: string) {
   await openDiary(phone);
   await openSection(phone, 'Vitals');
   await phone.selectOption(type);
   await phone.pressButton(`Add ${type}`);
 }
 
-async function pickMeasurementTime(phone, time) {
+async function pickMeasurementTime(phone: Phone, time: string) {
   await phone.pressButton(/^Measured/);
   await phone.pickDate(time);
 }
@@ -93,8 +94,8 @@ test('180/110 stays whole at 200% text size and 320 pt', async ({ phone }) => {
     elements.map(element => {
       const range = document.createRange();
       range.selectNodeContents(element);
-      const lines = range.getClientRects();
-      return lines.length === 1 && lines[0].left >= 32 && lines[0].right <= 288;
+      const { left, right } = range.getBoundingClientRect();
+      return range.getClientRects().length === 1 && left >= 32 && right <= 288;
     }),
   );
   expect(fits).toEqual([true, true, true, true, true]);

@@ -18,7 +18,7 @@ test('an empty diary', async ({ phone }) => {
     ['Medications', 'medication', 'Add medication'],
     ['Vaccinations', 'vaccination', 'Add vaccination'],
     ['Treatment notes', 'note', 'Add note'],
-  ]) {
+  ] as const) {
     await openSection(phone, title);
     await captureScreen(phone, `diary-${name}-list-empty`);
     await phone.pressButton(addLabel);
@@ -32,7 +32,9 @@ test('an empty diary', async ({ phone }) => {
 });
 
 test('the Diary tab and profiles', async ({ phone }) => {
-  await openDiary(phone, { withSampleData: true });
+  await phone.launchApp({ notificationPermission: 'granted' });
+  await phone.loadSampleData();
+  await phone.openTab('Diary');
   await captureScreen(phone, 'diary-tab', { withTablet: true });
 
   await phone.pressButton('Profile and emergency details');
