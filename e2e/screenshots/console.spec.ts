@@ -106,15 +106,15 @@ test('home and inbox', async ({ phone }) => {
   });
   await phone.getText('A colleague has already accepted').waitFor();
   await capture(phone, 'request-conflict');
-  await phone.pressButton('Close');
+  await phone.pressButton(/^Close$/);
   await phone.selectOption('Accepted');
   await phone.getButton('Mark as done').waitFor();
   await capture(phone, 'inbox-accepted');
 
-  await phone.pressButton('Back');
+  await phone.pressButton(/^Back$/);
   await phone.updateDevice({ isConnected: false });
   await capture(phone, 'home-offline');
-  await openAndCapture(phone, 'Back', 'Practice console', 'more-entry');
+  await openAndCapture(phone, /^Back$/, 'Practice console', 'more-entry');
 });
 
 test('empty lists', async ({ phone }) => {
@@ -129,7 +129,7 @@ test('empty lists', async ({ phone }) => {
     ['Contact persons', 'No contact persons', 'contacts'],
   ]) {
     await openAndCapture(phone, buttonName, text, `${name}-empty`);
-    await phone.pressButton('Back');
+    await phone.pressButton(/^Back$/);
   }
   await openAndCapture(phone, /^Slots/, 'No slots on this day', 'schedule-empty');
   await openAndCapture(phone, 'Create slots', 'Opening hours come first', 'series-no-hours');
@@ -156,7 +156,7 @@ test('profile, contacts and hours', async ({ phone }) => {
   await editProfile(practice, { phone: '0461 555030', notes: 'Step-free entrance at the back.' });
   await openAndCapture(phone, /^Save$/, 'A colleague saved first', 'profile-conflict');
   await phone.pressButton('Discard my changes');
-  await phone.pressButton('Back');
+  await phone.pressButton(/^Back$/);
 
   await phone.pressButton('Contact persons');
   await phone.pressButton('Add a person');
@@ -164,7 +164,7 @@ test('profile, contacts and hours', async ({ phone }) => {
   await phone.getField('Role').fill('General practitioner');
   await phone.pressButton('Add a person');
   await openAndCapture(phone, /^Save$/, 'Please fill in this field.', 'contacts-invalid');
-  await phone.pressButton('Back');
+  await phone.pressButton(/^Back$/);
   await phone.pressButton(/^Discard$/);
 
   await openAndCapture(phone, 'Opening hours', 'Good Friday', 'hours');
@@ -197,7 +197,7 @@ test('absences', async ({ phone }) => {
     'Search the directory',
     'absence-cover-search',
   );
-  await phone.pressButton('Close');
+  await phone.pressButton(/^Close$/);
   await chooseCover(phone, cover.name);
   await phone.getText('The cover is absent too').waitFor();
   await capture(phone, 'absence-cover-absent');
@@ -210,12 +210,12 @@ test('slots', async ({ phone }) => {
   await openConsole(phone, practice.staff);
   await openAndCapture(phone, 'Bookings today', 'Anna Weber', 'schedule');
   await openAndCapture(phone, 'Anna Weber', 'If you cancel', 'schedule-booking');
-  await phone.pressButton('Close');
+  await phone.pressButton(/^Close$/);
   await openAndCapture(phone, 'Single slot', 'Length in minutes', 'single-slot');
-  await phone.pressButton('Back');
+  await phone.pressButton(/^Back$/);
   await phone.selectOption('Dr. Roth');
   await openAndCapture(phone, 'Cancel a time range', '2 bookings are affected', 'range');
-  await phone.pressButton('Back');
+  await phone.pressButton(/^Back$/);
   await openAndCapture(phone, 'Create slots', /\d+ new slots/, 'series');
   await phone.selectOption('From – to');
   await fillDates(phone, '12.01.2027', '31.12.2029');
@@ -240,14 +240,14 @@ test('news, forms and feedback', async ({ phone }) => {
   }
   await openConsole(phone, practice.staff);
   await openAndCapture(phone, /^Feedback/, '3 ratings', 'feedback');
-  await phone.pressButton('Back');
+  await phone.pressButton(/^Back$/);
   await openAndCapture(phone, /^News/, 'Flu vaccine', 'news');
   await openAndCapture(phone, 'Flu vaccine', 'Headline', 'news-edit');
-  await phone.pressButton('Back');
-  await phone.pressButton('Back');
+  await phone.pressButton(/^Back$/);
+  await phone.pressButton(/^Back$/);
   await openAndCapture(phone, /^Forms/, 'Medical history', 'forms');
   await openAndCapture(phone, 'Medical history', 'Current file', 'form-edit');
-  await phone.pressButton('Back');
+  await phone.pressButton(/^Back$/);
 
   await phone.pressButton('Add form');
   await phone.pickFile('Choose PDF', 'Travel_vaccination.pdf', 'Not a PDF');
@@ -266,7 +266,7 @@ test('team and invitation', async ({ phone }) => {
   await openConsole(phone, colleague);
   await openAndCapture(phone, /^Team/, 'Open invitations', 'team');
   await openAndCapture(phone, 'Invite a colleague', 'E-mail address', 'team-invite');
-  await phone.pressButton('Close');
+  await phone.pressButton(/^Close$/);
 
   await practice.staff.callApi('DELETE', `/practices/${practice.id}/staff/${colleague.user.id}`);
   await phone.getText('For practice staff only').waitFor();

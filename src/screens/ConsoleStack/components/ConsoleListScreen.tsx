@@ -3,8 +3,10 @@ import { ListScreen, type ListScreenProps } from '../../../components/common/Lis
 import { Skeleton } from '../../../components/common/Skeleton';
 import { LoadingPlaceholder } from '../../../components/Reception/LoadingPlaceholder';
 import { StaleNotice } from '../../../components/Reception/StaleNotice';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { PagedList } from '../../../hooks/usePagedList';
 import type { PracticeFeature } from '../../../shared/domain/console/profileSchema';
+import { useIsFeatureOff } from '../hooks/useIsFeatureOff';
 import { FeatureOffNotice } from './FeatureOffNotice';
 
 interface ConsoleListScreenProps<Item> extends Omit<
@@ -26,6 +28,9 @@ export function ConsoleListScreen<Item extends { id: string }>({
   listFooter,
   ...screenProps
 }: ConsoleListScreenProps<Item>): ReactElement {
+  const isOnline = useIsOnline();
+  const isFeatureOff = useIsFeatureOff(feature);
+  const isStale = items !== undefined && (!isOnline || error !== null);
   return (
     <ListScreen
       {...screenProps}
@@ -33,11 +38,13 @@ export function ConsoleListScreen<Item extends { id: string }>({
       onRefresh={refetch}
       onEndReached={loadMore}
       listHeader={
-        <>
-          {listHeader}
-          {items && <StaleNotice error={error} onRetry={refetch} />}
-          {feature && <FeatureOffNotice feature={feature} />}
-        </>
+        (!!listHeader || isStale || isFeatureOff) && (
+          <>
+            {listHeader}
+            {isStale && <StaleNotice error={error} onRetry={refetch} />}
+            {feature && <FeatureOffNotice feature={feature} />}
+          </>
+        )
       }
       listFooter={isLoadingMore ? <Skeleton cardCount={1} /> : listFooter}
       placeholder={items ? emptyState : <LoadingPlaceholder error={error} onRetry={refetch} />}

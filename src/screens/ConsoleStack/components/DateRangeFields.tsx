@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
-import { useWatch, type FieldPath, type UseFormReturn } from 'react-hook-form';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useWatch, type FieldPath, type PathValue, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormDateField } from '../../../components/common/FormDateField';
 import { Grid } from '../../../components/common/Grid';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { parseTypedDate } from '../../../shared/domain/calendarDate';
+import { parseTypedDate, type CalendarDate } from '../../../shared/domain/calendarDate';
 import type { DateRange } from '../../../shared/domain/console/dateRange';
 
 interface DateRangeFieldsProps<Values extends DateRange, Output> {
@@ -19,23 +19,34 @@ export function DateRangeFields<Values extends DateRange, Output>({
   const fromName = 'from' as FieldPath<Values>;
   const toName = 'to' as FieldPath<Values>;
   const dates = useWatch({ control: form.control, name: [fromName, toName] });
-  const [fromHint, toHint] = dates.map(value => {
-    const date = parseTypedDate(String(value));
-    return date ? formatDate(date, 'weekdayDayMonth') : undefined;
+  const [from, to] = dates.map(value => parseTypedDate(String(value)));
+  const getHint = (date?: CalendarDate | null): string | undefined =>
+    date ? formatDate(date, 'weekdayDayMonth') : undefined;
+
+  // The last day follows a later first day, so that its calendar opens in the right month.
+  const adjustLastDay = useEffectEvent(() => {
+    if (from && to && to < from) {
+      form.setValue(toName, from as PathValue<Values, typeof toName>, {
+        shouldDirty: true,
+        shouldValidate: true,
+      });
+    }
   });
+  useEffect(() => adjustLastDay(), [from]);
+
   return (
     <Grid>
       <FormDateField
         control={form.control}
         name={fromName}
         label={t('console.firstDay')}
-        hint={fromHint}
+        hint={getHint(from)}
       />
       <FormDateField
         control={form.control}
         name={toName}
         label={t('console.lastDay')}
-        hint={toHint}
+        hint={getHint(to)}
       />
     </Grid>
   );

@@ -7,12 +7,11 @@ interface DeleteButtonProps {
   /** The section of the console's texts that has the wording. */
   subject: 'absences' | 'news' | 'forms';
   onDelete: () => Promise<unknown>;
-  onDeleted: (message: string) => void;
+  onDeleted: () => void;
 }
 
 export function DeleteButton({ subject, onDelete, onDeleted }: DeleteButtonProps): ReactElement {
   const { t } = useTranslation();
-  const successMessage = t(`console.${subject}.delete.done`);
   const { startAction, isPending } = useConfirmedAction({
     confirmation: {
       title: t(`console.${subject}.delete.title`),
@@ -20,8 +19,8 @@ export function DeleteButton({ subject, onDelete, onDeleted }: DeleteButtonProps
       confirmLabel: t('common.delete'),
     },
     perform: onDelete,
-    successMessage,
-    onDone: () => onDeleted(successMessage),
+    successMessage: t(`console.${subject}.delete.done`),
+    onDone: () => onDeleted(),
   });
   return (
     <Button

@@ -15,3 +15,8 @@ export function formatDateRange(
   const dates = from === to ? [from] : [from, to];
   return capitalize(dates.map(date => formatter.formatRelativeDate(date, today)).join(' – '));
 }
+
+/** "5.0": the decimal stays, so that an average is not mistaken for a count. */
+export function formatAverage(average: number, { language }: Formatter): string {
+  return average.toFixed(1).replace('.', language === 'de' ? ',' : '.');
+}

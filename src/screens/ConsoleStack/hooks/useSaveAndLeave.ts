@@ -1,11 +1,13 @@
 import { showToast } from '../../../components/common/toast';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 
-/** Guards a form's unsaved input. The returned function leaves the screen with a toast. */
-export function useSaveAndLeave(hasChanges: boolean): (message: string) => void {
+/** Guards a form's unsaved input. The returned function leaves the screen without asking. */
+export function useSaveAndLeave(hasChanges: boolean): (message?: string) => void {
   const leaveScreen = useDiscardGuard(hasChanges);
   return message => {
-    showToast(message);
+    if (message !== undefined) {
+      showToast(message);
+    }
     leaveScreen();
   };
 }

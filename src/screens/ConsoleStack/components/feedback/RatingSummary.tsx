@@ -9,10 +9,11 @@ import { Text } from '../../../../components/common/Text';
 import { StarRating } from '../../../../components/Reception/StarRating';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import type { FeedbackSummary } from '../../../../services/api/generated/api.schemas';
+import { formatAverage } from '../consoleText';
 
 export function RatingSummary({ summary }: { summary: FeedbackSummary }): ReactElement | null {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatter();
+  const formatter = useFormatter();
   const { average, count, distribution } = summary;
   if (average === null) {
     return null;
@@ -24,7 +25,7 @@ export function RatingSummary({ summary }: { summary: FeedbackSummary }): ReactE
     <Card>
       <Row wrap gap="xl" justify="center">
         <Column align="center" gap="xs">
-          <Text variant="display">{formatNumber(average, 1)}</Text>
+          <Text variant="display">{formatAverage(average, formatter)}</Text>
           <StarRating value={average} size={16} />
           <Text variant="caption" color="textMuted">
             {t('console.feedback.count', { count })}

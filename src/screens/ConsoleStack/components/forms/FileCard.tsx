@@ -9,11 +9,10 @@ import { ListRow } from '../../../../components/common/ListRow';
 import { showErrorToast } from '../../../../components/common/toast';
 import { describePdfSize } from '../../../../components/Reception/describePdfSize';
 import { useFormatter } from '../../../../hooks/useFormatter';
-import { useGetPracticeProfile } from '../../../../services/api/generated/api';
 import type { FormResponse } from '../../../../services/api/generated/api.schemas';
 import { useDevice } from '../../../../services/device/DeviceContext';
 import type { PickedFile } from '../../../../services/device/Files';
-import { usePracticeId } from '../../hooks/usePracticeId';
+import { useIsFeatureOff } from '../../hooks/useIsFeatureOff';
 
 interface FileCardProps {
   savedForm: FormResponse | undefined;
@@ -34,7 +33,7 @@ export function FileCard({
   const navigation = useNavigation();
   const formatter = useFormatter();
   const { files } = useDevice();
-  const isPublished = useGetPracticeProfile(usePracticeId()).data?.features.forms;
+  const isPublished = !useIsFeatureOff('forms');
   const sizeBytes = pickedFile?.sizeBytes ?? savedForm?.fileSize;
   const openViewer =
     savedForm && isPublished && !pickedFile

@@ -10,7 +10,7 @@ import type {
   PracticeDetail,
 } from '../../../../services/api/generated/api.schemas';
 import { usePracticeToday } from '../../hooks/usePracticeToday';
-import { joinDetails } from '../consoleText';
+import { formatAverage, joinDetails } from '../consoleText';
 
 interface ConsoleMenuProps {
   practice: PracticeDetail;
@@ -24,15 +24,15 @@ function formatCount(count: number): string {
 export function ConsoleMenu({ practice, summary }: ConsoleMenuProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate, formatNumber } = useFormatter();
+  const formatter = useFormatter();
   const today = usePracticeToday();
   const { average, count: feedbackCount } = summary.feedback;
   const absence = practice.absences.find(({ to }) => to >= today);
   const absenceSummary =
     absence &&
     (absence.from > today
-      ? t('console.home.nextAbsence', { date: formatDate(absence.from, 'dayMonth') })
-      : t('console.home.absentUntil', { date: formatDate(absence.to, 'dayMonth') }));
+      ? t('console.home.nextAbsence', { date: formatter.formatDate(absence.from, 'dayMonth') })
+      : t('console.home.absentUntil', { date: formatter.formatDate(absence.to, 'dayMonth') }));
   return (
     <>
       <ListCard>
@@ -73,7 +73,7 @@ export function ConsoleMenu({ practice, summary }: ConsoleMenuProps): ReactEleme
           leading={<Icon name="star-outline" size={22} />}
           title={t('console.feedback.title')}
           value={joinDetails(
-            average !== null && formatNumber(average, 1),
+            average !== null && formatAverage(average, formatter),
             formatCount(feedbackCount),
           )}
           onPress={() => navigation.navigate('ConsoleFeedback')}

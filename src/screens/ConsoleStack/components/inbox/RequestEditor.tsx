@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/common/Button';
 import { Card } from '../../../../components/common/Card';
 import { Column } from '../../../../components/common/Column';
+import { Field } from '../../../../components/common/Field';
 import { FormTextField } from '../../../../components/common/FormTextField';
 import { OptionRow } from '../../../../components/common/OptionRow';
 import { Screen } from '../../../../components/common/Screen';
@@ -95,17 +96,19 @@ export function RequestEditor({ request }: { request: RequestResponse }): ReactE
               onChange={changeDecision}
             />
           )}
-          <Column role="radiogroup" aria-label={t('console.request.presetsLabel')}>
-            {presets.map(preset => (
-              <OptionRow
-                key={preset}
-                role="radio"
-                label={preset}
-                isChecked={reply.startsWith(preset)}
-                onPress={() => form.setValue('reply', applyPreset(reply, preset, presets))}
-              />
-            ))}
-          </Column>
+          <Field label={t('console.request.presetsLabel')}>
+            <Column role="radiogroup" aria-label={t('console.request.presetsLabel')}>
+              {presets.map(preset => (
+                <OptionRow
+                  key={preset}
+                  role="radio"
+                  label={preset}
+                  isChecked={reply.startsWith(preset)}
+                  onPress={() => form.setValue('reply', applyPreset(reply, preset, presets))}
+                />
+              ))}
+            </Column>
+          </Field>
           <FormTextField
             control={form.control}
             name="reply"
