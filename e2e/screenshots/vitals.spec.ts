@@ -88,6 +88,8 @@ test('readings that cannot be read', async ({ phone }) => {
   });
   await phone.restartApp();
   await phone.openTab('Diary');
+  await phone.getText('could not be read').waitFor();
+  await captureScreen(phone, 'daily-doses-unreadable');
   await openSection(phone, 'Vitals');
   await phone.getText('could not be read').waitFor();
   await captureScreen(phone, 'vitals-unreadable');

@@ -5,7 +5,8 @@ import { Column } from '../../../components/common/Column';
 import { Field } from '../../../components/common/Field';
 import { FormTextField } from '../../../components/common/FormTextField';
 import { OptionRow } from '../../../components/common/OptionRow';
-import { describeMedication, type RequestInput } from '../../../shared/domain/reception/request';
+import { getMedicationLabel } from '../../../shared/domain/diary/medication';
+import type { RequestInput } from '../../../shared/domain/reception/request';
 import { selectProfileRecords } from '../../../shared/redux/diary/selectors';
 import { useAppSelector } from '../../../shared/redux/hooks';
 
@@ -18,7 +19,7 @@ export function MedicationField(): ReactElement {
   const medications = useAppSelector(state =>
     selectProfileRecords(state, 'medications', profileId ?? ''),
   );
-  const activeNames = medications.filter(({ active }) => active).map(describeMedication);
+  const activeNames = medications.filter(({ active }) => active).map(getMedicationLabel);
   const names = [...new Set([...activeNames, ...field.value])].sort((first, second) =>
     first.localeCompare(second),
   );

@@ -11,10 +11,10 @@ import type { ScreenProps } from '../../../routes/rootStack';
 import { hasErrorCode } from '../../../services/api/ApiError';
 import { createRequest, getListMyRequestsQueryKey } from '../../../services/api/generated/api';
 import { createId } from '../../../shared/domain/createId';
+import { getMedicationLabel } from '../../../shared/domain/diary/medication';
 import { createPatientInput, findInitialProfile } from '../../../shared/domain/reception/patient';
 import {
   createRequestSchema,
-  describeMedication,
   getRequestContent,
   type RequestInput,
 } from '../../../shared/domain/reception/request';
@@ -39,7 +39,7 @@ function createInitialInput(
     type,
     medications: selectRecords(state, 'medications')
       .filter(({ id }) => medicationIds.includes(id))
-      .map(describeMedication),
+      .map(getMedicationLabel),
     typedMedication: '',
     text: '',
   };

@@ -5,7 +5,6 @@ import type {
   RequestStatus,
   RequestType,
 } from '../../../services/api/generated/api.schemas';
-import type { Medication } from '../diary/medication';
 import { createIssueParams } from '../validationMessage';
 import { createPatientSchema, getPatientDetails, type PatientInput } from './patient';
 
@@ -25,10 +24,6 @@ export interface RequestInput extends PatientInput {
 }
 
 export type RequestContent = Omit<RequestCreate, 'id' | 'practiceId'>;
-
-export function describeMedication({ name, dose }: Medication): string {
-  return `${name} ${dose}`.trim();
-}
 
 // A comma is no separator here, because strengths such as "2,5 mg" contain one.
 function joinMedications({ type, medications, typedMedication }: RequestInput): string {
