@@ -34,11 +34,12 @@ class PatientRecord(Base):
     @declared_attr
     def practice_name(cls) -> Mapped[str]:  # noqa: N805
         name = select(Practice.name).where(Practice.id == cls.practice_id)
-        return column_property(name.scalar_subquery())
+        return column_property(name.scalar_subquery(), expire_on_flush=False)
 
     @declared_attr
     def patient_email(cls) -> Mapped[str]:  # noqa: N805
-        return column_property(select(User.email).where(User.id == cls.user_id).scalar_subquery())
+        email = select(User.email).where(User.id == cls.user_id)
+        return column_property(email.scalar_subquery(), expire_on_flush=False)
 
     def is_visible_to(self, user: User) -> bool:
         return user.id == self.user_id or user.practice_id == self.practice_id

@@ -38,11 +38,15 @@ def add_alerts(
     start: datetime | None = None,
 ) -> None:
     """Write one alert per user in the caller's transaction."""
-    statement = insert(Alert).values(
-        kind=kind, practice_id=practice_id, subject_id=subject_id, detail=detail, start=start
-    )
-    if rows := [{"user_id": user_id} for user_id in user_ids]:
-        session.connection().execute(statement, rows)
+    values = {
+        "kind": kind,
+        "practice_id": practice_id,
+        "subject_id": subject_id,
+        "detail": detail,
+        "start": start,
+    }
+    if rows := [{"user_id": user_id, **values} for user_id in user_ids]:
+        session.connection().execute(insert(Alert), rows)
 
 
 def delete_subject_alerts(session: Session, subject_id: UUID) -> None:

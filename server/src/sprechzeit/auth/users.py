@@ -1,10 +1,12 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from sprechzeit.auth.models import User
+
+SELECT_STAFF_IDS = select(User.id).where(User.practice_id == bindparam("practice_id"))
 
 
 def find_user(session: Session, email: str) -> User | None:
@@ -21,4 +23,4 @@ def get_or_create_user(session: Session, email: str) -> User:
 
 
 def list_staff_ids(session: Session, practice_id: UUID) -> Sequence[UUID]:
-    return session.scalars(select(User.id).where(User.practice_id == practice_id)).all()
+    return session.connection().scalars(SELECT_STAFF_IDS, {"practice_id": practice_id}).all()

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, delete, func, select, update
+from sqlalchemy import ColumnElement, and_, delete, func, select
 from sqlalchemy.orm import Session
 
 from sprechzeit.alerts.models import AlertKind
@@ -131,16 +131,17 @@ def cancel_bookings(
     party: BookingParty,
 ) -> int:
     """Cancel the upcoming bookings that match `condition`, free their slots and commit."""
-    condition = and_(match_upcoming(practice_id), condition)
-    bookings = session.scalars(select(Booking).where(condition)).all()
-    session.execute(
-        update(Slot)
-        .where(Slot.booking_id.in_(select(Booking.id).where(condition)))
-        .values(booking_id=None)
+    rows = session.execute(
+        select(Booking, Slot)
+        .outerjoin(Slot, Slot.booking_id == Booking.id)
+        .where(match_upcoming(practice_id), condition)
     )
-    session.execute(
-        update(Booking).where(condition).values(status=BookingStatus.CANCELLED, cancelled_by=party)
-    )
+    bookings = []
+    for booking, slot in rows.all():
+        booking.status, booking.cancelled_by = BookingStatus.CANCELLED, party
+        bookings.append(booking)
+        if slot:
+            slot.booking_id = None
     alert_kind = (
         AlertKind.BOOKING_CANCELLED_BY_PATIENT
         if party is BookingParty.PATIENT
@@ -158,8 +159,8 @@ def cancel_booking(
         raise NotFoundError(ErrorCode.NOT_FOUND, f"no booking has the id {booking_id}")
     lock_practice(session, booking.practice_id)
     party = BookingParty.PATIENT if booking.user_id == user.id else BookingParty.PRACTICE
-    cancel_bookings(session, events, booking.practice_id, Booking.id == booking_id, party)
-    session.refresh(booking)
+    if not cancel_bookings(session, events, booking.practice_id, Booking.id == booking_id, party):
+        session.refresh(booking)
     if booking.status is BookingStatus.BOOKED:
         raise ConflictError(ErrorCode.SLOT_IN_PAST, f"the booking {booking_id} has already started")
     return BookingResponse.model_validate(booking)

@@ -118,7 +118,7 @@ def change_status(
     )
     if body.reply:
         statement = statement.values(reply=body.reply, replied_at=now)
-    changed_id = session.scalar(statement.returning(PatientRequest.id))
+    changed_id = session.connection().scalar(statement.returning(PatientRequest.id))
     session.refresh(request)
     if changed_id is None:
         raise StatusConflictError(request.status, body.status)
