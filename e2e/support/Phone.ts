@@ -19,7 +19,8 @@ export class Phone {
       ...settings,
     });
     await this.page.addInitScript(
-      ([key, value]) => localStorage.setItem(key, localStorage.getItem(key) ?? value),
+      // The script also runs in the frame of the PDF viewer, which has no storage.
+      ([key, value]) => localStorage?.setItem(key, localStorage.getItem(key) ?? value),
       [DEVICE_SETTINGS_KEY, initialSettings] as const,
     );
     await this.page.goto('/app.html');

@@ -49,5 +49,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.xs,
   },
   barWithBack: { paddingLeft: spacing.xs },
-  title: { flexGrow: 1 },
+  title: { flexGrow: 1, minWidth: 0 },
 }));

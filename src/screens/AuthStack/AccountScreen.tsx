@@ -66,6 +66,9 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
         </Text>
       </Card>
       <Card>
+        <Text role="heading" variant="cardTitle">
+          {t('auth.account.leave')}
+        </Text>
         <Text variant="secondary" color="textMuted">
           {t('auth.account.deleteHint')}
         </Text>

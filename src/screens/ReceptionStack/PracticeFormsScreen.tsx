@@ -34,7 +34,11 @@ export function PracticeFormsScreen({
         />
       )}
       onRefresh={practiceStatus.refresh}
-      listHeader={<StaleNotice error={practiceStatus.error} onRetry={practiceStatus.refresh} />}
+      listHeader={
+        !!practiceStatus.error && (
+          <StaleNotice error={practiceStatus.error} onRetry={practiceStatus.refresh} />
+        )
+      }
       placeholder={
         <EmptyState
           illustration={<Illustration icon="document-text" />}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Icon } from '../../components/common/Icon';
 import { ListCard } from '../../components/common/ListCard';
 import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
@@ -40,12 +41,14 @@ export function RequestDetailScreen({
         <ListCard>
           <ListRow
             title={request.practiceName}
+            leading={<Icon name="business-outline" size={22} />}
             onPress={() =>
               navigation.navigate('ProviderDetail', { practiceId: request.practiceId })
             }
           />
           <ListRow
             title={t('reception.requests.title')}
+            leading={<Icon name="paper-plane-outline" size={22} />}
             onPress={() => navigation.navigate('MyRequests')}
           />
         </ListCard>

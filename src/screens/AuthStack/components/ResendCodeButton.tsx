@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
+import { Text } from '../../../components/common/Text';
 import { showErrorToast, showToast } from '../../../components/common/toast';
 import { getErrorMessage } from '../../../services/api/getErrorMessage';
 import { RESEND_DELAY_SECONDS } from '../../../shared/domain/reception/signIn';
@@ -16,7 +17,6 @@ export function ResendCodeButton({ email, onSent }: ResendCodeButtonProps): Reac
   const { t } = useTranslation();
   const { remainingSeconds, restart } = useCountdown(RESEND_DELAY_SECONDS);
   const { mutate: sendCode, isPending } = useSendCode();
-  const isWaiting = remainingSeconds > 0;
 
   function resendCode(): void {
     sendCode(email, {
@@ -29,13 +29,17 @@ export function ResendCodeButton({ email, onSent }: ResendCodeButtonProps): Reac
     });
   }
 
+  if (remainingSeconds > 0) {
+    return (
+      <Text variant="secondary" color="textMuted">
+        {t('auth.code.resendIn', { seconds: remainingSeconds })}
+      </Text>
+    );
+  }
   return (
     <Button
-      label={
-        isWaiting ? t('auth.code.resendIn', { seconds: remainingSeconds }) : t('auth.code.resend')
-      }
+      label={t('auth.code.resend')}
       variant="link"
-      disabled={isWaiting}
       isLoading={isPending}
       onPress={resendCode}
     />

@@ -38,7 +38,7 @@ export function BookingPatientCard({ practice }: { practice: PracticeDetail }): 
           )
         }
       />
-      <ProfileField />
+      {(isExpanded || profileId === null) && <ProfileField />}
       {isExpanded && <PatientFields />}
     </Card>
   );

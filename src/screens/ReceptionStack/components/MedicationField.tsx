@@ -5,12 +5,14 @@ import { Column } from '../../../components/common/Column';
 import { Field } from '../../../components/common/Field';
 import { FormTextField } from '../../../components/common/FormTextField';
 import { OptionRow } from '../../../components/common/OptionRow';
+import { useNow } from '../../../hooks/useNow';
+import { getLocalDate } from '../../../shared/domain/calendarDate';
 import { getMedicationLabel } from '../../../shared/domain/diary/medication';
 import type { RequestInput } from '../../../shared/domain/reception/request';
 import { selectProfileRecords } from '../../../shared/redux/diary/selectors';
 import { useAppSelector } from '../../../shared/redux/hooks';
 
-/** Offers the active medications of the chosen profile, and a field for any other. */
+/** Offers the chosen profile's medications that have not ended, and a field for any other. */
 export function MedicationField(): ReactElement {
   const { t } = useTranslation();
   const { control, clearErrors } = useFormContext<RequestInput>();
@@ -19,7 +21,10 @@ export function MedicationField(): ReactElement {
   const medications = useAppSelector(state =>
     selectProfileRecords(state, 'medications', profileId ?? ''),
   );
-  const activeNames = medications.filter(({ active }) => active).map(getMedicationLabel);
+  const today = getLocalDate(useNow());
+  const activeNames = medications
+    .filter(({ active, endDate }) => active && (endDate === null || endDate >= today))
+    .map(getMedicationLabel);
   const names = [...new Set([...activeNames, ...field.value])].sort((first, second) =>
     first.localeCompare(second),
   );

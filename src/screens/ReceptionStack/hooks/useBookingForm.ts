@@ -30,6 +30,7 @@ import { useSubmission } from './useSubmission';
 export interface BookingResult {
   start: string;
   minutes: number | null;
+  label?: string;
   isInDiary: boolean;
 }
 
@@ -85,7 +86,12 @@ export function useBookingForm(): BookingForm {
   return {
     form,
     result: booked
-      ? { start: booked.start, minutes: booked.minutes, isInDiary: appointment !== undefined }
+      ? {
+          start: booked.start,
+          minutes: booked.minutes,
+          label: bookedSlot?.label,
+          isInDiary: appointment !== undefined,
+        }
       : null,
     error,
     clearError,

@@ -21,6 +21,7 @@ import {
 import { markRefillsRequested } from '../../../shared/redux/daily/doseThunks';
 import { selectProfiles, selectRecords } from '../../../shared/redux/diary/selectors';
 import { useAppStore } from '../../../shared/redux/hooks';
+import { selectPractice } from '../../../shared/redux/practices/selectors';
 import type { RootState } from '../../../shared/redux/rootReducer';
 import { useSubmission } from './useSubmission';
 
@@ -32,11 +33,12 @@ interface RequestForm {
 
 function createInitialInput(
   state: RootState,
-  { type = 'prescription', profileId, medicationIds = [] }: ReceptionParamList['NewRequest'],
+  { practiceId, type, profileId, medicationIds = [] }: ReceptionParamList['NewRequest'],
 ): RequestInput {
+  const isDoctor = selectPractice(state, practiceId)?.kind === 'doctor';
   return {
     ...createPatientInput(findInitialProfile(selectProfiles(state), profileId)),
-    type,
+    type: type ?? (isDoctor ? 'prescription' : 'appointment'),
     medications: selectRecords(state, 'medications')
       .filter(({ id }) => medicationIds.includes(id))
       .map(getMedicationLabel),

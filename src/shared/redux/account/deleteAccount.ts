@@ -10,7 +10,8 @@ export function deleteAccount(): AppThunk<Promise<void>> {
     const bookings = await fetchAllPages(page => api.listMyBookings({ ...page, upcoming: true }));
     await api.deleteAccount();
     await dispatch(clearSession());
-    await Promise.all(
+    // The account is gone by now, so a failed diary write must not be reported as a failed deletion.
+    await Promise.allSettled(
       bookings.map(booking =>
         dispatch(applyBooking({ ...booking, cancelledBy: booking.cancelledBy ?? 'patient' })),
       ),
