@@ -8,8 +8,8 @@ function createLocalFile(name: string, blob: Blob): LocalFile {
   return { uri, name, mimeType: blob.type };
 }
 
-async function readBlob(uri: string): Promise<Blob> {
-  const response = await fetch(uri);
+async function readBlob(uri: string, headers?: HeadersInit): Promise<Blob> {
+  const response = await fetch(uri, { headers });
   if (!response.ok) {
     throw new Error(`Download failed with status ${response.status}`);
   }
@@ -38,7 +38,7 @@ export const browserFiles: Files = {
   // A page cannot render a PDF, so the preview shows and shares the HTML itself.
   createPdf: async (name, html) =>
     createLocalFile(name, new Blob([html], { type: 'text/html;charset=utf-8' })),
-  downloadPdf: async (name, url) => createLocalFile(name, await readBlob(url)),
+  downloadPdf: async (name, url, headers) => createLocalFile(name, await readBlob(url, headers)),
   getUploadPart: async file =>
     new File([await readBlob(file.uri)], file.name, { type: file.mimeType }),
   clearTemporaryFiles: async () => {

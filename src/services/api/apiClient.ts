@@ -34,6 +34,11 @@ export function getApiToken(): string | null {
   return session?.token ?? null;
 }
 
+/** Empty when nobody is signed in. */
+export function getAuthorizationHeaders(): Record<string, string> {
+  return session ? { Authorization: `Bearer ${session.token}` } : {};
+}
+
 /** Sends every call of the generated client, and rejects with an `ApiError`. */
 export async function sendRequest<Body>(
   config: AxiosRequestConfig,
@@ -43,11 +48,7 @@ export async function sendRequest<Body>(
     throw new ApiError('connection');
   }
   const callSession = session;
-  const headers = {
-    ...(callSession && { Authorization: `Bearer ${callSession.token}` }),
-    ...config.headers,
-    ...options?.headers,
-  };
+  const headers = { ...getAuthorizationHeaders(), ...config.headers, ...options?.headers };
   try {
     const response = await apiClient.request<Body>({ ...config, ...options, headers });
     return response.data;

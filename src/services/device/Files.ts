@@ -18,7 +18,7 @@ export interface Files {
   /** Renders `html` on A4 pages. `name` includes the extension. */
   createPdf(name: string, html: string): Promise<LocalFile>;
   /** Rejects unless the response status is 200. */
-  downloadPdf(name: string, url: string): Promise<LocalFile>;
+  downloadPdf(name: string, url: string, headers?: Record<string, string>): Promise<LocalFile>;
   /** Returns the value that `FormData.append` takes for `file`. */
   getUploadPart(file: LocalFile): Promise<Blob>;
   clearTemporaryFiles(): Promise<void>;

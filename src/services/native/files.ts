@@ -42,11 +42,12 @@ export const files: Files = {
     return { uri: convertPathToUri(path), name, mimeType: PDF_MIME_TYPE };
   },
 
-  async downloadPdf(name, url) {
+  async downloadPdf(name, url, headers) {
     const path = await createTemporaryPath(name);
     const download = ReactNativeBlobUtil.config({ path, timeout: CONNECT_TIMEOUT_MS }).fetch(
       'GET',
       url,
+      headers,
     );
     // On Android the library sets no read timeout for a download to a file.
     const timer = setTimeout(() => download.cancel(), DOWNLOAD_TIMEOUT_MS);

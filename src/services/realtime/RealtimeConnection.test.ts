@@ -54,6 +54,12 @@ test('without a target, joining a room opens no socket', () => {
   expect(io).not.toHaveBeenCalled();
 });
 
+test('a path in the server address prefixes the socket path', () => {
+  connection.setTarget({ serverUrl: `${serverUrl}/api`, token: 'token' });
+
+  expect(io).toHaveBeenCalledWith(serverUrl, expect.objectContaining({ path: '/api/socket.io' }));
+});
+
 test('every connect rejoins the rooms and tells the listeners', () => {
   const listener = jest.fn();
   connection.subscribe('connect', listener);

@@ -91,7 +91,11 @@ export class RealtimeConnection {
     if (this.socket || !target || (target.token === null && this.roomMemberships.size === 0)) {
       return;
     }
-    const socket = io(target.serverUrl, {
+    // The library would read a path in the address as a namespace.
+    const basePath = target.serverUrl.replace(/^\w+:\/\/[^/]+/, '');
+    const origin = target.serverUrl.slice(0, target.serverUrl.length - basePath.length);
+    const socket = io(origin, {
+      path: `${basePath}/socket.io`,
       transports: ['websocket'],
       forceNew: true,
       auth: target.token === null ? {} : { token: target.token },

@@ -11,6 +11,7 @@ import { ScreenFrame } from '../../../components/common/ScreenFrame';
 import { Skeleton } from '../../../components/common/Skeleton';
 import { showErrorToast, showToast } from '../../../components/common/toast';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { getAuthorizationHeaders } from '../../../services/api/apiClient';
 import type { FormResponse } from '../../../services/api/generated/api.schemas';
 import { useDevice } from '../../../services/device/DeviceContext';
 import type { LocalFile } from '../../../services/device/Files';
@@ -31,7 +32,11 @@ export function FormDocument({ form }: { form: FormResponse }): ReactElement {
     queryKey: ['formFile', form.id, form.updatedAt],
     queryFn: () =>
       network.isConnected()
-        ? files.downloadPdf(createFileName(form.title), buildSettings.serverUrl + form.fileUrl)
+        ? files.downloadPdf(
+            createFileName(form.title),
+            buildSettings.serverUrl + form.fileUrl,
+            getAuthorizationHeaders(),
+          )
         : Promise.reject(new Error('The device is offline')),
     staleTime: 'static',
     // The temporary file may be deleted once the screen is closed.

@@ -1,4 +1,4 @@
-import { getApiToken, setApiSession } from '../../../services/api/apiClient';
+import { getAuthorizationHeaders, setApiSession } from '../../../services/api/apiClient';
 import * as api from '../../../services/api/generated/api';
 import type { SessionResponse } from '../../../services/api/generated/api.schemas';
 import type { AppThunk } from '../store';
@@ -56,7 +56,7 @@ export function clearSession(): AppThunk<Promise<void>> {
 /** Signs out on the device first, so that it also works offline and never waits for the server. */
 export function signOut(): AppThunk<Promise<void>> {
   return async dispatch => {
-    const headers = { Authorization: `Bearer ${getApiToken()}` };
+    const headers = getAuthorizationHeaders();
     await dispatch(clearSession());
     // A session that the server cannot be told about expires when it has been idle.
     await Promise.allSettled([api.signOut({ headers })]);
