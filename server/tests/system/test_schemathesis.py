@@ -1,5 +1,6 @@
 """Set SCHEMATHESIS_SEED and SCHEMATHESIS_EXAMPLES for a different or longer run."""
 
+import json
 import os
 import subprocess
 import sys
@@ -7,6 +8,7 @@ from pathlib import Path
 
 import pytest
 
+from tests.servers import TIMEOUT_SECONDS
 from tests.system.rules import Access, list_operation_ids
 
 SEED = os.environ.get("SCHEMATHESIS_SEED", "1")
@@ -31,15 +33,18 @@ EXCLUDED_OPERATION_IDS = {"sign_out", "delete_account"}
     ],
 )
 def test_generated_requests_give_no_server_error_or_schema_violation(
-    tmp_path, path_values, server_url, patient, staff, create_token, role, accesses
+    app, tmp_path, path_values, server_url, patient, staff, create_token, role, accesses
 ):
     parameters = "".join(f'"path.{name}" = "{value}"\n' for name, value in path_values.items())
     (tmp_path / "schemathesis.toml").write_text(f"[parameters]\n{parameters}")
+    (tmp_path / "openapi.json").write_text(json.dumps(app.openapi()))
     command = [
         sys.executable,
         Path(sys.executable).with_name("schemathesis"),
         "run",
-        f"{server_url}/openapi.json",
+        "openapi.json",
+        f"--url={server_url}",
+        f"--request-timeout={TIMEOUT_SECONDS}",
         f"--checks={','.join(CHECKS)}",
         f"--seed={SEED}",
         f"--max-examples={EXAMPLE_COUNT}",

@@ -24,6 +24,12 @@ pytestmark = [
 
 
 @pytest.fixture
+def practice(create_practice):
+    """Has its own id, because tests that run in parallel share the rooms of the Redis server."""
+    return create_practice(open_on_public_holidays=True)
+
+
+@pytest.fixture
 def urls(settings, inbox, start_server):
     settings.redis_url = REDIS_URL
     return [start_server().url, start_server().url]
