@@ -5,7 +5,7 @@ import { expect, test } from '../support/fixtures';
 import { openPractice } from '../support/providers';
 import { uploadForm } from '../support/reception';
 
-const PDF = readFileSync('e2e/support/form.pdf');
+const PDF = readFileSync('server/dev/forms/flu-vaccination.pdf');
 
 async function openSavedForm(phone) {
   const practice = await createStaffedPractice();

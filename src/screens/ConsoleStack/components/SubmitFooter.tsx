@@ -8,12 +8,15 @@ interface SubmitFooterProps extends Omit<ButtonProps, 'isLoading'> {
   mutation: { error: Error | null; isPending: boolean };
   /** For a form whose invalid field may be scrolled out of view. */
   hasFieldErrors?: boolean;
+  /** Disables the button and says why. */
+  disabledReason?: string;
 }
 
 /** A form's primary button, below the reason why the last attempt failed. */
 export function SubmitFooter({
   mutation,
   hasFieldErrors = false,
+  disabledReason,
   ...buttonProps
 }: SubmitFooterProps): ReactElement {
   const { t } = useTranslation();
@@ -22,7 +25,10 @@ export function SubmitFooter({
     <SendButton
       {...buttonProps}
       isLoading={mutation.isPending}
-      errorMessage={hasFieldErrors ? t('console.validation.checkFields') : serverMessage}
+      disabled={buttonProps.disabled || disabledReason !== undefined}
+      errorMessage={
+        disabledReason ?? (hasFieldErrors ? t('console.validation.checkFields') : serverMessage)
+      }
     />
   );
 }

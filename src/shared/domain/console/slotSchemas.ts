@@ -11,7 +11,7 @@ import { createIssueParams } from '../validationMessage';
 import { createDateRangeSchema, createPlanningDateSchema, type DateRange } from './dateRange';
 import type { SlotSeries } from './slotGeneration';
 
-export const SLOT_LENGTHS_MINUTES = [5, 10, 15, 20, 30, 45, 60, 90];
+export const SLOT_LENGTHS_MINUTES = [5, 10, 15, 20, 25, 30, 40, 45, 50, 60, 90, 120];
 export const DEFAULT_SLOT_MINUTES = 15;
 const MAX_LABEL_LENGTH = 60;
 

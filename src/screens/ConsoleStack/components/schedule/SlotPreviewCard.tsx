@@ -4,14 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../../components/common/Card';
 import { Column } from '../../../../components/common/Column';
 import { IconCircle } from '../../../../components/common/IconCircle';
-import { Notice } from '../../../../components/common/Notice';
 import { Row } from '../../../../components/common/Row';
 import { Text } from '../../../../components/common/Text';
 import { useIsNarrow } from '../../../../hooks/useIsNarrow';
 import { getErrorMessage } from '../../../../services/api/getErrorMessage';
 import type { SlotPreview } from '../../hooks/useSlotPreview';
 
-function getHeading({ plan, result, error }: SlotPreview, t: TFunction): string {
+function getHeading({ plan, isTooLarge, result, error }: SlotPreview, t: TFunction): string {
+  if (isTooLarge) {
+    return t('console.series.tooMany');
+  }
   if (result) {
     return t('console.series.newCount', { count: result.createdCount });
   }
@@ -24,10 +26,7 @@ function getHeading({ plan, result, error }: SlotPreview, t: TFunction): string 
 export function SlotPreviewCard({ preview }: { preview: SlotPreview }): ReactElement {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
-  if (preview.isTooLarge) {
-    return <Notice tone="danger" message={t('errors.codes.too_many_slots')} />;
-  }
-  const closedDayCount = preview.plan?.skippedDates.length ?? 0;
+  const closedDayCount = preview.isTooLarge ? 0 : (preview.plan?.skippedDates.length ?? 0);
   const existingCount = preview.result?.skippedCount ?? 0;
   const remarks = [
     t('console.series.source'),

@@ -90,7 +90,8 @@ export function SlotSeriesEditor({ practice }: { practice: PracticeDetail }): Re
           label={count ? t('console.series.create', { count }) : t('console.series.title')}
           mutation={mutation}
           hasFieldErrors={Object.keys(formState.errors).length > 0}
-          disabled={count === 0 || preview.isTooLarge}
+          disabled={count === 0}
+          disabledReason={preview.isTooLarge ? t('errors.codes.too_many_slots') : undefined}
           onPress={submit}
         />
       }
