@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { SessionResponse } from '../../src/services/api/generated/api.schemas';
 import { SERVER_URL } from './environment';
-import { createPractice, runCommand, type TestPractice } from './operator';
+import { createPractice, type TestPractice } from './operator';
 import type { Phone } from './Phone';
 
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
@@ -62,9 +62,8 @@ export async function createAccount(email = createEmailAddress()): Promise<TestA
 export async function createStaffedPractice(
   columns: Record<string, string> = {},
 ): Promise<StaffedPractice> {
-  const { id, name } = await createPractice(columns);
   const email = createEmailAddress('empfang');
-  await runCommand('add-staff', email, '--practice-id', id);
+  const { id, name } = await createPractice(columns, email);
   return { id, name, staff: await createAccount(email) };
 }
 

@@ -10,6 +10,11 @@ export const SERVER_URL = `http://127.0.0.1:${SERVER_PORT}`;
 export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
 export const DATA_DIRECTORY = resolve('build/e2e-data');
 
+/** Prefers the headless shell, which takes far less processor time per page. */
 export function findChromium(): string {
-  return process.env.CHROMIUM_PATH ?? which.sync('chromium');
+  return (
+    process.env.CHROMIUM_PATH ??
+    which.sync('chromium-headless-shell', { nothrow: true }) ??
+    which.sync('chromium')
+  );
 }

@@ -1,7 +1,6 @@
+import { expect } from '@playwright/test';
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import { promisify } from 'node:util';
 import Papa from 'papaparse';
 import { DATA_DIRECTORY, SERVER_URL } from './environment';
@@ -25,7 +24,10 @@ export async function runCommand(...commandArguments: string[]): Promise<string>
  * Imports a practice that belongs to one test, far from the demo towns.
  * `columns` are those of the import file.
  */
-export async function createPractice(columns: Record<string, string> = {}): Promise<TestPractice> {
+export async function createPractice(
+  columns: Record<string, string> = {},
+  staffEmail?: string,
+): Promise<TestPractice> {
   const reference = randomUUID().slice(0, 8);
   const row = {
     reference,
@@ -43,10 +45,11 @@ export async function createPractice(columns: Record<string, string> = {}): Prom
     features: 'requests booking forms waitingRoom',
     ...columns,
   };
-  const filePath = join(DATA_DIRECTORY, `${reference}.csv`);
-  await writeFile(filePath, Papa.unparse([row]));
-  await runCommand('import-practices', filePath);
-  const response = await fetch(`${SERVER_URL}/practices?${new URLSearchParams({ q: row.name })}`);
-  const page: { items: [TestPractice] } = await response.json();
-  return page.items[0];
+  const response = await fetch(`${SERVER_URL}/dev/practices`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: JSON.stringify({ csv: Papa.unparse([row]), reference, staffEmail }),
+  });
+  expect(response.status).toBe(200);
+  return { id: await response.json(), name: row.name };
 }

@@ -8,6 +8,7 @@ import time_machine
 from fastapi.middleware.cors import CORSMiddleware
 from sqlalchemy import select
 
+from dev import onboarding
 from dev.demo_practices import seed_practices
 from dev.demo_reception import seed_reception
 from dev.inbox import INBOX_PATH, Inbox, create_inbox_router
@@ -50,6 +51,7 @@ def main() -> None:
             session.commit()
 
     app.include_router(create_inbox_router(inbox))
+    app.include_router(onboarding.router)
     app.add_middleware(
         CORSMiddleware,
         allow_origin_regex=LOCAL_ORIGINS,
