@@ -23,6 +23,7 @@ SQLITE_PRAGMAS = (
     "synchronous = FULL",
     "foreign_keys = ON",
     "secure_delete = ON",
+    "cache_size = -32768",
     "mmap_size = 268435456",
 )
 

@@ -2,6 +2,7 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
+from sprechzeit.practices.service import lock_practice
 from tests.practices.factories import get_names
 
 MONDAY_EVENING = "2027-01-11T19:00:00+01:00"
@@ -72,6 +73,12 @@ def test_outdated_profile_edit_is_refused(client, url, put_profile):
 
     assert (response.status_code, response.json()["code"]) == (409, "version_conflict")
     assert client.get(url).json()["name"] == "First"
+
+
+def test_lock_returns_the_current_values_of_a_loaded_practice(session, practice, put_profile):
+    put_profile(name="Praxis am Rhein")
+
+    assert lock_practice(session, practice.id).name == "Praxis am Rhein"
 
 
 def test_one_of_several_concurrent_edits_wins(client, url, create_token, staff):

@@ -1,9 +1,9 @@
 """Finds the table in a practice file, as a spreadsheet saves it."""
 
 import csv
-import io
 import re
 from collections.abc import Iterator
+from itertools import islice
 from pathlib import Path
 
 from sprechzeit.error_codes import ErrorCode
@@ -16,6 +16,7 @@ COLUMNS_BY_HEADING = {
     column.replace("_", ""): column
     for column in (*REQUIRED_COLUMNS, *OPTIONAL_COLUMNS, *WEEKDAY_COLUMNS)
 }
+LINE = re.compile(r".*\n|.+")
 DELIMITERS = ",;\t"
 MAX_HEADER_LINE = 30
 MAX_FILE_BYTES = 200 * 1024 * 1024
@@ -68,8 +69,8 @@ class CsvTable:
 
     def read_rows(self) -> Iterator[tuple[int, dict[str, str]]]:
         """Yield the line number and the trimmed cells of each row that is not blank."""
-        body = "".join(self.text.split("\n", self.header_line)[self.header_line :])
-        lines = io.StringIO(body)
+        # A StringIO would copy the text at four bytes a character.
+        lines = islice((match[0] for match in LINE.finditer(self.text)), self.header_line, None)
         reader = csv.reader(lines, delimiter=self.delimiter, skipinitialspace=True, strict=True)
         next_line_number = self.header_line + 1
         try:

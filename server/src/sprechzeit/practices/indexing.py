@@ -12,18 +12,23 @@ from sprechzeit.practices.search_index import add_documents, remove_documents
 from sprechzeit.practices.towns import SELECT_TOWN_AGGREGATES
 
 
+def index_hours(session: Session, practices: Sequence[Practice]) -> None:
+    """Rewrite the open blocks of `practices`."""
+    connection = session.connection()
+    keys = [practice.key for practice in practices]
+    connection.execute(delete(OpenBlock).where(OpenBlock.practice_key.in_(keys)))
+    if blocks := [block for practice in practices for block in build_open_blocks(practice)]:
+        connection.execute(insert(OpenBlock), blocks)
+
+
 def index_practices(session: Session, practices: Sequence[Practice]) -> None:
     """Rewrite the search documents and open blocks of `practices`."""
     if not practices:
         return
     session.flush()
-    connection = session.connection()
-    keys = [practice.key for practice in practices]
-    remove_documents(connection, keys)
-    add_documents(connection, list(map(build_search_document, practices)))
-    connection.execute(delete(OpenBlock).where(OpenBlock.practice_key.in_(keys)))
-    if blocks := [block for practice in practices for block in build_open_blocks(practice)]:
-        connection.execute(insert(OpenBlock), blocks)
+    remove_documents(session.connection(), [practice.key for practice in practices])
+    add_documents(session.connection(), list(map(build_search_document, practices)))
+    index_hours(session, practices)
 
 
 def index_towns(session: Session, town_keys: Collection[str] | None = None) -> None:

@@ -11,7 +11,7 @@ from sprechzeit.errors import ConflictError
 from sprechzeit.practices.detail import get_waiting_status, load_contacts, load_practice_fields
 from sprechzeit.practices.enums import WaitingLevel
 from sprechzeit.practices.hours import to_weekly_hours
-from sprechzeit.practices.indexing import index_practices, index_towns
+from sprechzeit.practices.indexing import index_hours, index_practices, index_towns
 from sprechzeit.practices.models import ContactPerson, Practice
 from sprechzeit.practices.schemas import WaitingStatusResponse
 from sprechzeit.practices.service import list_affected_practice_ids, lock_practice
@@ -78,7 +78,7 @@ def update_hours(
     practice.hours = hours
     practice.open_on_public_holidays = body.open_on_public_holidays
     events.publish_slots_update(practice_id)
-    index_practices(session, [practice])
+    index_hours(session, [practice])
     return commit_edit(session, events, practice)
 
 

@@ -15,6 +15,14 @@ from sprechzeit.practices.schedule import AbsencePeriod, Schedule
 
 STAFF_COUNT = select(func.count()).where(User.practice_id == Practice.id).scalar_subquery()
 SELECT_PRACTICE = select(Practice).where(Practice.id == bindparam("practice_id"))
+# SQLite has no SELECT FOR UPDATE, but an UPDATE takes the write lock on both databases.
+LOCK_PRACTICE = (
+    update(Practice)
+    .where(Practice.id == bindparam("practice_id"))
+    .values(profile_version=Practice.profile_version)
+    .returning(Practice)
+    .execution_options(populate_existing=True, synchronize_session=False)
+)
 SELECT_ABSENCE_PERIODS = (
     select(
         Absence.practice_key,
@@ -45,14 +53,7 @@ def get_practice(session: Session, practice_id: UUID) -> Practice:
 
 def lock_practice(session: Session, practice_id: UUID) -> Practice:
     """Return the current practice, and block other callers for it until the transaction ends."""
-    # SQLite has no SELECT FOR UPDATE, but an UPDATE takes the write lock on both databases.
-    statement = (
-        update(Practice)
-        .where(Practice.id == practice_id)
-        .values(profile_version=Practice.profile_version)
-        .returning(Practice)
-    )
-    practice = session.scalar(statement, execution_options={"populate_existing": True})
+    practice = session.scalar(LOCK_PRACTICE, {"practice_id": practice_id})
     if practice is None:
         raise PracticeNotFoundError(practice_id)
     return practice
