@@ -52,9 +52,10 @@ export function MedicationDetailScreen({
   const hasEarlierDays = hasHistory && (marks.at(-1)?.date ?? startDate) < firstDate;
   const openForm = (): void => navigation.navigate('MedicationForm', { profileId, medicationId });
   const emptyHistory = hasHistory ? (
-    <Notice message={t('daily.medication.noDoses')} />
+    <Notice tone="info" message={t('daily.medication.noDoses')} />
   ) : (
     <Notice
+      tone="info"
       message={t('daily.medication.noDoseTimes')}
       action={{ label: t('daily.medication.addDoseTimes'), onPress: openForm }}
     />
