@@ -50,6 +50,7 @@ export class SimulatedDevice {
   /** What the app handed to the operating system, oldest first. */
   events: DeviceEvent[] = [];
   scheduledNotifications: ScheduledNotification[] = [];
+  dismissedNotificationIds: string[] = [];
   readonly notificationOpenListeners = new Set<(data: NotificationData) => void>();
   private readonly listeners = new Set<() => void>();
 

@@ -67,6 +67,9 @@ function createNotifications(device: SimulatedDevice): Notifications {
         device.recordEvent({ type: 'notification', notification });
       }
     },
+    dismiss: async ids => {
+      device.dismissedNotificationIds.push(...ids);
+    },
     replaceSchedule: async notifications => {
       device.scheduledNotifications = notifications;
     },

@@ -54,7 +54,12 @@ export const consoleRoutes = (
   <RootStack.Group screenLayout={renderWithConsoleGuard}>
     <RootStack.Screen name="Console" component={ConsoleHomeScreen} />
     <RootStack.Screen name="ConsoleInbox" component={InboxScreen} />
-    <RootStack.Screen name="ConsoleRequest" component={RequestScreen} />
+    {/* With `getId`, a tapped alert opens above a request that is being answered. */}
+    <RootStack.Screen
+      name="ConsoleRequest"
+      component={RequestScreen}
+      getId={({ params }) => params.requestId}
+    />
     <RootStack.Screen name="ConsoleProfile" component={ProfileScreen} />
     <RootStack.Screen name="ConsoleContacts" component={ContactsScreen} />
     <RootStack.Screen name="ConsoleHours" component={HoursScreen} />

@@ -1,13 +1,16 @@
 import { createFormatter } from '../locales/formatter';
 import { i18n } from '../locales/i18n';
-import { getBerlinDate } from '../shared/domain/berlinTime';
+import { getBerlinDate, isDeviceOnBerlinTime } from '../shared/domain/berlinTime';
 import type { AlertResponse } from './api/generated/api.schemas';
 import type { LocalNotification } from './device/Notifications';
 
 // The date is absolute, because a notification can stay on the screen for days.
 function formatStart(start: string): string {
   const { formatDate, formatTime } = createFormatter(i18n.language === 'de' ? 'de' : 'en');
-  return `${formatDate(getBerlinDate(start), 'weekdayDayMonth')}, ${formatTime(start, 'berlin')}`;
+  const text = `${formatDate(getBerlinDate(start), 'weekdayDayMonth')}, ${formatTime(start, 'berlin')}`;
+  return isDeviceOnBerlinTime(new Date(start))
+    ? text
+    : i18n.t('providers.status.germanTime', { text });
 }
 
 function describeAlert({ practiceName, detail, start }: AlertResponse): string {

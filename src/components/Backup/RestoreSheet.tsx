@@ -5,6 +5,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
 import { describeBackupError } from '../../shared/domain/backup/BackupError';
 import { COLLECTION_NAMES } from '../../shared/domain/diary/collections';
+import { syncAccount } from '../../shared/redux/account/syncAccount';
 import { selectIsDiaryEmpty } from '../../shared/redux/diary/backupSelectors';
 import { restoreBackup, type BackupPreview } from '../../shared/redux/diary/backupThunks';
 import { useAppDispatch, useAppSelector } from '../../shared/redux/hooks';
@@ -33,6 +34,8 @@ export function RestoreSheet({
   const { mutate, isPending, error } = useMutation({
     mutationFn: () => dispatch(restoreBackup(backup)),
     onSuccess: () => {
+      // A booking may have been cancelled since the backup was made.
+      void dispatch(syncAccount());
       onClose();
       showToast(t('more.restore.done'));
     },

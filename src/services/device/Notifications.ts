@@ -20,6 +20,8 @@ export interface Notifications {
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
   display(notification: LocalNotification): Promise<void>;
+  /** Removes those of `ids` that are displayed. */
+  dismiss(ids: string[]): Promise<void>;
   /** Makes `notifications` the complete set of pending notifications. */
   replaceSchedule(notifications: ScheduledNotification[]): Promise<void>;
   /** Removes all displayed and pending notifications. */

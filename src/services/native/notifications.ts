@@ -92,6 +92,7 @@ export function createNotifications({ subscribeToOpen }: NotificationEvents): No
       await notifee.displayNotification(convertNotification(notification));
     },
 
+    dismiss: ids => notifee.cancelDisplayedNotifications(ids),
     replaceSchedule: schedule => enqueueUpdate(() => applySchedule(schedule)),
     cancelAll: () => enqueueUpdate(() => notifee.cancelAllNotifications()),
     subscribeToOpen,

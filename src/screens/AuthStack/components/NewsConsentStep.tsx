@@ -5,8 +5,11 @@ import { EmptyState } from '../../../components/common/EmptyState';
 import { Footnote } from '../../../components/common/Footnote';
 import { Illustration } from '../../../components/common/Illustration';
 import { Screen } from '../../../components/common/Screen';
+import { showErrorToast } from '../../../components/common/toast';
 import { useNotificationPermission } from '../../../hooks/useNotificationPermission';
+import { getErrorMessage } from '../../../services/api/getErrorMessage';
 import { newsConsentSet } from '../../../shared/redux/account/accountSlice';
+import { removeAllSubscriptions } from '../../../shared/redux/account/subscriptionThunks';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 
 export function NewsConsentStep({ onAnswered }: { onAnswered: () => void }): ReactElement {
@@ -17,6 +20,9 @@ export function NewsConsentStep({ onAnswered }: { onAnswered: () => void }): Rea
   // Replies and booking changes need the permission too, whatever the answer about news.
   async function submitAnswer(hasConsent: boolean): Promise<void> {
     dispatch(newsConsentSet(hasConsent));
+    if (!hasConsent) {
+      dispatch(removeAllSubscriptions()).catch(error => showErrorToast(getErrorMessage(error)));
+    }
     await requestPermission().finally(onAnswered);
   }
 

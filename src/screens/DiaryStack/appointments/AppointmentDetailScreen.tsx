@@ -8,6 +8,7 @@ import { Screen } from '../../../components/common/Screen';
 import { Text } from '../../../components/common/Text';
 import { DeletedRecordScreen } from '../../../components/Diary/DeletedRecordScreen';
 import { DetailRow } from '../../../components/Diary/DetailRow';
+import { describeReminder, describeStart } from '../../../components/Diary/describeAppointment';
 import { useBookingCancellation } from '../../../hooks/useBookingCancellation';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useNow } from '../../../hooks/useNow';
@@ -20,7 +21,6 @@ import { DeleteButton } from '../components/DeleteButton';
 import { useDeleteRecord } from '../hooks/useDeleteRecord';
 import { useProfileTitle } from '../hooks/useProfileTitle';
 import { BookingBadge } from './BookingBadge';
-import { describeReminder, describeStart } from './describeAppointment';
 import { ProviderRow } from './ProviderRow';
 import { ShareAppointmentButton } from './ShareAppointmentButton';
 

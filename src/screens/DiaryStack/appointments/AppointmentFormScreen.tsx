@@ -6,6 +6,7 @@ import { Card } from '../../../components/common/Card';
 import { FormSelectField } from '../../../components/common/FormSelectField';
 import { FormTextField } from '../../../components/common/FormTextField';
 import { Notice } from '../../../components/common/Notice';
+import { describeReminder, describeStart } from '../../../components/Diary/describeAppointment';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useNow } from '../../../hooks/useNow';
 import { useZodForm } from '../../../hooks/useZodForm';
@@ -17,7 +18,6 @@ import { FormDateTimeField } from '../components/FormDateTimeField';
 import { ProviderField } from '../components/ProviderField';
 import { RecordFormScreen } from '../components/RecordFormScreen';
 import { useRecordEditor } from '../hooks/useRecordEditor';
-import { describeReminder, describeStart } from './describeAppointment';
 
 const DURATION_MINUTES = [null, 15, 30, 45, 60, 90, 120];
 const REMINDER_MINUTES = [null, 30, 60, 120, 1440, 2880, 10_080];

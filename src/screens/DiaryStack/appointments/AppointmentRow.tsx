@@ -3,6 +3,10 @@ import type { ReactElement } from 'react';
 import { DateBadge } from '../../../components/common/DateBadge';
 import { ListRow } from '../../../components/common/ListRow';
 import { Text } from '../../../components/common/Text';
+import {
+  describeStartTime,
+  getAppointmentDate,
+} from '../../../components/Diary/describeAppointment';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { capitalize } from '../../../locales/formatter';
 import { getLocalDate } from '../../../shared/domain/calendarDate';
@@ -11,7 +15,6 @@ import { isUpcoming } from '../../../shared/domain/diary/appointmentStatus';
 import { selectProviderName } from '../../../shared/redux/diary/selectors';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { BookingBadge } from './BookingBadge';
-import { describeStartTime, getAppointmentDate } from './describeAppointment';
 
 interface AppointmentRowProps {
   appointment: Appointment;

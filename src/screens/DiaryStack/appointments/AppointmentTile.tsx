@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Tile } from '../../../components/common/Tile';
+import { getAppointmentDate } from '../../../components/Diary/describeAppointment';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useNow } from '../../../hooks/useNow';
 import { getLocalDate } from '../../../shared/domain/calendarDate';
@@ -9,7 +10,6 @@ import { findNextAppointment } from '../../../shared/domain/diary/appointmentSta
 import { selectProfileRecords } from '../../../shared/redux/diary/selectors';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { SECTION_APPEARANCE } from '../sectionAppearance';
-import { getAppointmentDate } from './describeAppointment';
 
 export function AppointmentTile({ profileId }: { profileId: string }): ReactElement {
   const { t } = useTranslation();

@@ -8,6 +8,10 @@ import { Icon } from '../../../components/common/Icon';
 import { Row } from '../../../components/common/Row';
 import { Text } from '../../../components/common/Text';
 import { Touchable } from '../../../components/common/Touchable';
+import {
+  describeStartTime,
+  getAppointmentDate,
+} from '../../../components/Diary/describeAppointment';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useNow } from '../../../hooks/useNow';
@@ -23,7 +27,7 @@ const DAYS_PER_WEEK = 7;
 export function NextAppointmentCard({ appointment }: { appointment: Appointment }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatTime, formatDateTime } = useFormatter();
+  const formatter = useFormatter();
   const now = useNow();
   const isNarrow = useIsNarrow();
   const profiles = useAppSelector(selectProfiles);
@@ -32,10 +36,12 @@ export function NextAppointmentCard({ appointment }: { appointment: Appointment 
   const owner = profiles.find(profile => profile.id === appointment.profileId);
   const ownerName = owner && profiles.length > 1 ? getProfileName(owner, t) : '';
   const caption = [t('providers.list.nextAppointment'), ownerName].filter(Boolean).join(' · ');
-  const date = getLocalDate(appointment.start);
+  const date = getAppointmentDate(appointment);
+  const today = getLocalDate(now);
   // The badge names no month, so it identifies only a day of the coming week.
-  const isBadgeEnough = !isNarrow && countDaysBetween(getLocalDate(now), date) < DAYS_PER_WEEK;
-  const dateTime = formatDateTime(appointment.start, now);
+  const isBadgeEnough = !isNarrow && countDaysBetween(today, date) < DAYS_PER_WEEK;
+  const time = describeStartTime(appointment, formatter);
+  const dateTime = `${formatter.formatRelativeDate(date, today)}, ${time}`;
 
   return (
     <Touchable
@@ -50,7 +56,7 @@ export function NextAppointmentCard({ appointment }: { appointment: Appointment 
               {caption}
             </Text>
             <Text variant="cardTitle">
-              {`${isBadgeEnough ? formatTime(appointment.start) : capitalize(dateTime)} · ${appointment.title}`}
+              {`${isBadgeEnough ? time : capitalize(dateTime)} · ${appointment.title}`}
             </Text>
             {providerName !== '' && (
               <Text variant="secondary" color="textMuted">

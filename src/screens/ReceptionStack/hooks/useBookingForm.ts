@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../../components/common/ConfirmProvider';
+import { markGermanTime } from '../../../components/Providers/describeProvider';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useNow } from '../../../hooks/useNow';
@@ -76,7 +77,7 @@ export function useBookingForm(): BookingForm {
       title: t('reception.booking.overlap.title'),
       message: t('reception.booking.overlap.message', {
         title,
-        time: formatDateTime(other.start, now, 'berlin'),
+        time: markGermanTime(formatDateTime(other.start, now, 'berlin'), now),
       }),
       confirmLabel: t('reception.booking.overlap.confirm'),
       cancelLabel: t('reception.booking.overlap.cancel'),

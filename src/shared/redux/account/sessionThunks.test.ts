@@ -9,7 +9,7 @@ import {
 import { buildAppointment } from '../../../../dev/testing/recordFactories';
 import { getMe, listSpecialties } from '../../../services/api/generated/api';
 import { selectRecords } from '../diary/selectors';
-import { healthDataConsentGiven, selectUser } from './accountSlice';
+import { alertShown, healthDataConsentGiven, selectUser } from './accountSlice';
 import { deleteAccount } from './deleteAccount';
 import { expireSession, signOut, startSession } from './sessionThunks';
 
@@ -108,6 +108,17 @@ test('signing out offline clears the account and keeps the diary', async () => {
   expect(await services.tokenStore.getToken()).toBeNull();
   expect(state.account.user).toBeNull();
   expect(selectRecords(state, 'appointments')).toHaveLength(1);
+});
+
+test('signing out dismisses the displayed alerts', async () => {
+  mockApi();
+  const { device, services } = createTestDevice();
+  const store = await startSignedInStore(services);
+  store.dispatch(alertShown('alert-1'));
+
+  await store.dispatch(signOut());
+
+  expect(device.dismissedNotificationIds).toEqual(['alert-1']);
 });
 
 test('deleting the account marks its booked appointments as cancelled', async () => {

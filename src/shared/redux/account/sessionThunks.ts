@@ -48,9 +48,15 @@ export function expireSession(): AppThunk<Promise<void>> {
   return discardToken(sessionExpired());
 }
 
-/** Forgets the account on this device, without calling the server. */
+/** Forgets the account and its displayed alerts on this device, without calling the server. */
 export function clearSession(): AppThunk<Promise<void>> {
-  return discardToken(signedOut());
+  return async (dispatch, getState, { services }) => {
+    const { shownAlertIds } = getState().account;
+    await Promise.allSettled([
+      dispatch(discardToken(signedOut())),
+      services.notifications.dismiss(shownAlertIds),
+    ]);
+  };
 }
 
 /** Signs out on the device first, so that it also works offline and never waits for the server. */

@@ -1,11 +1,16 @@
 import { createTestDevice } from '../../../../dev/testing/createTestDevice';
-import { createErrorReply, dropConnection, mockApi } from '../../../../dev/testing/mockApi';
+import {
+  createErrorReply,
+  createPageReply,
+  dropConnection,
+  mockApi,
+} from '../../../../dev/testing/mockApi';
 import { startSignedInStore } from '../../../../dev/testing/receptionFactories';
 import { buildProvider } from '../../../../dev/testing/recordFactories';
 import { diaryUpdated } from '../diary/diarySlice';
 import { deleteRecord } from '../diary/recordThunks';
 import { newsConsentSet } from './accountSlice';
-import { setSubscription, syncSubscriptions } from './subscriptionThunks';
+import { removeAllSubscriptions, setSubscription, syncSubscriptions } from './subscriptionThunks';
 
 const providers = ['a', 'b'].map(id => buildProvider({ id, practiceId: id }));
 
@@ -75,4 +80,13 @@ test('an unreadable diary unsubscribes nothing', async () => {
   store.dispatch(diaryUpdated({ status: 'failed', chunks: { providers: [] } }));
 
   expect(await listSyncRoutes(store)).toEqual([]);
+});
+
+test('removing all subscriptions includes those of an earlier session', async () => {
+  const store = await createStore(false);
+  const calls = mockApi({ 'GET /me/subscriptions': () => createPageReply([{ practiceId: 'c' }]) });
+
+  await store.dispatch(removeAllSubscriptions());
+
+  expect(calls.map(({ route }) => route)).toContain('DELETE /me/subscriptions/c');
 });

@@ -1,5 +1,10 @@
 import { hasErrorCode } from '../../../services/api/ApiError';
-import { addSubscription, removeSubscription } from '../../../services/api/generated/api';
+import {
+  addSubscription,
+  listSubscriptions,
+  removeSubscription,
+} from '../../../services/api/generated/api';
+import { fetchAllPages } from '../../../services/api/pagination';
 import { createTaskQueue } from '../createTaskQueue';
 import { selectDiaryStatus } from '../diary/selectors';
 import { selectSavedPracticeIds } from '../practices/selectors';
@@ -13,6 +18,15 @@ export function setSubscription(practiceId: string, isEnabled: boolean): AppThun
   return async dispatch => {
     await (isEnabled ? addSubscription(practiceId) : removeSubscription(practiceId));
     dispatch(newsChoiceSet({ practiceId, isEnabled }));
+  };
+}
+
+/** Includes the subscriptions of earlier sessions and other devices, which alert this one too. */
+export function removeAllSubscriptions(): AppThunk<Promise<void>> {
+  return async dispatch => {
+    for (const { practiceId } of await fetchAllPages(listSubscriptions)) {
+      await dispatch(setSubscription(practiceId, false));
+    }
   };
 }
 

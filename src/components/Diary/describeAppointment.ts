@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
-import { markGermanTime } from '../../../components/Providers/describeProvider';
-import type { Formatter } from '../../../locales/formatter';
-import { getBerlinDate } from '../../../shared/domain/berlinTime';
-import { getLocalDate, type CalendarDate } from '../../../shared/domain/calendarDate';
-import type { Appointment } from '../../../shared/domain/diary/appointment';
+import { markGermanTime } from '../Providers/describeProvider';
+import type { Formatter } from '../../locales/formatter';
+import { getBerlinDate } from '../../shared/domain/berlinTime';
+import { getLocalDate, type CalendarDate } from '../../shared/domain/calendarDate';
+import type { Appointment } from '../../shared/domain/diary/appointment';
 
 const HOUR_MINUTES = 60;
 const DAY_MINUTES = 24 * HOUR_MINUTES;
