@@ -14,6 +14,7 @@ from sprechzeit.auth.router import router as auth_router
 from sprechzeit.auth.sign_in import SignInService
 from sprechzeit.bookings.router import router as bookings_router
 from sprechzeit.bookings.staff_router import router as bookings_staff_router
+from sprechzeit.caching import NoStoreMiddleware
 from sprechzeit.console.router import router as console_router
 from sprechzeit.database import Database
 from sprechzeit.errors import ERROR_RESPONSES, register_error_handlers
@@ -84,6 +85,7 @@ def create_app(settings: Settings) -> FastAPI:
     app.state.socket_server = create_socket_server(settings, app.state.database)
     register_error_handlers(app)
     app.add_middleware(RequestLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(AccessLogMiddleware)
     for router in ROUTERS:
         app.include_router(router)

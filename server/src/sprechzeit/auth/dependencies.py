@@ -3,7 +3,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends, Response
+from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from sprechzeit.auth.models import User, UserSession
@@ -17,15 +17,7 @@ BearerCredentials = Annotated[
 ]
 
 
-async def forbid_caching(response: Response) -> None:
-    response.headers["Cache-Control"] = "no-store"
-
-
-def get_current_session(
-    credentials: BearerCredentials,
-    session: DatabaseSession,
-    _no_store: Annotated[None, Depends(forbid_caching)],
-) -> UserSession:
+def get_current_session(credentials: BearerCredentials, session: DatabaseSession) -> UserSession:
     user_session = authenticate_token(session, credentials.credentials) if credentials else None
     if user_session is None:
         raise UnauthorizedError(

@@ -1,7 +1,7 @@
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter
 
 from sprechzeit.auth import service
-from sprechzeit.auth.dependencies import CurrentSession, CurrentUser, forbid_caching
+from sprechzeit.auth.dependencies import CurrentSession, CurrentUser
 from sprechzeit.auth.schemas import CodeRequest, CodeVerification, SessionResponse, UserResponse
 from sprechzeit.auth.sign_in import ClientAddress, SignIn
 from sprechzeit.database import DatabaseSession
@@ -15,7 +15,7 @@ async def request_code(body: CodeRequest, client_address: ClientAddress, sign_in
     await sign_in.send_code(body, client_address)
 
 
-@router.post("/auth/verify", dependencies=[Depends(forbid_caching)])
+@router.post("/auth/verify")
 async def verify_code(body: CodeVerification, sign_in: SignIn) -> SessionResponse:
     return await sign_in.verify_code(body)
 

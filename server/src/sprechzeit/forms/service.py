@@ -50,7 +50,7 @@ def get_form_file(
         uploads_directory / form.file_name,
         media_type="application/pdf",
         filename=get_download_name(form.title),
-        headers={"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"},
+        headers={"X-Content-Type-Options": "nosniff"},
     )
 
 
