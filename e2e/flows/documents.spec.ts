@@ -2,8 +2,9 @@ import { PROFILE_IDS } from '../../dev/sampleDiary/sampleContext';
 import { openSampleDiary } from '../support/daily';
 import { openSection } from '../support/diary';
 import { expect, test } from '../support/fixtures';
+import type { Phone } from '../support/Phone';
 
-async function shareDocument(phone) {
+async function shareDocument(phone: Phone) {
   await phone.pressButton(/^Share$/);
   return phone.readSharedFile();
 }

@@ -6,8 +6,9 @@ import {
   tapReminder,
 } from '../support/daily';
 import { expect, test } from '../support/fixtures';
+import type { Phone } from '../support/Phone';
 
-function getDoseCheckbox(phone, name) {
+function getDoseCheckbox(phone: Phone, name: string) {
   return phone.page.getByRole('checkbox', { name: `Taken: ${name}` });
 }
 

@@ -136,11 +136,12 @@ test('import progress', async ({ phone }) => {
   await phone.page.evaluate(() => {
     const { setTimeout: schedule } = window;
     let pauseCount = 0;
-    window.setTimeout = (callback, delayMs) => {
+    const scheduleUnlessHeld = (callback: () => void, delayMs?: number) => {
       const isHeld =
         delayMs === 0 && document.querySelector('[aria-valuenow]') && ++pauseCount === 10;
       return isHeld ? 0 : schedule(callback, delayMs);
     };
+    Object.assign(window, { setTimeout: scheduleUnlessHeld });
   });
   await pickCsv(phone, createPulseLines(10_000));
   await phone.getText('Reading the file').waitFor();
