@@ -31,6 +31,12 @@ export default defineConfig({
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
     { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 300_000 },
+    {
+      name: 'benchmark',
+      testDir: 'e2e/benchmark',
+      timeout: 600_000,
+      use: { actionTimeout: 60_000 },
+    },
   ],
   webServer: [
     {
