@@ -6,6 +6,7 @@ import {
   dropConnection,
   mockApi,
 } from '../../../../dev/testing/mockApi';
+import { buildPractice } from '../../../../dev/testing/practiceFactories';
 import { buildBooking, startSignedInStore } from '../../../../dev/testing/receptionFactories';
 import {
   buildAppointment,
@@ -17,7 +18,9 @@ import { selectRecords } from '../diary/selectors';
 import { applyBooking, bookSlot, reconcileBookings } from './bookingThunks';
 
 const BOOK_ROUTE = 'POST /slots/test-slot/book';
+const PRACTICE_ROUTE = 'GET /practices/test-practice';
 const booking = buildBooking();
+const bookingFields = { bookingId: booking.id, practiceId: booking.practiceId };
 const cancelledBooking = buildBooking({ status: 'cancelled', cancelledBy: 'practice' });
 const order = {
   practice: { id: booking.practiceId, name: booking.practiceName },
@@ -123,9 +126,28 @@ test('an older reply does not undo a cancellation', async () => {
   expect(listAppointments(store)).toEqual([appointment]);
 });
 
-test('an appointment that another account booked stays as it is', async () => {
-  mockApi({ 'GET /me/bookings': () => createPageReply([]) });
-  const appointment = buildAppointment({ bookingId: booking.id });
+test.each([
+  ['an upcoming', '2027-01-14T08:30:00Z', 'practice'],
+  ['a past', '2027-01-04T08:30:00Z', null],
+])('%s appointment (%s) at a removed practice is cancelled by %s', async (_, start, expected) => {
+  mockApi({
+    'GET /me/bookings': () => createPageReply([]),
+    [PRACTICE_ROUTE]: () => createErrorReply(404, 'practice_not_found'),
+  });
+  const appointment = buildAppointment({ ...bookingFields, start });
+  const store = await createStore({ appointments: [appointment] });
+
+  await store.dispatch(reconcileBookings());
+
+  expect(listAppointments(store)).toEqual([{ ...appointment, cancelledBy: expected }]);
+});
+
+test.each([
+  ['exists', () => ({ status: 200, data: buildPractice({ id: booking.practiceId }) })],
+  ['cannot be fetched', dropConnection],
+])("another account's appointment stays if its practice %s", async (_, replyWithPractice) => {
+  mockApi({ 'GET /me/bookings': () => createPageReply([]), [PRACTICE_ROUTE]: replyWithPractice });
+  const appointment = buildAppointment(bookingFields);
   const store = await createStore({ appointments: [appointment] });
 
   await store.dispatch(reconcileBookings());
@@ -142,6 +164,22 @@ test('an unknown pending booking is dropped unless it may still be in transit', 
   await store.dispatch(reconcileBookings());
 
   expect(listPendingBookings(store)).toEqual([recent]);
+});
+
+test('a pending booking that is retried during the reconciliation is kept', async () => {
+  const old = buildPendingBooking({ id: booking.id, createdAt: '2027-01-11T10:00:00+01:00' });
+  const store = await createStore({ pendingBookings: [old] });
+  mockApi({
+    [BOOK_ROUTE]: dropConnection,
+    'GET /me/bookings': async () => {
+      await Promise.allSettled([store.dispatch(bookSlot(order))]);
+      return createPageReply([]);
+    },
+  });
+
+  await store.dispatch(reconcileBookings());
+
+  expect(listPendingBookings(store)).toMatchObject([{ id: booking.id }]);
 });
 
 test('a diary without bookings causes no call', async () => {

@@ -9,9 +9,15 @@ import type {
 import { MAX_PAGE_SIZE } from '../../../services/api/pagination';
 import type { Appointment } from '../../domain/diary/appointment';
 import type { RecordInput } from '../../domain/diary/collections';
-import { hasActiveBooking } from '../../domain/reception/bookedAppointment';
+import { collectIds } from '../../domain/diary/references';
+import {
+  hasActiveBooking,
+  listCancellableAppointments,
+} from '../../domain/reception/bookedAppointment';
 import { changeDiary, deleteRecord, saveRecord, updateRecord } from '../diary/recordThunks';
 import { selectProviderByPracticeId, selectRecord, selectRecords } from '../diary/selectors';
+import { refreshPractice } from '../practices/refreshPractice';
+import { selectCachedPractice } from '../practices/selectors';
 import type { RootState } from '../rootReducer';
 import type { AppThunk } from '../store';
 
@@ -123,10 +129,27 @@ export function cancelBooking(bookingId: string): AppThunk<Promise<void>> {
   return async dispatch => dispatch(applyBooking(await api.cancelBooking(bookingId)));
 }
 
+/**
+ * A removed practice takes its bookings along. That the server does not list a booking proves
+ * nothing by itself, because another account may have made it.
+ */
+function cancelIfPracticeRemoved({ id, practiceId }: Appointment): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (practiceId === null) {
+      return;
+    }
+    await dispatch(refreshPractice(practiceId));
+    if (selectCachedPractice(getState(), practiceId)?.isRemoved) {
+      await dispatch(updateRecord('appointments', id, { cancelledBy: 'practice' }));
+    }
+  };
+}
+
 /** Asks the server about the bookings that the diary knows, and about no others. */
 export function reconcileBookings(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
-    const graceLimitMs = services.clock.getNow().getTime() - PENDING_BOOKING_GRACE_PERIOD_MS;
+    const now = services.clock.getNow();
+    const graceLimitMs = now.getTime() - PENDING_BOOKING_GRACE_PERIOD_MS;
     const pendingBookings = selectRecords(getState(), 'pendingBookings');
     const latestAppointments = selectRecords(getState(), 'appointments')
       .filter(hasActiveBooking)
@@ -143,9 +166,17 @@ export function reconcileBookings(): AppThunk<Promise<void>> {
     for (const booking of bookings) {
       await dispatch(applyBooking(booking));
     }
-    const abandonedIds = pendingBookings
+    // Read again, because the user may have retried a pending booking during the call.
+    const abandonedIds = selectRecords(getState(), 'pendingBookings')
       .filter(({ createdAt }) => Date.parse(createdAt) < graceLimitMs)
       .map(({ id }) => id);
     await dispatch(changeDiary({ delete: { pendingBookings: abandonedIds } }));
+
+    const listedIds = collectIds(bookings);
+    for (const appointment of listCancellableAppointments(latestAppointments, now)) {
+      if (!listedIds.has(appointment.bookingId)) {
+        await dispatch(cancelIfPracticeRemoved(appointment));
+      }
+    }
   };
 }
