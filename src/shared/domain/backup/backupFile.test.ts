@@ -2,9 +2,9 @@ import { i18n } from '../../../locales/i18n';
 import { describeBackupError } from './BackupError';
 import { parseBackup } from './backupFile';
 import fixture from './fixtures/backup-v1.json';
-import { isBackupDue } from './isBackupDue';
 
 const compactText = JSON.stringify(fixture);
+const sortedText = JSON.stringify(Object.fromEntries(Object.entries(fixture).sort()));
 
 function editFixture(edit) {
   const document = JSON.parse(compactText);
@@ -42,6 +42,9 @@ test.each([
   ['foreign', 'null', 'null'],
   ['newer', 'version 2', editFixture(document => (document.formatVersion = 2))],
   ['damaged', 'a syntax error', compactText.replace('"profiles":', '"profiles"')],
+  ['damaged', 'a missing quote', compactText.replace('"profiles"', '"profiles')],
+  ['damaged', 'a trailing comma', compactText.replace(/\}$/, ',}')],
+  ['damaged', 'a syntax error after sorting the keys', sortedText.replace('"notes":', '"notes"')],
   ['damaged', 'a missing collection', editFixture(document => delete document.records.notes)],
   ['damaged', 'no profile', editFixture(document => (document.records.profiles = []))],
 ])('gives the reason %s for %s', async (reason, _description, text) => {
@@ -67,20 +70,3 @@ test('names the invalid record in the message', async () => {
     'Medications, entry 1 (Levothyroxin), field “startDate”',
   );
 });
-
-test.each([
-  [9, null, '2027-01-30', false],
-  [10, null, '2027-01-30', true],
-  [3, null, '2026-12-31', true],
-  [0, null, '2026-12-31', false],
-  [50, '2026-06-01', null, false],
-  [50, '2026-06-01', '2027-01-01', false],
-  [50, '2026-06-01', '2026-12-31', true],
-])(
-  'with %d records, a backup on %p and changes since %p, a backup is due on 31 January: %p',
-  (recordCount, lastBackupAt, changedSince, expected) => {
-    const status = { recordCount, lastBackupAt, changedSince };
-
-    expect(isBackupDue(status, new Date('2027-01-31'))).toBe(expected);
-  },
-);

@@ -52,7 +52,8 @@ function parseJson(text: string): unknown {
     if (!isBackup && !`{"format":"${BACKUP_FORMAT}"`.startsWith(json)) {
       throw new BackupError({ reason: 'foreign' });
     }
-    throw new BackupError({ reason: /\]\s*\}\s*\}$/.test(json) ? 'damaged' : 'truncated' });
+    // No record ends with an object, so two closing braces occur only at the end of the file.
+    throw new BackupError({ reason: /\}[\s,]*\}$/.test(json) ? 'damaged' : 'truncated' });
   }
 }
 
