@@ -15,6 +15,7 @@ import { capitalize } from '../../../locales/formatter';
 import type { AbsenceResponse } from '../../../services/api/generated/api.schemas';
 import { getBerlinDate } from '../../../shared/domain/berlinTime';
 import type { CoverGap } from '../../../shared/domain/practice/coverGap';
+import { findPhoneNumber } from '../../../shared/domain/practice/findPhoneNumber';
 import { getOpenStatus, type OpenStatus } from '../../../shared/domain/practice/openStatus';
 import { ABSENCE_ICONS } from '../../../components/Providers/absenceIcons';
 import { CoverBox } from './CoverBox';
@@ -31,6 +32,7 @@ export function AbsenceCard({ absence, status, coverGap }: AbsenceCardProps): Re
   const now = useNow();
   const { callPhone } = useContactActions();
   const { cover, coverText, reason } = absence;
+  const phoneNumber = coverGap?.phoneNumber ?? findPhoneNumber(coverText ?? '');
   const reopening = describeNextChange(status, now, formatter);
 
   return (
@@ -52,16 +54,14 @@ export function AbsenceCard({ absence, status, coverGap }: AbsenceCardProps): Re
       </Row>
       {cover && <CoverBox cover={cover} status={getOpenStatus(cover, now)} />}
       {!!coverText && <Text selectable>{t('providers.absence.cover', { name: coverText })}</Text>}
-      {coverGap && (
-        <>
-          <Notice tone="warning" message={t(`providers.absence.${coverGap.cause}`)} />
-          <Button
-            label={t('common.callName', { name: coverGap.phoneNumber })}
-            icon="call"
-            variant="tonal"
-            onPress={() => callPhone(coverGap.phoneNumber)}
-          />
-        </>
+      {coverGap && <Notice tone="warning" message={t(`providers.absence.${coverGap.cause}`)} />}
+      {phoneNumber !== null && (
+        <Button
+          label={t('common.callName', { name: phoneNumber })}
+          icon="call"
+          variant="tonal"
+          onPress={() => callPhone(phoneNumber)}
+        />
       )}
     </Card>
   );

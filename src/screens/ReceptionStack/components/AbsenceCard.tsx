@@ -11,6 +11,7 @@ import type { PracticeDetail } from '../../../services/api/generated/api.schemas
 import { getBerlinDate } from '../../../shared/domain/berlinTime';
 import { addDays } from '../../../shared/domain/calendarDate';
 import { OUT_OF_HOURS_NUMBER } from '../../../shared/domain/emergencyNumbers';
+import { findPhoneNumber } from '../../../shared/domain/practice/findPhoneNumber';
 import {
   findAbsence,
   getCoverName,
@@ -40,7 +41,7 @@ export function AbsenceCard({ practice, onRequestCover }: AbsenceCardProps): Rea
   const coverName = isCoverAbsent ? null : getCoverName(absence);
   const contactName = coverName ?? t('reception.request.onCall');
   const onCallPhone = practice.onCallPhone || OUT_OF_HOURS_NUMBER;
-  const phoneNumber = coverName ? cover?.phone : onCallPhone;
+  const phoneNumber = coverName ? (cover?.phone ?? findPhoneNumber(coverName)) : onCallPhone;
 
   return (
     <Card>
