@@ -1,5 +1,6 @@
 import pytest
 
+from dev.inbox import find_free_port
 from sprechzeit.staff.invitations import MAX_OPEN_INVITATIONS
 from tests.factories import advance_clock, get_error, list_alert_kinds, list_items
 
@@ -21,8 +22,20 @@ def invitation(invite_colleague, patient):
 
 def test_invitation_is_mailed_and_shown_in_the_app(invitation, inbox, practice, patient_client):
     assert practice.name in inbox.list_mails(invitation["email"])[0].body
+    assert invitation.pop("isMailDelivered") is True
     assert list_items(patient_client, "/me/invitations") == [invitation]
     assert list_alert_kinds(patient_client) == ["invitation"]
+
+
+def test_failed_mail_is_reported_and_keeps_the_invitation(
+    invite_colleague, settings, patient, patient_client
+):
+    settings.smtp_port = find_free_port()
+
+    response = invite_colleague(patient.email)
+
+    assert response.json()["isMailDelivered"] is False
+    assert len(list_items(patient_client, "/me/invitations")) == 1
 
 
 def test_practice_name_stays_out_of_the_mail_headers(session, invite_colleague, practice, inbox):

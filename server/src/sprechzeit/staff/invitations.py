@@ -97,8 +97,8 @@ def create_invitation(
 
 async def send_invitation_mail(
     mailer: Mailer, invitation: InvitationResponse, language: Language
-) -> None:
-    await mailer.send_mail(
+) -> bool:
+    return await mailer.send_mail(
         invitation.email,
         INVITATION_MAILS[language],
         practice_name=invitation.practice_name,

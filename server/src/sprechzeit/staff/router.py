@@ -1,6 +1,7 @@
 from uuid import UUID
 
-from fastapi import APIRouter, BackgroundTasks
+from fastapi import APIRouter
+from fastapi.concurrency import run_in_threadpool
 
 from sprechzeit.auth.dependencies import CurrentUser, StaffPracticeId
 from sprechzeit.auth.schemas import UserResponse
@@ -11,8 +12,8 @@ from sprechzeit.realtime.events import Events
 from sprechzeit.staff import invitations, service
 from sprechzeit.staff.schemas import (
     InvitationCreate,
+    InvitationDelivery,
     InvitationPage,
-    InvitationResponse,
     TeamResponse,
 )
 
@@ -25,18 +26,21 @@ def get_team(practice_id: StaffPracticeId, session: DatabaseSession) -> TeamResp
 
 
 @router.post("/practices/{practice_id}/staff/invitations", status_code=201)
-def invite_colleague(
+async def invite_colleague(
     practice_id: StaffPracticeId,
     body: InvitationCreate,
     session: DatabaseSession,
     events: Events,
     mailer: AppMailer,
-    background_tasks: BackgroundTasks,
-) -> InvitationResponse:
+) -> InvitationDelivery:
     """The invitation appears in the colleague's app, whether or not its mail is delivered."""
-    invitation = invitations.create_invitation(session, events, practice_id, body.email)
-    background_tasks.add_task(invitations.send_invitation_mail, mailer, invitation, body.language)
-    return invitation
+    invitation = await run_in_threadpool(
+        invitations.create_invitation, session, events, practice_id, body.email
+    )
+    # A slow SMTP server must not hold a database connection.
+    await run_in_threadpool(session.close)
+    is_delivered = await invitations.send_invitation_mail(mailer, invitation, body.language)
+    return InvitationDelivery(**invitation.model_dump(), is_mail_delivered=is_delivered)
 
 
 @router.delete("/practices/{practice_id}/staff/invitations/{invitation_id}", status_code=204)

@@ -21,6 +21,10 @@ class InvitationResponse(Schema):
     expires_at: datetime
 
 
+class InvitationDelivery(InvitationResponse):
+    is_mail_delivered: bool
+
+
 class InvitationPage(Page[InvitationResponse]):
     pass
 

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { BottomSheet } from '../../../../components/common/BottomSheet';
 import { FormTextField } from '../../../../components/common/FormTextField';
 import { Text } from '../../../../components/common/Text';
-import { showToast } from '../../../../components/common/toast';
+import { showErrorToast, showToast } from '../../../../components/common/toast';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { useZodForm } from '../../../../hooks/useZodForm';
 import { inviteColleague } from '../../../../services/api/generated/api';
@@ -21,7 +21,10 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement 
   const form = useZodForm(invitationSchema, { email: '' });
   const mutation = useConsoleMutation({
     mutationFn: (email: string) => inviteColleague(practiceId, { email, language }),
-    onSuccess: () => showToast(t('console.team.invited')),
+    onSuccess: ({ isMailDelivered }) =>
+      isMailDelivered
+        ? showToast(t('console.team.invited'))
+        : showErrorToast(t('console.team.mailFailed')),
   });
   const submit = form.handleSubmit(({ email }) => mutation.mutate(email, { onSuccess: onClose }));
   return (
