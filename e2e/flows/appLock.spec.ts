@@ -96,3 +96,30 @@ test('the emergency card is locked if the user chose that', async ({ phone }) =>
   await expect(phone.page.getByRole('heading', { name: LOCK_TITLE })).toBeVisible();
   await expect(phone.getText('Allergies')).toHaveCount(0);
 });
+
+test('a locked emergency card also hides the open saved providers', async ({ phone }) => {
+  const hours = [{ weekday: 1, opens: '08:00', closes: '12:00' }];
+  await phone.saveRecords({
+    providers: [{ id: 'gp', name: 'Dr. Roth', kind: 'doctor', hours, sortOrder: 0 }],
+  });
+  await phone.page.getByRole('switch', { name: 'Keep the emergency card readable' }).click();
+  await phone.pressButton('Back');
+  await phone.openTab('Emergency');
+  await phone.getText('Dr. Roth').waitFor();
+
+  await leaveApp(phone, 120);
+
+  await expect(phone.getText('Dr. Roth')).toBeHidden();
+});
+
+test('an unreadable diary can be replaced or deleted only after unlocking', async ({ phone }) => {
+  await phone.updateDevice({ storageFault: 'read' });
+  await phone.restartApp();
+  await phone.getText('Your diary could not be opened').waitFor();
+  const actions = phone.page.getByRole('button', { name: /Restore a backup|Delete diary/ });
+  await expect(actions).toHaveCount(0);
+
+  await phone.pressButton('Unlock');
+
+  await expect(actions).toHaveCount(2);
+});

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../../components/common/ListCard';
 import { SectionHeader } from '../../../components/common/SectionHeader';
 import { useSavedProviders } from '../../../hooks/useSavedProviders';
+import { selectIsEmergencyCardHidden } from '../../../shared/redux/appLock/selectors';
+import { useAppSelector } from '../../../shared/redux/hooks';
 import { OpenPracticeRow } from './OpenPracticeRow';
 
 const KINDS_WITHOUT_TREATMENT = ['insurer', 'selfhelp'];
@@ -12,11 +14,12 @@ const KINDS_WITHOUT_TREATMENT = ['insurer', 'selfhelp'];
 export function OpenSavedProviders(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isHidden = useAppSelector(selectIsEmergencyCardHidden);
   const openProviders = useSavedProviders().filter(
     ({ status, details }) =>
       status.state === 'open' && !KINDS_WITHOUT_TREATMENT.includes(details.kind),
   );
-  if (openProviders.length === 0) {
+  if (isHidden || openProviders.length === 0) {
     return null;
   }
   return (
