@@ -167,6 +167,24 @@ test('deleting a booked appointment offers to cancel the booking', async ({ phon
   await expect(phone.getText(practice.name)).toBeHidden();
 });
 
+test('deleting the diary offers to cancel its bookings', async ({ phone }) => {
+  await createSlots(practice, ['2027-01-25T09:00+01:00']);
+  const patient = await launchAtPractice(phone, practice);
+  await selectSlot(phone, 'Mon 25 Jan', '09:00');
+  await confirmBooking(phone);
+  await phone.restartApp();
+  await phone.openTab('More');
+  await phone.pressButton('Delete diary');
+  await phone.getText('Remove everything from this phone').waitFor();
+
+  await phone.pressButton('Delete diary');
+  await phone.pressButton('Delete everything');
+  await phone.pressButton('Cancel booking');
+
+  await expect(phone.getText('Diary deleted')).toBeVisible();
+  expect(await listBookings(patient)).toMatchObject([{ cancelledBy: 'patient' }]);
+});
+
 test('a booking from another device enters the diary only on request', async ({ phone }) => {
   await createSlots(practice, ['2027-01-12T09:00+01:00']);
   await phone.launchApp();

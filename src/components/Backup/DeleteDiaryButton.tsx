@@ -7,7 +7,16 @@ import { Button } from '../common/Button';
 import { useConfirm } from '../common/ConfirmProvider';
 import { showErrorToast, showToast } from '../common/toast';
 
-export function DeleteDiaryButton({ onDeleted }: { onDeleted?: () => void }): ReactElement {
+interface DeleteDiaryButtonProps {
+  /** Runs after the confirmation. Nothing is deleted if it resolves to false. */
+  prepareDeletion?: () => Promise<boolean>;
+  onDeleted?: () => void;
+}
+
+export function DeleteDiaryButton({
+  prepareDeletion,
+  onDeleted,
+}: DeleteDiaryButtonProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
@@ -27,7 +36,7 @@ export function DeleteDiaryButton({ onDeleted }: { onDeleted?: () => void }): Re
       confirmLabel: t('more.delete.confirm'),
       isDestructive: true,
     });
-    if (isConfirmed) {
+    if (isConfirmed && (!prepareDeletion || (await prepareDeletion()))) {
       mutate();
     }
   }

@@ -8,15 +8,25 @@ import { Footnote } from '../../components/common/Footnote';
 import { Illustration } from '../../components/common/Illustration';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
+import { useBookingCancellation } from '../../hooks/useBookingCancellation';
 import type { ScreenProps } from '../../routes/rootStack';
+import { selectRecords } from '../../shared/redux/diary/selectors';
+import { useAppSelector } from '../../shared/redux/hooks';
 
 export function DeleteDiaryScreen({ navigation }: ScreenProps<'DeleteDiary'>): ReactElement {
   const { t } = useTranslation();
   const lastBackupText = useLastBackupText();
+  const appointments = useAppSelector(state => selectRecords(state, 'appointments'));
+  const { offerCancellation } = useBookingCancellation();
   return (
     <Screen
       title={t('more.delete.title')}
-      footer={<DeleteDiaryButton onDeleted={navigation.goBack} />}
+      footer={
+        <DeleteDiaryButton
+          prepareDeletion={() => offerCancellation(appointments)}
+          onDeleted={navigation.goBack}
+        />
+      }
     >
       <EmptyState
         illustration={<Illustration icon="trash" tone="danger" />}
