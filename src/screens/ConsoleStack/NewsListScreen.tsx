@@ -7,6 +7,7 @@ import { Illustration } from '../../components/common/Illustration';
 import { ListCard } from '../../components/common/ListCard';
 import { ListRow } from '../../components/common/ListRow';
 import { Text } from '../../components/common/Text';
+import { markGermanTime } from '../../components/Providers/describeProvider';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
 import { usePagedList } from '../../hooks/usePagedList';
@@ -40,7 +41,7 @@ export function NewsListScreen({ navigation }: ScreenProps<'ConsoleNews'>): Reac
                 {item.body}
               </Text>
               <Text variant="caption" color="textMuted">
-                {capitalize(formatDateTime(item.publishedAt, now, 'berlin'))}
+                {capitalize(markGermanTime(formatDateTime(item.publishedAt, now, 'berlin'), now))}
               </Text>
             </Column>
           </ListRow>

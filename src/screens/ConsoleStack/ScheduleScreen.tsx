@@ -6,6 +6,7 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { IconButton } from '../../components/common/IconButton';
 import { Illustration } from '../../components/common/Illustration';
 import { Notice } from '../../components/common/Notice';
+import { GermanTimeFootnote } from '../../components/Providers/GermanTimeFootnote';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { ScreenProps } from '../../routes/rootStack';
 import {
@@ -74,6 +75,7 @@ export function ScheduleScreen({
             date={date}
             onChange={nextDate => navigation.setParams({ date: nextDate })}
           />
+          <GermanTimeFootnote />
           {isClosed && (
             <Notice tone="warning" icon="sunny" message={t('console.schedule.dayOff')} />
           )}

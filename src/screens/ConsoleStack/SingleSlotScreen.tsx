@@ -7,6 +7,7 @@ import { Grid } from '../../components/common/Grid';
 import { Screen } from '../../components/common/Screen';
 import { TimeField } from '../../components/common/TimeField';
 import { showToast } from '../../components/common/toast';
+import { GermanTimeFootnote } from '../../components/Providers/GermanTimeFootnote';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { ScreenProps } from '../../routes/rootStack';
@@ -68,6 +69,7 @@ export function SingleSlotScreen({
             )}
           />
         </Grid>
+        <GermanTimeFootnote />
       </Card>
       <SlotFields control={form.control} />
     </Screen>

@@ -8,6 +8,7 @@ import { ListRow } from '../../../components/common/ListRow';
 import { Notice } from '../../../components/common/Notice';
 import { SectionHeader } from '../../../components/common/SectionHeader';
 import { Skeleton } from '../../../components/common/Skeleton';
+import { markGermanTime } from '../../../components/Providers/describeProvider';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useNow } from '../../../hooks/useNow';
 import { capitalize } from '../../../locales/formatter';
@@ -57,7 +58,10 @@ export function BookingList({ query }: BookingListProps): ReactElement {
           <ListRow
             key={id}
             title={patientName}
-            subtitle={joinDetails(capitalize(formatDateTime(start, now, 'berlin')), label)}
+            subtitle={joinDetails(
+              capitalize(markGermanTime(formatDateTime(start, now, 'berlin'), now)),
+              label,
+            )}
             leading={<Avatar name={patientName} />}
             trailing={
               callbackPhone ? (

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Footnote } from '../../../components/common/Footnote';
-import { useNow } from '../../../hooks/useNow';
+import { GermanTimeFootnote } from '../../../components/Providers/GermanTimeFootnote';
 import { hasErrorCode } from '../../../services/api/ApiError';
 import type { PracticeDetail } from '../../../services/api/generated/api.schemas';
-import { isDeviceOnBerlinTime } from '../../../shared/domain/berlinTime';
 import type { SlotSelection } from '../hooks/useSlotSelection';
 import { DayStrip } from '../../../components/Reception/DayStrip';
 import { LoadingPlaceholder } from '../../../components/Reception/LoadingPlaceholder';
@@ -21,7 +19,6 @@ interface SlotPickerProps {
 
 export function SlotPicker({ practice, selection, onChange }: SlotPickerProps): ReactElement {
   const { t } = useTranslation();
-  const now = useNow();
   const { daysQuery, slotsQuery, date, slot, refetchSlots } = selection;
 
   if (hasErrorCode(daysQuery.error, 'feature_disabled')) {
@@ -55,7 +52,7 @@ export function SlotPicker({ practice, selection, onChange }: SlotPickerProps): 
       ) : (
         <LoadingPlaceholder error={slotsQuery.error} onRetry={refetchSlots} cardCount={2} />
       )}
-      {!isDeviceOnBerlinTime(now) && <Footnote text={t('reception.booking.germanTime')} />}
+      <GermanTimeFootnote />
     </>
   );
 }

@@ -6,6 +6,7 @@ import { Footnote } from '../../../../components/common/Footnote';
 import { Screen } from '../../../../components/common/Screen';
 import { SectionHeader } from '../../../../components/common/SectionHeader';
 import { Text } from '../../../../components/common/Text';
+import { GermanTimeFootnote } from '../../../../components/Providers/GermanTimeFootnote';
 import { OpeningHoursEditor } from '../../../../components/Providers/hoursEditor/OpeningHoursEditor';
 import { HoursTable } from '../../../../components/Providers/HoursTable';
 import { updateHours } from '../../../../services/api/generated/api';
@@ -45,6 +46,7 @@ export function HoursEditor({ profile }: { profile: PracticeProfile }): ReactEle
         name="hours"
         render={({ field }) => <OpeningHoursEditor value={field.value} onChange={field.onChange} />}
       />
+      <GermanTimeFootnote />
       <Footnote text={t('console.hours.slotsHint')} />
       <SectionHeader
         title={t('console.hours.holidays', { state: t(`providers.states.${profile.state}`) })}

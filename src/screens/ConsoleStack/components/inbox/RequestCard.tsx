@@ -8,6 +8,7 @@ import { Column } from '../../../../components/common/Column';
 import { Text } from '../../../../components/common/Text';
 import { showErrorToast, showToast } from '../../../../components/common/toast';
 import { Touchable } from '../../../../components/common/Touchable';
+import { markGermanTime } from '../../../../components/Providers/describeProvider';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { useNow } from '../../../../hooks/useNow';
 import { hasErrorCode } from '../../../../services/api/ApiError';
@@ -46,7 +47,7 @@ export function RequestCard({ request }: { request: RequestResponse }): ReactEle
           title={patientName}
           details={joinDetails(
             t(`reception.types.${request.type}`),
-            formatDateTime(request.createdAt, now, 'berlin'),
+            markGermanTime(formatDateTime(request.createdAt, now, 'berlin'), now),
           )}
         />
         <Column>

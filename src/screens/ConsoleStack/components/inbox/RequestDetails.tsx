@@ -5,6 +5,7 @@ import { Column } from '../../../../components/common/Column';
 import { Divider } from '../../../../components/common/Divider';
 import { Text } from '../../../../components/common/Text';
 import { ReplyBox } from '../../../../components/Reception/ReplyBox';
+import { markGermanTime } from '../../../../components/Providers/describeProvider';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { useNow } from '../../../../hooks/useNow';
 import type { RequestResponse } from '../../../../services/api/generated/api.schemas';
@@ -24,7 +25,7 @@ export function RequestDetails({ request }: { request: RequestResponse }): React
         request={request}
         title={t(`reception.types.${request.type}`)}
         details={t('console.request.received', {
-          time: formatDateTime(request.createdAt, now, 'berlin'),
+          time: markGermanTime(formatDateTime(request.createdAt, now, 'berlin'), now),
         })}
       />
       <Column gap="xs">

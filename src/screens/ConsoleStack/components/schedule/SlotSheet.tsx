@@ -4,6 +4,7 @@ import { BottomSheet } from '../../../../components/common/BottomSheet';
 import { Notice } from '../../../../components/common/Notice';
 import { Text } from '../../../../components/common/Text';
 import { showToast } from '../../../../components/common/toast';
+import { markGermanTime } from '../../../../components/Providers/describeProvider';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { useNow } from '../../../../hooks/useNow';
 import { capitalize } from '../../../../locales/formatter';
@@ -41,7 +42,10 @@ export function SlotSheet({ slot, onClose }: SlotSheetProps): ReactElement {
   const hasChanged = slot.booking?.id !== booking?.id && !mutation.isPending;
   const isPastBooking = booking !== null && new Date(slot.start) <= now;
   return (
-    <BottomSheet title={capitalize(formatDateTime(slot.start, now, 'berlin'))} onClose={onClose}>
+    <BottomSheet
+      title={capitalize(markGermanTime(formatDateTime(slot.start, now, 'berlin'), now))}
+      onClose={onClose}
+    >
       <Text color="textMuted">
         {joinDetails(slot.label, t('reception.booking.minutes', { minutes: slot.minutes }))}
       </Text>

@@ -6,6 +6,7 @@ import type { ControlledFieldProps } from '../../../../components/common/FormTex
 import { Grid } from '../../../../components/common/Grid';
 import { SegmentedControl } from '../../../../components/common/SegmentedControl';
 import { TimeField } from '../../../../components/common/TimeField';
+import { GermanTimeFootnote } from '../../../../components/Providers/GermanTimeFootnote';
 import type { TimeWindow } from '../../../../shared/domain/console/slotSchemas';
 
 export function TimeWindowField<Values extends FieldValues, Output>({
@@ -43,6 +44,7 @@ export function TimeWindowField<Values extends FieldValues, Output>({
           />
         </Grid>
       )}
+      <GermanTimeFootnote />
     </>
   );
 }
