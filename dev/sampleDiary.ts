@@ -20,9 +20,8 @@ function assignIds<Item>(prefix: string, records: Item[]): (Item & { id: string 
 }
 
 function createSampleRecords(context: SampleContext): DiaryChange['save'] {
-  const { getDate, getInstant, familyDoctor } = context;
+  const { getDate, getInstant, familyDoctor, paediatrician } = context;
   const medications = createMedications(context);
-  const paediatrician = { providerName: 'Kinderarztpraxis Dr. Seidel' };
   const cardiologist = { providerName: 'Kardiologie am Stadtpark' };
   const appointment = { minutes: 20, reminderMinutesBefore: 120 };
   const getWorkdayInstant = (dayOffset: number, time: string): string =>
@@ -142,14 +141,19 @@ function createSampleRecords(context: SampleContext): DiaryChange['save'] {
 
 /**
  * Adds a fictional family in place of the unnamed default profile. The first saved doctor, if
- * there is one, becomes the family's doctor.
+ * there is one, becomes the family's doctor, and the second the paediatrician.
  */
 export async function loadSampleDiary(store: AppStore, now: Date): Promise<void> {
   const state = store.getState();
-  const doctor = selectProviders(state).find(provider => provider.kind === 'doctor');
+  const [doctor, secondDoctor] = selectProviders(state).filter(
+    provider => provider.kind === 'doctor',
+  );
   const familyDoctor: ProviderReference = doctor
     ? { providerId: doctor.id }
     : { providerName: 'Hausarztpraxis Dr. Brandt' };
+  const paediatrician: ProviderReference = secondDoctor
+    ? { providerId: secondDoctor.id }
+    : { providerName: 'Kinderarztpraxis Dr. Seidel' };
   const getDate = (dayOffset: number): string => addDays(getBerlinDate(now), dayOffset);
   const getInstant = (dayOffset: number, time: string): string =>
     getBerlinInstant(getDate(dayOffset), time).toISOString();
@@ -157,7 +161,7 @@ export async function loadSampleDiary(store: AppStore, now: Date): Promise<void>
 
   await store.dispatch(
     changeDiary({
-      save: createSampleRecords({ now, familyDoctor, getDate, getInstant }),
+      save: createSampleRecords({ now, familyDoctor, paediatrician, getDate, getInstant }),
       delete: { profiles: unnamedProfiles.map(profile => profile.id) },
     }),
   );

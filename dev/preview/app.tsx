@@ -5,6 +5,7 @@ import { changeDiary } from '../../src/shared/redux/diary/recordThunks';
 import { createStoreLoader } from '../../src/shared/redux/store';
 import { SimulatedDevice } from '../device/SimulatedDevice';
 import { loadSampleDiary } from '../sampleDiary';
+import { saveDemoPractices } from '../sampleDiary/providers';
 import './app.css';
 import { createPreviewServices } from './createPreviewServices';
 import { DEVICE_SETTINGS_KEY } from './previewControls';
@@ -19,6 +20,7 @@ window.preview = {
   device,
   loadStore,
   loadSampleData: async () => loadSampleDiary(await loadStore(), device.getNow()),
+  saveDemoPractices: async () => saveDemoPractices(await loadStore()),
   changeDiary: async change => void (await (await loadStore()).dispatch(changeDiary(change))),
   startSession: async session => (await loadStore()).dispatch(startSession(session)),
 };

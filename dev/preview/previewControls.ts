@@ -12,6 +12,7 @@ export interface PreviewControls {
   device: SimulatedDevice;
   loadStore: StoreLoader;
   loadSampleData(): Promise<void>;
+  saveDemoPractices(): Promise<void>;
   changeDiary(change: DiaryChange): Promise<void>;
   startSession(session: SessionResponse): Promise<void>;
 }

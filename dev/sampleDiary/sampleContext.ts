@@ -8,6 +8,7 @@ export type ProviderReference = Pick<RecordInput<'notes'>, 'providerId' | 'provi
 export interface SampleContext {
   now: Date;
   familyDoctor: ProviderReference;
+  paediatrician: ProviderReference;
   getDate: (dayOffset: number) => CalendarDate;
   getInstant: (dayOffset: number, time: TimeOfDay) => string;
 }

@@ -19,7 +19,9 @@ function PreviewPage(): ReactElement {
         <aside>
           <h1>Simulated phone</h1>
           <DeviceControls device={controls.device} />
-          <button onClick={controls.loadSampleData}>Replace the diary with sample data</button>
+          <button onClick={() => controls.saveDemoPractices().finally(controls.loadSampleData)}>
+            Add sample practices and diary records
+          </button>
           <Inbox />
           <EventLog device={controls.device} />
         </aside>
