@@ -58,7 +58,8 @@ test(
     await phone.pressButton('Near me');
     await expect(phone.getText('Without your location')).toBeVisible();
 
-    await searchTown(phone, 'koeln');
+    await phone.page.getByRole('searchbox').fill('koeln');
+    await phone.page.getByRole('searchbox').press('Enter');
 
     await expect(phone.getText('Hausarztpraxis am Stadtpark')).toBeVisible();
     await expect(phone.getText(/Kinderarztpraxis Sonnenhof|Physio Rheinufer|am Kanal/)).toHaveCount(

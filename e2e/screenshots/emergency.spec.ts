@@ -7,6 +7,7 @@ test('emergency tab without a location', async ({ phone }) => {
   await captureScreen(phone, 'emergency-start');
 
   await phone.pressButton('Near me');
+  await phone.pressButton(/^Close$/);
   await expect(phone.getText('Without your location')).toBeVisible();
   await captureScreen(phone, 'emergency-location-denied');
 
@@ -60,6 +61,6 @@ test('emergency card and numbers', async ({ phone }) => {
   await captureScreen(phone, 'emergency-card');
 
   await phone.pressButton(/^Back$/);
-  await phone.pressButton('Poison centre');
+  await phone.pressButton('poison centre');
   await captureScreen(phone, 'emergency-numbers');
 });

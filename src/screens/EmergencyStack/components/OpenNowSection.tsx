@@ -22,11 +22,18 @@ export function OpenNowSection(): ReactElement {
   const { area, isLocating, locationFailure, locateUser, selectArea } = useSearchArea();
   const [specialty, setSpecialty] = useState<string>();
   const [isTownSheetOpen, setIsTownSheetOpen] = useState(false);
+
+  async function locateOrAskForTown(): Promise<void> {
+    if ((await locateUser()) === 'denied' && area === null) {
+      setIsTownSheetOpen(true);
+    }
+  }
+
   const locateAction = {
     label: t('emergency.open.nearMe'),
     icon: 'location',
     isLoading: isLocating,
-    onPress: locateUser,
+    onPress: locateOrAskForTown,
   } as const;
 
   return (

@@ -16,7 +16,7 @@ interface SearchAreaState {
   area: SearchArea | null;
   isLocating: boolean;
   locationFailure: LocationFailure | null;
-  locateUser(): Promise<void>;
+  locateUser(): Promise<PositionResult['status']>;
   selectArea(area: SearchArea): void;
 }
 
@@ -31,7 +31,7 @@ export function useSearchArea(): SearchAreaState {
     setLocationFailure(null);
   }
 
-  async function locateUser(): Promise<void> {
+  async function locateUser(): Promise<PositionResult['status']> {
     setIsLocating(true);
     const result = await location.requestPosition().finally(() => setIsLocating(false));
     if (result.status === 'found') {
@@ -39,6 +39,7 @@ export function useSearchArea(): SearchAreaState {
     } else {
       setLocationFailure(result.status);
     }
+    return result.status;
   }
 
   return { area, isLocating, locationFailure, locateUser, selectArea };
