@@ -87,6 +87,7 @@ test('a draft survives an expired session', async ({ phone }) => {
 
   await staff.callApi('DELETE', '/auth/session');
   await submitSignInForm(phone, staff.user.email);
+  await phone.pressButton('No news alerts');
 
   await expect(phone.getField('Headline')).toHaveValue('Flu vaccine');
 });
