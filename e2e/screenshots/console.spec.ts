@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { createAccount, createEmailAddress, createStaffedPractice } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
 import {
@@ -137,13 +138,11 @@ test('empty lists', async ({ phone }) => {
 
 test('loading and error', async ({ phone }) => {
   await openConsole(phone, (await createStaffedPractice()).staff);
-  const response = Promise.withResolvers<void>();
-  await phone.page.route(/\/requests\?/, async route => {
-    await response.promise;
-    await route.fulfill({ status: 503, headers: { 'Access-Control-Allow-Origin': '*' } });
-  });
+  const heldRoutes: Route[] = [];
+  await phone.page.route(/\/requests\?/, route => heldRoutes.push(route));
   await openAndCapture(phone, 'New requests', 'Inbox', 'inbox-loading');
-  response.resolve();
+  const failure = { status: 503, headers: { 'Access-Control-Allow-Origin': '*' } };
+  await Promise.all(heldRoutes.map(route => route.fulfill(failure)));
   await phone.getButton('Retry').waitFor();
   await capture(phone, 'inbox-error');
 });

@@ -6,7 +6,8 @@ import {
   listScheduleDays,
 } from '../../../../services/api/generated/api';
 import { fetchAllPages } from '../../../../services/api/pagination';
-import type { CalendarDate } from '../../../../shared/domain/calendarDate';
+import { addDays, type CalendarDate } from '../../../../shared/domain/calendarDate';
+import { WEEKDAYS } from '../../../../shared/domain/practice/weeklyHours';
 import { usePracticeId } from '../../hooks/usePracticeId';
 import { usePracticeToday } from '../../hooks/usePracticeToday';
 
@@ -15,7 +16,7 @@ interface ScheduleDaysProps {
   onChange: (date: CalendarDate) => void;
 }
 
-/** Today, the selected day, and every coming day that has slots. */
+/** The coming week, the selected day, and every later day that has slots. */
 export function ScheduleDays({ date, onChange }: ScheduleDaysProps): ReactElement {
   const practiceId = usePracticeId();
   const today = usePracticeToday();
@@ -25,7 +26,8 @@ export function ScheduleDays({ date, onChange }: ScheduleDaysProps): ReactElemen
     queryFn: () => fetchAllPages(page => listScheduleDays(practiceId, { from, ...page })),
     placeholderData: keepPreviousData,
   });
-  const dates = [...new Set([today, date, ...(days ?? []).map(day => day.date)])].sort();
+  const comingWeek = WEEKDAYS.map((_, dayOffset) => addDays(today, dayOffset));
+  const dates = [...new Set([...comingWeek, date, ...(days ?? []).map(day => day.date)])].sort();
 
   const getFreeCount = (dayDate: CalendarDate): number =>
     days?.find(day => day.date === dayDate)?.freeCount ?? 0;
