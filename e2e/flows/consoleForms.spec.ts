@@ -1,19 +1,22 @@
+import type { FormPage } from '../../src/services/api/generated/api.schemas';
 import { readFileSync } from 'node:fs';
 import { createStaffedPractice } from '../support/accounts';
 import { openConsole, submitForm } from '../support/console';
 import { expect, test } from '../support/fixtures';
+import type { Phone } from '../support/Phone';
 import { openPractice } from '../support/providers';
 import { uploadForm } from '../support/reception';
 
 const PDF = readFileSync('server/dev/forms/flu-vaccination.pdf');
 
-async function openSavedForm(phone) {
+async function openSavedForm(phone: Phone) {
   const practice = await createStaffedPractice();
   await uploadForm(practice, 'Consent');
   await openConsole(phone, practice.staff);
   await phone.pressButton(/^Forms/);
   await phone.pressButton('Consent');
-  return async () => (await practice.staff.callApi('GET', `/practices/${practice.id}/forms`)).items;
+  return async () =>
+    (await practice.staff.callApi<FormPage>('GET', `/practices/${practice.id}/forms`)).items;
 }
 
 test("an uploaded form appears in the patient's open list, and goes when it is deleted", async ({

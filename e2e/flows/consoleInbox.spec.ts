@@ -1,11 +1,12 @@
 import { createAccount, createStaffedPractice, signIn } from '../support/accounts';
 import { countTaps, openConsole, submitForm } from '../support/console';
 import { expect, test } from '../support/fixtures';
+import type { Phone } from '../support/Phone';
 import { sendRequest } from '../support/reception';
 
 const PRESET = 'It will be on your health card by tomorrow.';
 
-async function openRequest(phone) {
+async function openRequest(phone: Phone) {
   const [practice, patient] = await Promise.all([createStaffedPractice(), createAccount()]);
   const request = await sendRequest(patient, practice);
   await openConsole(phone, practice.staff);

@@ -12,10 +12,11 @@ import {
   submitForm,
 } from '../support/console';
 import { expect, test } from '../support/fixtures';
+import type { Phone } from '../support/Phone';
 import { createPractice } from '../support/operator';
 import { getProviderRow, openPractice, savePractices } from '../support/providers';
 
-async function openBothSides(phone, patientPhone, columns = {}) {
+async function openBothSides(phone: Phone, patientPhone: Phone, columns = {}) {
   const practice = await createStaffedPractice(columns);
   await openConsole(phone, practice.staff);
   await patientPhone.launchApp();
@@ -23,7 +24,7 @@ async function openBothSides(phone, patientPhone, columns = {}) {
   return practice;
 }
 
-async function openEditor(phone, menuTitle) {
+async function openEditor(phone: Phone, menuTitle: string) {
   const practice = await createStaffedPractice();
   await openConsole(phone, practice.staff);
   await phone.pressButton(menuTitle);

@@ -1,4 +1,10 @@
-import { createAccount, createStaffedPractice, signIn } from '../support/accounts';
+import type { BookingPage } from '../../src/services/api/generated/api.schemas';
+import {
+  createAccount,
+  createStaffedPractice,
+  signIn,
+  type TestAccount,
+} from '../support/accounts';
 import { fillDates, openConsole, pickTime, submitForm } from '../support/console';
 import { expect, test } from '../support/fixtures';
 import { openPractice } from '../support/providers';
@@ -11,8 +17,8 @@ async function createBookedPractice(start = '2027-01-11T16:00+01:00') {
   return { practice, patient };
 }
 
-async function readStatusesByName(patient) {
-  const { items } = await patient.callApi('GET', '/me/bookings');
+async function readStatusesByName(patient: TestAccount) {
+  const { items } = await patient.callApi<BookingPage>('GET', '/me/bookings');
   return Object.fromEntries(items.map(booking => [booking.patientName, booking.status]));
 }
 

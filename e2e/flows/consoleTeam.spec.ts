@@ -6,9 +6,10 @@ import {
 } from '../support/accounts';
 import { addColleague, openConsole, submitForm } from '../support/console';
 import { expect, test } from '../support/fixtures';
+import type { Phone } from '../support/Phone';
 import { sendRequest } from '../support/reception';
 
-async function inviteFromConsole(phone, colleaguePhone) {
+async function inviteFromConsole(phone: Phone, colleaguePhone: Phone) {
   const practice = await createStaffedPractice();
   await openConsole(phone, practice.staff);
   await colleaguePhone.launchApp();

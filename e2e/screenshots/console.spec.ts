@@ -11,6 +11,7 @@ import {
   pickTime,
 } from '../support/console';
 import { expect, test } from '../support/fixtures';
+import type { Phone } from '../support/Phone';
 import {
   bookFirstSlot,
   createSlots,
@@ -28,11 +29,16 @@ const WEEK = {
 };
 const PATIENT_NAMES = ['Anna Weber', 'Mehmet Yılmaz', 'Hannelore Schmidt-Rottluff', 'Leo Brandt'];
 
-function capture(phone, name) {
+function capture(phone: Phone, name: string) {
   return captureScreen(phone, `console-${name}`, { withTablet: true });
 }
 
-async function openAndCapture(phone, buttonName, loadedText, name) {
+async function openAndCapture(
+  phone: Phone,
+  buttonName: string | RegExp,
+  loadedText: string | RegExp,
+  name: string,
+) {
   await phone.pressButton(buttonName);
   await expect(phone.getText(loadedText).first()).toBeVisible();
   await capture(phone, name);
@@ -78,7 +84,7 @@ async function createBusyPractice() {
       medicationName: null,
       text: 'My knee has been swollen since Saturday. I could come on any afternoon, but not on Thursday, when my daughter cannot drive me.',
     }),
-  ];
+  ] as const;
   return { practice, patient, requests };
 }
 
@@ -128,7 +134,7 @@ test('empty lists', async ({ phone }) => {
     [/^Forms/, 'No forms yet', 'forms'],
     [/^Feedback/, 'No feedback yet', 'feedback'],
     ['Contact persons', 'No contact persons', 'contacts'],
-  ]) {
+  ] as const) {
     await openAndCapture(phone, buttonName, text, `${name}-empty`);
     await phone.pressButton(/^Back$/);
   }
@@ -259,7 +265,7 @@ test('news, forms and feedback', async ({ phone }) => {
 test('team and invitation', async ({ phone }) => {
   const practice = await createStaffedPractice();
   const colleague = await addColleague(practice, createEmailAddress('jonas'));
-  const invite = email =>
+  const invite = (email: string) =>
     practice.staff.callApi('POST', `/practices/${practice.id}/staff/invitations`, { email });
   await invite(createEmailAddress('mira'));
   await openConsole(phone, colleague);
