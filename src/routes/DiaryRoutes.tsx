@@ -45,7 +45,12 @@ export const diaryRoutes = (
     <RootStack.Screen name="MedicationForm" component={MedicationFormScreen} />
     <RootStack.Screen name="VaccinationList" component={VaccinationListScreen} />
     <RootStack.Screen name="VaccinationForm" component={VaccinationFormScreen} />
-    <RootStack.Screen name="Vitals" component={VitalsScreen} />
+    {/* From iOS 26, a drag across the chart would otherwise go back. */}
+    <RootStack.Screen
+      name="Vitals"
+      component={VitalsScreen}
+      options={{ fullScreenGestureEnabled: false }}
+    />
     <RootStack.Screen name="ReadingForm" component={ReadingFormScreen} />
     <RootStack.Screen name="NoteList" component={NoteListScreen} />
     <RootStack.Screen name="NoteForm" component={NoteFormScreen} />

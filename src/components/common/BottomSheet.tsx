@@ -36,6 +36,7 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps): Rea
     >
       <KeyboardAvoidingView
         behavior="padding"
+        onAccessibilityEscape={onClose}
         style={[
           styles.backdrop,
           lockStatus === 'covered' && styles.covered,

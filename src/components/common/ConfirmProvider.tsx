@@ -7,6 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { Text } from './Text';
@@ -34,15 +35,18 @@ export function useConfirm(): Confirm {
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const [queue, setQueue] = useState<PendingConfirmation[]>([]);
-  const confirm = useCallback<Confirm>(
-    options => new Promise(resolve => setQueue(pending => [...pending, { ...options, resolve }])),
-    [],
-  );
+  const confirm = useCallback<Confirm>(options => {
+    // A sheet avoids only a keyboard that opens after it.
+    Keyboard.dismiss();
+    return new Promise(resolve => setQueue(pending => [...pending, { ...options, resolve }]));
+  }, []);
   const current = queue[0];
 
   function submitAnswer(isConfirmed: boolean): void {
-    setQueue(pending => pending.filter(confirmation => confirmation !== current));
     current?.resolve(isConfirmed);
+    // A follow-up question is queued first and reuses the sheet: iOS does not present a modal while
+    // it dismisses another.
+    setTimeout(() => setQueue(pending => pending.filter(other => other !== current)), 0);
   }
 
   return (

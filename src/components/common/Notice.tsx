@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../styles/ThemeContext';
 import type { Tone } from '../../styles/themes';
 import { radius, spacing } from '../../styles/tokens';
@@ -30,9 +30,18 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const { tints } = useTheme();
+  const isAlert = tone === 'danger';
+
+  // Unlike a browser, a phone's screen reader does not speak an alert when it appears.
+  useEffect(() => {
+    if (isAlert) {
+      AccessibilityInfo.announceForAccessibility(title ? `${title}. ${message}` : message);
+    }
+  }, [isAlert, title, message]);
+
   return (
     <View
-      role={tone === 'danger' ? 'alert' : undefined}
+      role={isAlert ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: tints[tone] }]}
     >
       <Icon name={icon ?? DEFAULT_ICONS[tone] ?? 'information-circle'} color={tone} />

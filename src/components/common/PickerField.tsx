@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { spacing } from '../../styles/tokens';
 import { Field, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
@@ -28,7 +28,11 @@ export function PickerField({
     <Field {...fieldProps}>
       <Touchable
         aria-label={`${fieldProps.label}: ${text}`}
-        onPress={() => onPress()}
+        onPress={() => {
+          // A picker avoids only a keyboard that opens after it.
+          Keyboard.dismiss();
+          onPress();
+        }}
         style={[inputStyles.box, styles.box, !!fieldProps.error && inputStyles.invalid]}
       >
         <Text variant="cardTitle" weight="regular" color={valueText ? 'text' : 'textMuted'}>

@@ -3,6 +3,7 @@ import { ScrollView } from 'react-native';
 import { Band } from './Band';
 import { Column } from './Column';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 import { useScrollProps, type ScrollingScreenProps } from './useScrollProps';
 
 export function Screen({
@@ -12,9 +13,10 @@ export function Screen({
   ...frameProps
 }: ScreenFrameProps & ScrollingScreenProps): ReactElement {
   const scrollProps = useScrollProps(onRefresh);
+  const scrollViewRef = useFocusedInputScroll();
   return (
     <ScreenFrame {...frameProps}>
-      <ScrollView {...scrollProps} tabIndex={0}>
+      <ScrollView {...scrollProps} ref={scrollViewRef} tabIndex={0}>
         {hasBand && <Band />}
         <Column gap="md">{children}</Column>
       </ScrollView>

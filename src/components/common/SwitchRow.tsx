@@ -25,7 +25,8 @@ export function SwitchRow({
       subtitle={description}
       trailing={
         <Switch
-          aria-label={label}
+          // The native switch ignores `aria-label`.
+          accessibilityLabel={label}
           value={value}
           onValueChange={onChange}
           disabled={disabled}

@@ -35,11 +35,14 @@ export function TextField({
   const characterCount = inputProps.value?.length ?? 0;
   return (
     <Field label={label} isOptional={isOptional} hint={hint} error={error}>
-      <View style={[styles.box, isFocused && !isInvalid && styles.focused, isInvalid && styles.invalid]}>
+      <View
+        style={[styles.box, isFocused && !isInvalid && styles.focused, isInvalid && styles.invalid]}
+      >
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
           returnKeyType={inputProps.multiline ? 'default' : 'done'}
+          submitBehavior={inputProps.returnKeyType === 'next' ? 'submit' : undefined}
           placeholderTextColor={colors.textMuted}
           keyboardAppearance={colorScheme}
           maxFontSizeMultiplier={2}

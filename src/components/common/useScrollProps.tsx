@@ -29,12 +29,15 @@ export function useScrollProps(onRefresh: ScrollingScreenProps['onRefresh']): Sc
         onRefresh={refreshContent}
         tintColor={colors.text}
         colors={[colors.band]}
+        style={styles.refreshControl}
       />
     ),
   };
 }
 
 const styles = StyleSheet.create({
+  // iOS draws the spinner behind the content, where the band would cover it.
+  refreshControl: { zIndex: 1 },
   content: {
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,

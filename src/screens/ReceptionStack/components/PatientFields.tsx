@@ -18,7 +18,6 @@ export function PatientFields(): ReactElement {
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => setFocus('patientBirthDate')}
       />
       <FormDateField
