@@ -52,10 +52,10 @@ export function useBookingCancellation(): BookingCancellation {
     }
   }
 
-  function askToCancel(occasion: 'direct' | 'deletion', count: number): Promise<boolean> {
+  function showConfirmation(trigger: 'direct' | 'deletion', count: number): Promise<boolean> {
     return confirm({
-      title: t(`reception.cancellation.${occasion}.title`, { count }),
-      message: t(`reception.cancellation.${occasion}.message`, { count }),
+      title: t(`reception.cancellation.${trigger}.title`, { count }),
+      message: t(`reception.cancellation.${trigger}.message`, { count }),
       confirmLabel: t('reception.cancellation.confirm', { count }),
       cancelLabel: t('reception.cancellation.keep', { count }),
       isDestructive: true,
@@ -65,12 +65,12 @@ export function useBookingCancellation(): BookingCancellation {
   return {
     isCancelling,
     confirmCancellation: async bookingId =>
-      (await askToCancel('direct', 1)) && cancelBookings([bookingId]),
+      (await showConfirmation('direct', 1)) && cancelBookings([bookingId]),
     offerCancellation: async appointments => {
       const ids = listCancellableAppointments(appointments, clock.getNow()).map(
         ({ bookingId }) => bookingId,
       );
-      const shouldCancel = ids.length > 0 && (await askToCancel('deletion', ids.length));
+      const shouldCancel = ids.length > 0 && (await showConfirmation('deletion', ids.length));
       return shouldCancel ? cancelBookings(ids) : true;
     },
   };

@@ -13,8 +13,8 @@ export function usePracticeSync(): void {
   const savedPracticeIds = useAppSelector(selectSavedPracticeIds, shallowEqual);
 
   useEffect(() => {
-    const releases = savedPracticeIds.map(id => realtimeConnection.joinPracticeRoom(id));
-    return () => releases.forEach(release => release());
+    const leaveCallbacks = savedPracticeIds.map(id => realtimeConnection.joinPracticeRoom(id));
+    return () => leaveCallbacks.forEach(leaveRoom => leaveRoom());
   }, [savedPracticeIds]);
 
   const handleChange = ({ practiceId }: PracticeEvent): void =>

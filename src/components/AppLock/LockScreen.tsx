@@ -9,7 +9,7 @@ import { SectionHeader } from '../common/SectionHeader';
 import { EmergencyCallButtons } from '../Emergency/EmergencyCallButtons';
 import { UnlockButton } from './UnlockButton';
 
-/** It never prompts by itself: a prompt would stand between a helper and the emergency numbers. */
+/** It never prompts by itself: a prompt would cover the emergency numbers. */
 export function LockScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -7,13 +7,12 @@ import type { ProviderKind } from '../../shared/domain/diary/savedProvider';
 import { formatAddress } from '../../shared/domain/practice/provider';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
-import { ErrorState } from '../common/ErrorState';
 import { Illustration } from '../common/Illustration';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
-import { Skeleton } from '../common/Skeleton';
 import { Text } from '../common/Text';
+import { LoadingPlaceholder } from '../Reception/LoadingPlaceholder';
 import { describeKind } from './describeProvider';
 import { KindIcon } from './KindIcon';
 import { StatusLine } from './StatusLine';
@@ -47,11 +46,7 @@ export function DirectoryResults({
   const practices = search.data?.filter(practice => practice.id !== excludedPracticeId);
 
   if (practices === undefined || (practices.length === 0 && search.isPlaceholderData)) {
-    return search.error ? (
-      <ErrorState message={getErrorMessage(search.error)} onRetry={search.refetch} />
-    ) : (
-      <Skeleton />
-    );
+    return <LoadingPlaceholder error={search.error} onRetry={search.refetch} />;
   }
   if (practices.length === 0) {
     return (

@@ -1,5 +1,6 @@
 import type { Formatter } from '../../locales/formatter';
 import { i18n } from '../../locales/i18n';
+import { joinDetails } from '../../locales/joinDetails';
 import { getBerlinDate, isDeviceOnBerlinTime } from '../../shared/domain/berlinTime';
 import { countDaysBetween } from '../../shared/domain/calendarDate';
 import type { OpenStatus } from '../../shared/domain/practice/openStatus';
@@ -14,7 +15,7 @@ export function describeKind(
   // The directory's specialties are German, and some only repeat the kind.
   const isRepeated = details.specialty === i18n.t(kindKey, { lng: 'de' });
   const specialty = isRepeated ? '' : getSpecialtyLabel(details, i18n.language);
-  return [i18n.t(kindKey), specialty].filter(Boolean).join(' · ');
+  return joinDetails(i18n.t(kindKey), specialty);
 }
 
 /** Adds "(German time)" to a practice's time if the device is in another time zone. */

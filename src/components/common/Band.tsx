@@ -11,14 +11,14 @@ export function Band(): ReactElement {
 }
 
 // The band extends above the content, so that it also fills an overscroll.
-const OVERHANG = 1000;
+const OVERSCROLL_HEIGHT = 1000;
 
 const useStyles = createThemedStyles(({ colors }) => ({
   band: {
     position: 'absolute',
-    top: -OVERHANG,
+    top: -OVERSCROLL_HEIGHT,
     alignSelf: 'center',
-    height: OVERHANG + spacing.xxl * 2,
+    height: OVERSCROLL_HEIGHT + spacing.xxl * 2,
     backgroundColor: colors.band,
   },
 }));

@@ -9,7 +9,7 @@ import type { FieldProps } from './Field';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
 
-export interface DateFieldProps extends FieldProps {
+interface DateFieldProps extends FieldProps {
   ref?: Ref<TextInput>;
   /** A calendar date, null if empty, or the typed text if it is no date, for validation to refuse. */
   value: string | null;

@@ -2,15 +2,14 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/common/EmptyState';
-import { ErrorState } from '../../components/common/ErrorState';
 import { Illustration } from '../../components/common/Illustration';
 import { ListScreen } from '../../components/common/ListScreen';
 import { Skeleton } from '../../components/common/Skeleton';
 import { Text } from '../../components/common/Text';
+import { LoadingPlaceholder } from '../../components/Reception/LoadingPlaceholder';
 import { usePractice } from '../../hooks/usePractice';
 import type { ScreenProps } from '../../routes/rootStack';
 import { getListNewsQueryKey, listNews } from '../../services/api/generated/api';
-import { getErrorMessage } from '../../services/api/getErrorMessage';
 import { NewsCard } from './components/NewsCard';
 import { RefreshStatus } from './components/RefreshStatus';
 import { useMarkNewsRead } from './hooks/useMarkNewsRead';
@@ -32,28 +31,23 @@ export function ProviderNewsScreen({ route }: ScreenProps<'ProviderNews'>): Reac
 
   const items = news.data?.pages.flatMap(page => page.items) ?? practice?.news ?? [];
 
-  function renderPlaceholder(): ReactElement {
-    if (error) {
-      return <ErrorState message={getErrorMessage(error)} onRetry={refetch} />;
-    }
-    return news.isPending ? (
-      <Skeleton />
-    ) : (
-      <EmptyState
-        illustration={<Illustration icon="megaphone" />}
-        title={t('providers.news.emptyTitle')}
-        message={t('providers.news.emptyMessage')}
-      />
-    );
-  }
-
   return (
     <ListScreen
       title={t('providers.news.title')}
       listHeader={practice && <Text variant="cardTitle">{practice.name}</Text>}
       items={items}
       renderItem={item => <NewsCard item={item} />}
-      placeholder={renderPlaceholder()}
+      placeholder={
+        error || news.isPending ? (
+          <LoadingPlaceholder error={error} onRetry={refetch} />
+        ) : (
+          <EmptyState
+            illustration={<Illustration icon="megaphone" />}
+            title={t('providers.news.emptyTitle')}
+            message={t('providers.news.emptyMessage')}
+          />
+        )
+      }
       onRefresh={refetch}
       onEndReached={() =>
         news.hasNextPage && !error && news.fetchNextPage({ cancelRefetch: false })

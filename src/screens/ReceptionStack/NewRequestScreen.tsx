@@ -13,13 +13,13 @@ import {
   MAX_REQUEST_TEXT_LENGTH,
   REQUEST_TYPES,
 } from '../../shared/domain/reception/request';
-import { AbsenceCard } from './components/AbsenceCard';
 import { DisclosureCard } from './components/DisclosureCard';
 import { MedicationField } from './components/MedicationField';
 import { PatientFields } from './components/PatientFields';
 import { PracticeHeading } from './components/PracticeHeading';
 import { PracticePlaceholder } from './components/PracticePlaceholder';
 import { ProfileField } from './components/ProfileField';
+import { RequestAbsenceCard } from './components/RequestAbsenceCard';
 import { SubmitButton } from './components/SubmitButton';
 import { useRequestForm } from './hooks/useRequestForm';
 
@@ -48,7 +48,7 @@ export function NewRequestScreen(props: ScreenProps<'NewRequest'>): ReactElement
           />
         }
       >
-        <AbsenceCard
+        <RequestAbsenceCard
           practice={practice}
           onRequestCover={practiceId => props.navigation.setParams({ practiceId })}
         />

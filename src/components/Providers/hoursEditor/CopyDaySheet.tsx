@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { WEEKDAYS } from '../../../shared/domain/practice/weeklyHours';
+import { toggleItem } from '../../../shared/domain/toggleItem';
 import { BottomSheet } from '../../common/BottomSheet';
 import { Button } from '../../common/Button';
 import { Column } from '../../common/Column';
@@ -19,12 +20,6 @@ export function CopyDaySheet({ sourceWeekday, onCopy, onClose }: CopyDaySheetPro
   const { formatWeekday } = useFormatter();
   const [targetWeekdays, setTargetWeekdays] = useState<number[]>([]);
 
-  function toggleWeekday(weekday: number): void {
-    setTargetWeekdays(current =>
-      current.includes(weekday) ? current.filter(day => day !== weekday) : [...current, weekday],
-    );
-  }
-
   return (
     <BottomSheet
       title={t('providers.hoursEditor.copy', { day: formatWeekday(sourceWeekday) })}
@@ -38,7 +33,7 @@ export function CopyDaySheet({ sourceWeekday, onCopy, onClose }: CopyDaySheetPro
             role="checkbox"
             label={formatWeekday(weekday)}
             isChecked={targetWeekdays.includes(weekday)}
-            onPress={() => toggleWeekday(weekday)}
+            onPress={() => setTargetWeekdays(toggleItem(targetWeekdays, weekday))}
           />
         ))}
       </Column>

@@ -15,13 +15,13 @@ interface ResendCodeButtonProps {
 
 export function ResendCodeButton({ email, onSent }: ResendCodeButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { remainingSeconds, restart } = useCountdown(RESEND_DELAY_SECONDS);
+  const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
   const { mutate: sendCode, isPending } = useSendCode();
 
   function resendCode(): void {
     sendCode(email, {
       onSuccess: () => {
-        restart();
+        restartCountdown();
         onSent();
         showToast(t('auth.code.resent'));
       },

@@ -3,7 +3,7 @@ import { useDevice } from '../../../services/device/DeviceContext';
 
 interface Countdown {
   remainingSeconds: number;
-  restart(): void;
+  restartCountdown(): void;
 }
 
 /** Reads the clock on each tick, because timers pause while the user is in their mail app. */
@@ -22,5 +22,5 @@ export function useCountdown(seconds: number): Countdown {
     }
   }, [clock, isRunning]);
 
-  return { remainingSeconds, restart: () => setStartedAt(clock.getNow()) };
+  return { remainingSeconds, restartCountdown: () => setStartedAt(clock.getNow()) };
 }

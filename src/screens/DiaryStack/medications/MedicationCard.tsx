@@ -11,6 +11,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useNow } from '../../../hooks/useNow';
 import { describeSchedule } from '../../../locales/describeSchedule';
+import { joinDetails } from '../../../locales/joinDetails';
 import { getLocalDate } from '../../../shared/domain/calendarDate';
 import { getMedicationLabel, type Medication } from '../../../shared/domain/diary/medication';
 import { getMedicationStatus } from '../../../shared/domain/diary/medicationStatus';
@@ -26,10 +27,10 @@ export function MedicationCard({ medication }: { medication: Medication }): Reac
   const { doseTimes, startDate, endDate, isReminderEnabled } = medication;
   const status = getMedicationStatus(medication, getLocalDate(useNow()));
   const isOngoing = status === 'active' || status === 'planned';
-  const dates = [
+  const dates = joinDetails(
     t('diary.medications.starts', { date: formatter.formatDate(startDate) }),
     endDate && t('diary.medications.until', { date: formatter.formatDate(endDate) }),
-  ];
+  );
   return (
     <Card>
       <Row gap="md">
@@ -44,7 +45,7 @@ export function MedicationCard({ medication }: { medication: Medication }): Reac
       <Divider />
       <Column gap="xs">
         <Text variant="secondary" color="textMuted">
-          {dates.filter(Boolean).join(' · ')}
+          {dates}
         </Text>
         {prescriberName !== '' && (
           <Text variant="secondary" color="textMuted">

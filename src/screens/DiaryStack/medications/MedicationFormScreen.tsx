@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/common/Card';
+import { FormSwitchRow } from '../../../components/common/FormSwitchRow';
 import { FormTextField } from '../../../components/common/FormTextField';
 import { ListCard } from '../../../components/common/ListCard';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -9,7 +10,6 @@ import { useZodForm } from '../../../hooks/useZodForm';
 import type { ScreenProps } from '../../../routes/rootStack';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { requestReminderPermission } from '../../../shared/redux/reminderThunks';
-import { FormSwitchRow } from '../components/FormSwitchRow';
 import { RecordFormScreen } from '../components/RecordFormScreen';
 import { useRecordEditor } from '../hooks/useRecordEditor';
 import {

@@ -6,6 +6,7 @@ import { ListRow } from '../../../components/common/ListRow';
 import { Text } from '../../../components/common/Text';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { describeSchedule } from '../../../locales/describeSchedule';
+import { joinDetails } from '../../../locales/joinDetails';
 import type { CalendarDate } from '../../../shared/domain/calendarDate';
 import { getMedicationLabel, type Medication } from '../../../shared/domain/diary/medication';
 import { getMedicationStatus } from '../../../shared/domain/diary/medicationStatus';
@@ -23,11 +24,11 @@ export function MedicationRow({ medication, today }: MedicationRowProps): ReactE
   const { id, startDate, endDate } = medication;
   const { icon, tone } = SECTION_APPEARANCE.medications;
   const status = getMedicationStatus(medication, today);
-  const period = [
+  const period = joinDetails(
     status === 'planned' &&
       t('diary.medications.starts', { date: formatter.formatDate(startDate) }),
     endDate && t('diary.medications.until', { date: formatter.formatDate(endDate) }),
-  ].filter(Boolean);
+  );
   return (
     <ListRow
       leading={<IconCircle icon={icon} tone={status === 'active' ? tone : 'neutral'} />}
@@ -36,9 +37,9 @@ export function MedicationRow({ medication, today }: MedicationRowProps): ReactE
       subtitle={describeSchedule(medication, t, formatter)}
       onPress={() => navigation.navigate('MedicationDetail', { medicationId: id })}
     >
-      {period.length > 0 && (
+      {period !== '' && (
         <Text variant="secondary" color="textMuted">
-          {period.join(' · ')}
+          {period}
         </Text>
       )}
     </ListRow>

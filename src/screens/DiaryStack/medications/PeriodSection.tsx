@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FormDateField } from '../../../components/common/FormDateField';
 import { FormTextField } from '../../../components/common/FormTextField';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { OptionalSection } from '../components/OptionalSection';
+import { ExpandableSection } from '../components/ExpandableSection';
 import type { MedicationFormValues } from './medicationForm';
 
 export function PeriodSection(): ReactElement {
@@ -13,7 +13,7 @@ export function PeriodSection(): ReactElement {
   const { control, getValues } = useFormContext<MedicationFormValues>();
   const [{ startDate, endDate, rxcui }] = useState(() => getValues());
   return (
-    <OptionalSection
+    <ExpandableSection
       icon="calendar"
       title={t('diary.medications.period')}
       summary={t('diary.medications.periodSummary', { date: formatDate(startDate) })}
@@ -34,6 +34,6 @@ export function PeriodSection(): ReactElement {
         inputMode="numeric"
         isOptional
       />
-    </OptionalSection>
+    </ExpandableSection>
   );
 }

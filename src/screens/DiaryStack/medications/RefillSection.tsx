@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../components/common/FormTextField';
-import { OptionalSection } from '../components/OptionalSection';
+import { ExpandableSection } from '../components/ExpandableSection';
 import { ProviderField } from '../components/ProviderField';
 import type { MedicationFormValues } from './medicationForm';
 
@@ -11,7 +11,7 @@ export function RefillSection(): ReactElement {
   const { control, getValues } = useFormContext<MedicationFormValues>();
   const { stock, packSize, providerId, providerName } = getValues();
   return (
-    <OptionalSection
+    <ExpandableSection
       icon="cube"
       title={t('diary.medications.refill')}
       summary={t('diary.medications.refillSummary')}
@@ -33,6 +33,6 @@ export function RefillSection(): ReactElement {
         isOptional
       />
       <ProviderField label={t('diary.medications.prescriber')} />
-    </OptionalSection>
+    </ExpandableSection>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { FormSwitchRow } from '../../../components/common/FormSwitchRow';
 import { FormTextField } from '../../../components/common/FormTextField';
-import { FormSwitchRow } from '../components/FormSwitchRow';
-import { OptionalSection } from '../components/OptionalSection';
+import { ExpandableSection } from '../components/ExpandableSection';
 import { DoseTimesField } from './DoseTimesField';
 import { suggestDoseTime, type MedicationFormValues } from './medicationForm';
 import { WeekdaysField } from './WeekdaysField';
@@ -14,7 +14,7 @@ export function ScheduleSection(): ReactElement {
   const hasDoseTimes = useWatch({ control, name: 'doseTimes' }).length > 0;
   const hasError = !!(formState.errors.weekdays ?? formState.errors.unitsPerDose);
   return (
-    <OptionalSection
+    <ExpandableSection
       icon="alarm"
       title={t('diary.medications.times')}
       summary={t('diary.medications.timesSummary')}
@@ -39,6 +39,6 @@ export function ScheduleSection(): ReactElement {
           />
         </>
       )}
-    </OptionalSection>
+    </ExpandableSection>
   );
 }

@@ -9,6 +9,7 @@ import { SegmentedControl } from '../../../components/common/SegmentedControl';
 import { showErrorToast } from '../../../components/common/toast';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { ALL_WEEKDAYS } from '../../../shared/domain/diary/medication';
+import { toggleItem } from '../../../shared/domain/toggleItem';
 import type { MedicationFormValues } from './medicationForm';
 
 export function WeekdaysField(): ReactElement {
@@ -27,11 +28,6 @@ export function WeekdaysField(): ReactElement {
       showErrorToast(error);
     }
   }, [error, formState.submitCount]);
-
-  function toggleWeekday(weekday: number): void {
-    const isSelected = weekdays.includes(weekday);
-    field.onChange(isSelected ? weekdays.filter(day => day !== weekday) : [...weekdays, weekday]);
-  }
 
   return (
     <Field label={t('diary.medications.weekdays')} error={error}>
@@ -58,7 +54,7 @@ export function WeekdaysField(): ReactElement {
                 role="checkbox"
                 label={formatWeekday(weekday, 'short')}
                 isSelected={weekdays.includes(weekday)}
-                onPress={() => toggleWeekday(weekday)}
+                onPress={() => field.onChange(toggleItem(weekdays, weekday))}
               />
             ))}
           </Row>

@@ -13,16 +13,13 @@ import {
   SUMMARY_MONTH_COUNTS,
   type OptionalSection,
 } from '../../../shared/domain/documents/summaryOptions';
+import { toggleItem } from '../../../shared/domain/toggleItem';
 import { selectProfileRecords, selectRecord } from '../../../shared/redux/diary/selectors';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { SummaryNotes } from './SummaryNotes';
 import { SummarySections } from './SummarySections';
 
 const DEFAULT_MONTH_COUNT = 3;
-
-function toggleItem<Item>(items: Item[], item: Item): Item[] {
-  return items.includes(item) ? items.filter(other => other !== item) : [...items, item];
-}
 
 export function DoctorSummaryScreen({
   route,

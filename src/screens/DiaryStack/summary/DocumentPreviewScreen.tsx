@@ -3,6 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column } from '../../../components/common/Column';
+import { FileButtons } from '../../../components/common/FileButtons';
+import { LANGUAGE_OPTIONS } from '../../../components/common/languageOptions';
 import { Notice } from '../../../components/common/Notice';
 import { ScreenFrame } from '../../../components/common/ScreenFrame';
 import { SegmentedControl } from '../../../components/common/SegmentedControl';
@@ -14,12 +16,6 @@ import { useDevice } from '../../../services/device/DeviceContext';
 import { createDocument } from '../../../shared/redux/daily/documentThunks';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { spacing } from '../../../styles/tokens';
-import { FileButtons } from '../components/FileButtons';
-
-const LANGUAGE_OPTIONS: { value: Language; label: string }[] = [
-  { value: 'de', label: 'Deutsch' },
-  { value: 'en', label: 'English' },
-];
 
 export function DocumentPreviewScreen({ route }: ScreenProps<'DocumentPreview'>): ReactElement {
   const { t } = useTranslation();

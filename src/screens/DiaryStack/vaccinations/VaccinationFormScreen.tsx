@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Card } from '../../../components/common/Card';
 import { FormDateField } from '../../../components/common/FormDateField';
+import { FormSwitchRow } from '../../../components/common/FormSwitchRow';
 import { FormTextField } from '../../../components/common/FormTextField';
+import { SuggestionChips } from '../../../components/common/SuggestionChips';
 import { useNow } from '../../../hooks/useNow';
 import { useZodForm } from '../../../hooks/useZodForm';
 import type { ScreenProps } from '../../../routes/rootStack';
@@ -16,9 +18,7 @@ import {
 } from '../../../shared/domain/diary/vaccination';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { requestReminderPermission } from '../../../shared/redux/reminderThunks';
-import { FormSwitchRow } from '../components/FormSwitchRow';
 import { RecordFormScreen } from '../components/RecordFormScreen';
-import { SuggestionChips } from '../components/SuggestionChips';
 import { useRecordEditor } from '../hooks/useRecordEditor';
 
 const COMMON_VACCINES = [

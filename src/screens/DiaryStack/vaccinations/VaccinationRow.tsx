@@ -7,6 +7,7 @@ import { Button } from '../../../components/common/Button';
 import { IconCircle } from '../../../components/common/IconCircle';
 import { ListRow } from '../../../components/common/ListRow';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { joinDetails } from '../../../locales/joinDetails';
 import type { CalendarDate } from '../../../shared/domain/calendarDate';
 import type { Vaccination } from '../../../shared/domain/diary/vaccination';
 import { getDueStatus } from '../../../shared/domain/diary/vaccinationStatus';
@@ -31,7 +32,10 @@ export function VaccinationRow({
   const { id, profileId, vaccine, date, batch, nextDue } = vaccination;
   const status = isPending && nextDue !== null ? getDueStatus(nextDue, today) : null;
   const isDue = status === 'overdue' || status === 'dueSoon';
-  const details = [formatDate(date), batch && t('diary.vaccinations.batchValue', { batch })];
+  const details = joinDetails(
+    formatDate(date),
+    batch && t('diary.vaccinations.batchValue', { batch }),
+  );
   return (
     <>
       <ListRow
@@ -44,7 +48,7 @@ export function VaccinationRow({
         }
         title={vaccine}
         titleWeight="bold"
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={details}
         onPress={() => navigation.navigate('VaccinationForm', { profileId, vaccinationId: id })}
       >
         {status !== null && nextDue !== null && (

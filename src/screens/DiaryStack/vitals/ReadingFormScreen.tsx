@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/common/Card';
+import { FormDateTimeField } from '../../../components/common/FormDateTimeField';
 import { Grid } from '../../../components/common/Grid';
 import { Notice } from '../../../components/common/Notice';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -9,7 +10,6 @@ import { useZodForm } from '../../../hooks/useZodForm';
 import type { ScreenProps } from '../../../routes/rootStack';
 import { getVitalUnit, type GlucoseUnit } from '../../../shared/domain/diary/vitalReading';
 import { useAppSelector } from '../../../shared/redux/hooks';
-import { FormDateTimeField } from '../components/FormDateTimeField';
 import { RecordFormScreen } from '../components/RecordFormScreen';
 import { useRecordEditor } from '../hooks/useRecordEditor';
 import { GlucoseUnitControl } from './GlucoseUnitControl';

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { Column } from '../../../components/common/Column';
+import { FileButtons } from '../../../components/common/FileButtons';
 import { InfoCard } from '../../../components/common/InfoCard';
 import { OptionRow } from '../../../components/common/OptionRow';
 import { Screen } from '../../../components/common/Screen';
@@ -11,7 +12,6 @@ import { createVitalsFile } from '../../../shared/redux/daily/vitalsCsvThunks';
 import { selectHistoryStatus, selectProfileRecords } from '../../../shared/redux/diary/selectors';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { HistoryNotice } from '../components/HistoryNotice';
-import { FileButtons } from '../components/FileButtons';
 import { usePickVitalsFile } from './usePickVitalsFile';
 
 export function VitalsTransferScreen({

@@ -9,7 +9,7 @@ import { radius, spacing } from '../../../styles/tokens';
 
 interface EmergencyCardSectionProps {
   title: string;
-  /** An empty section reads "Not recorded": a helper must not take it for "none". */
+  /** An empty section reads "Not recorded": a first aider must not take it for "none". */
   isEmpty: boolean;
   isWarning?: boolean;
   children: ReactNode;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LANGUAGE_OPTIONS } from '../../../components/common/languageOptions';
 import { ListCard } from '../../../components/common/ListCard';
 import { SectionHeader } from '../../../components/common/SectionHeader';
 import { GLUCOSE_UNITS } from '../../../shared/domain/diary/vitalReading';
@@ -17,11 +18,7 @@ export function SettingsSection(): ReactElement {
           name="language"
           icon="language-outline"
           label={t('more.settings.language')}
-          options={[
-            systemOption,
-            { value: 'de', label: 'Deutsch' },
-            { value: 'en', label: 'English' },
-          ]}
+          options={[systemOption, ...LANGUAGE_OPTIONS]}
         />
         <SettingRow
           name="theme"

@@ -16,6 +16,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useNow } from '../../../hooks/useNow';
 import { capitalize } from '../../../locales/formatter';
+import { joinDetails } from '../../../locales/joinDetails';
 import { countDaysBetween, getLocalDate } from '../../../shared/domain/calendarDate';
 import type { Appointment } from '../../../shared/domain/diary/appointment';
 import { getProfileName } from '../../../shared/domain/diary/profile';
@@ -35,11 +36,11 @@ export function NextAppointmentCard({ appointment }: { appointment: Appointment 
 
   const owner = profiles.find(profile => profile.id === appointment.profileId);
   const ownerName = owner && profiles.length > 1 ? getProfileName(owner, t) : '';
-  const caption = [t('providers.list.nextAppointment'), ownerName].filter(Boolean).join(' · ');
+  const caption = joinDetails(t('providers.list.nextAppointment'), ownerName);
   const date = getAppointmentDate(appointment);
   const today = getLocalDate(now);
   // The badge names no month, so it identifies only a day of the coming week.
-  const isBadgeEnough = !isNarrow && countDaysBetween(today, date) < DAYS_PER_WEEK;
+  const isDateInBadge = !isNarrow && countDaysBetween(today, date) < DAYS_PER_WEEK;
   const time = describeStartTime(appointment, formatter);
   const dateTime = `${formatter.formatRelativeDate(date, today)}, ${time}`;
 
@@ -56,7 +57,7 @@ export function NextAppointmentCard({ appointment }: { appointment: Appointment 
               {caption}
             </Text>
             <Text variant="cardTitle">
-              {`${isBadgeEnough ? time : capitalize(dateTime)} · ${appointment.title}`}
+              {`${isDateInBadge ? time : capitalize(dateTime)} · ${appointment.title}`}
             </Text>
             {providerName !== '' && (
               <Text variant="secondary" color="textMuted">

@@ -7,7 +7,7 @@ import type { OpenStatus } from '../../../shared/domain/practice/openStatus';
 import { createThemedStyles } from '../../../styles/ThemeContext';
 import { radius, spacing } from '../../../styles/tokens';
 import { CallableRow } from '../components/CallableRow';
-import { useOpenPractice } from '../hooks/useOpenPractice';
+import { usePracticeNavigation } from '../hooks/usePracticeNavigation';
 
 interface CoverBoxProps {
   cover: CoverPractice;
@@ -17,7 +17,7 @@ interface CoverBoxProps {
 export function CoverBox({ cover, status }: CoverBoxProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const openPractice = useOpenPractice();
+  const openPractice = usePracticeNavigation();
   return (
     <View style={styles.box}>
       <CallableRow

@@ -3,10 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { EmptyState } from '../../../components/common/EmptyState';
-import { ErrorState } from '../../../components/common/ErrorState';
 import { Illustration } from '../../../components/common/Illustration';
-import { Skeleton } from '../../../components/common/Skeleton';
-import { getErrorMessage } from '../../../services/api/getErrorMessage';
+import { LoadingPlaceholder } from '../../../components/Reception/LoadingPlaceholder';
 import type { ProviderDetail } from '../hooks/useProviderDetail';
 
 export function DetailPlaceholder({ detail }: { detail: ProviderDetail }): ReactElement {
@@ -27,9 +25,5 @@ export function DetailPlaceholder({ detail }: { detail: ProviderDetail }): React
       </EmptyState>
     );
   }
-  return detail.error ? (
-    <ErrorState message={getErrorMessage(detail.error)} onRetry={detail.refresh} />
-  ) : (
-    <Skeleton cardCount={4} />
-  );
+  return <LoadingPlaceholder error={detail.error} onRetry={detail.refresh} cardCount={4} />;
 }

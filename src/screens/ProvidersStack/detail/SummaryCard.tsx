@@ -10,7 +10,7 @@ import { StatusLine } from '../../../components/Providers/StatusLine';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { formatAddress, type Provider } from '../../../shared/domain/practice/provider';
 import { spacing } from '../../../styles/tokens';
-import { useOpenPractice } from '../hooks/useOpenPractice';
+import { usePracticeNavigation } from '../hooks/usePracticeNavigation';
 import { ActionBar } from './ActionBar';
 
 interface SummaryCardProps {
@@ -19,7 +19,7 @@ interface SummaryCardProps {
 }
 
 export function SummaryCard({ provider, isConnected }: SummaryCardProps): ReactElement {
-  const openPractice = useOpenPractice();
+  const openPractice = usePracticeNavigation();
   const isNarrow = useIsNarrow();
   const { details, status, absence } = provider;
   const cover = absence?.cover;

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Badge } from '../../../components/common/Badge';
 import { Button } from '../../../components/common/Button';
+import { ButtonRow } from '../../../components/common/ButtonRow';
 import { Card } from '../../../components/common/Card';
 import { Notice } from '../../../components/common/Notice';
-import { Row } from '../../../components/common/Row';
 import { useBookingCancellation } from '../../../hooks/useBookingCancellation';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { joinDetails } from '../../../locales/joinDetails';
 import type { BookingResponse } from '../../../services/api/generated/api.schemas';
 import { useDescribeSlot } from '../hooks/useDescribeSlot';
 import { DiaryButton } from './DiaryButton';
@@ -22,7 +22,11 @@ export function BookingCard({ booking }: { booking: BookingResponse }): ReactEle
   const { confirmCancellation, isCancelling } = useBookingCancellation();
   const { id, start, minutes, label, status, practiceId } = booking;
   const isBooked = status === 'booked';
-  const details = [booking.patientName, t('reception.booking.minutes', { minutes }), label];
+  const details = joinDetails(
+    booking.patientName,
+    t('reception.booking.minutes', { minutes }),
+    label,
+  );
 
   return (
     <Card>
@@ -36,7 +40,7 @@ export function BookingCard({ booking }: { booking: BookingResponse }): ReactEle
             label={t(`reception.bookings.${status}`)}
           />
         }
-        lines={[booking.practiceName, details.filter(Boolean).join(' · ')]}
+        lines={[booking.practiceName, details]}
       />
       {booking.cancelledBy === 'practice' && (
         <Notice
@@ -49,20 +53,17 @@ export function BookingCard({ booking }: { booking: BookingResponse }): ReactEle
         />
       )}
       {isBooked && (
-        <Row wrap>
-          <DiaryButton booking={booking} style={styles.action} />
+        <ButtonRow>
+          <DiaryButton booking={booking} />
           <Button
             label={t('reception.cancellation.confirm', { count: 1 })}
             variant="outline"
             disabled={!isOnline}
             isLoading={isCancelling}
             onPress={() => confirmCancellation(id)}
-            style={styles.action}
           />
-        </Row>
+        </ButtonRow>
       )}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ action: { flexGrow: 1 } });

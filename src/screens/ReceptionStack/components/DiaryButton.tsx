@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, type ButtonProps } from '../../../components/common/Button';
+import { Button } from '../../../components/common/Button';
 import { OptionSheet } from '../../../components/common/OptionSheet';
 import { showErrorToast, showToast } from '../../../components/common/toast';
 import type { BookingResponse } from '../../../services/api/generated/api.schemas';
@@ -14,12 +14,8 @@ import {
 import { selectProfiles } from '../../../shared/redux/diary/selectors';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 
-interface DiaryButtonProps extends Pick<ButtonProps, 'style'> {
-  booking: BookingResponse;
-}
-
 /** Opens the booking's appointment, or adds one for a booking that was made on another device. */
-export function DiaryButton({ booking, style }: DiaryButtonProps): ReactElement {
+export function DiaryButton({ booking }: { booking: BookingResponse }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -51,7 +47,6 @@ export function DiaryButton({ booking, style }: DiaryButtonProps): ReactElement 
         label={t(appointment ? 'reception.bookings.showInDiary' : 'reception.bookings.addToDiary')}
         variant={appointment ? 'tonal' : 'primary'}
         onPress={handlePress}
-        style={style}
       />
       {isSheetOpen && (
         <OptionSheet

@@ -36,10 +36,10 @@ export function FeedbackForm({
   const { control, handleSubmit, formState } = useZodForm(feedbackSchema, { stars: 0, text: '' });
   const stars = useController({ control, name: 'stars' });
   const leaveScreen = useDiscardGuard(formState.isDirty);
-  const { error, submit } = useSubmission({ hasHealthData: false });
+  const { error, runSubmission } = useSubmission({ hasHealthData: false });
 
   const sendFeedback = handleSubmit(input =>
-    submit(async () => {
+    runSubmission(async () => {
       await createFeedback({ ...input, practiceId: practice?.id });
       showToast(t('reception.feedback.sent'));
       if (navigation.isFocused()) {

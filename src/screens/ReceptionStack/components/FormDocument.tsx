@@ -1,20 +1,16 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button } from '../../../components/common/Button';
 import { ErrorState } from '../../../components/common/ErrorState';
+import { FileButtons } from '../../../components/common/FileButtons';
 import { Notice } from '../../../components/common/Notice';
-import { Row } from '../../../components/common/Row';
 import { Screen } from '../../../components/common/Screen';
 import { ScreenFrame } from '../../../components/common/ScreenFrame';
 import { Skeleton } from '../../../components/common/Skeleton';
-import { showErrorToast, showToast } from '../../../components/common/toast';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { getAuthorizationHeaders } from '../../../services/api/apiClient';
 import type { FormResponse } from '../../../services/api/generated/api.schemas';
 import { useDevice } from '../../../services/device/DeviceContext';
-import type { LocalFile } from '../../../services/device/Files';
 
 /** File systems allow 255 bytes, and a character takes up to four. */
 const MAX_FILE_NAME_LENGTH = 60;
@@ -25,7 +21,7 @@ function createFileName(title: string): string {
 
 export function FormDocument({ form }: { form: FormResponse }): ReactElement {
   const { t } = useTranslation();
-  const { buildSettings, files, network, sharing, PdfViewer } = useDevice();
+  const { buildSettings, files, network, PdfViewer } = useDevice();
   const isOnline = useIsOnline();
   const [isUnreadable, setIsUnreadable] = useState(false);
   const download = useQuery({
@@ -57,30 +53,7 @@ export function FormDocument({ form }: { form: FormResponse }): ReactElement {
     );
   }
 
-  const reportFailure = (): void => showErrorToast(t('errors.unexpected'));
-  async function saveFile(localFile: LocalFile): Promise<void> {
-    if ((await sharing.saveFile(localFile)) === 'completed') {
-      showToast(t('common.saved'));
-    }
-  }
-
-  const footer = (
-    <Row wrap>
-      <Button
-        label={t('common.save')}
-        icon="download-outline"
-        variant="outline"
-        onPress={() => saveFile(file).catch(reportFailure)}
-        style={styles.action}
-      />
-      <Button
-        label={t('common.share')}
-        icon="share-outline"
-        onPress={() => sharing.shareFile(file).catch(reportFailure)}
-        style={styles.action}
-      />
-    </Row>
-  );
+  const footer = <FileButtons getFile={() => file} />;
 
   return isUnreadable ? (
     <Screen title={form.title} footer={footer}>
@@ -92,5 +65,3 @@ export function FormDocument({ form }: { form: FormResponse }): ReactElement {
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({ action: { flexGrow: 1 } });

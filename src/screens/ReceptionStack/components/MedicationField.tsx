@@ -9,6 +9,7 @@ import { useNow } from '../../../hooks/useNow';
 import { getLocalDate } from '../../../shared/domain/calendarDate';
 import { getMedicationLabel } from '../../../shared/domain/diary/medication';
 import type { RequestInput } from '../../../shared/domain/reception/request';
+import { toggleItem } from '../../../shared/domain/toggleItem';
 import { selectProfileRecords } from '../../../shared/redux/diary/selectors';
 import { useAppSelector } from '../../../shared/redux/hooks';
 
@@ -31,10 +32,7 @@ export function MedicationField(): ReactElement {
   const label = t('reception.request.medication');
 
   function toggleMedication(name: string): void {
-    const isChecked = field.value.includes(name);
-    field.onChange(
-      isChecked ? field.value.filter(other => other !== name) : [...field.value, name],
-    );
+    field.onChange(toggleItem(field.value, name));
     clearErrors('typedMedication');
   }
 

@@ -35,7 +35,7 @@ export interface BookingResult {
   isInDiary: boolean;
 }
 
-export interface BookingForm {
+interface BookingForm {
   form: UseFormReturn<PatientInput, unknown, BookingInput>;
   /** Null until a slot is booked. */
   result: BookingResult | null;
@@ -55,7 +55,7 @@ export function useBookingForm(): BookingForm {
     createBookingSchema(now),
     createPatientInput(findInitialProfile(profiles)),
   );
-  const { error, clearError, submit } = useSubmission({ hasHealthData: true });
+  const { error, clearError, runSubmission } = useSubmission({ hasHealthData: true });
 
   // Every attempt uses the same id, so that a repeat after a timeout books no second slot.
   const [bookingId] = useState(() => createId());
@@ -99,7 +99,7 @@ export function useBookingForm(): BookingForm {
     submitBooking: (practice, slot) =>
       form.handleSubmit(async input => {
         if (await confirmOverlap(input.profileId, slot)) {
-          await submit(async () => {
+          await runSubmission(async () => {
             const body = { id: bookingId, ...getPatientDetails(input) };
             await store.dispatch(bookSlot({ practice, slot, profileId: input.profileId, body }));
             setBookedSlot(slot);

@@ -3,6 +3,7 @@ import { markGermanTime } from '../../../components/Providers/describeProvider';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useNow } from '../../../hooks/useNow';
 import { capitalize } from '../../../locales/formatter';
+import { joinDetails } from '../../../locales/joinDetails';
 
 interface DescribedSlot {
   start: string;
@@ -16,11 +17,9 @@ export function useDescribeSlot(): (slot: DescribedSlot) => string {
   const { formatDateTime } = useFormatter();
   const now = useNow();
   return ({ start, minutes, label }) =>
-    [
+    joinDetails(
       markGermanTime(capitalize(formatDateTime(start, now, 'berlin')), now),
-      minutes && t('reception.booking.minutes', { minutes }),
+      !!minutes && t('reception.booking.minutes', { minutes }),
       label,
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    );
 }

@@ -54,7 +54,7 @@ export function useRequestForm({ route, navigation }: ScreenProps<'NewRequest'>)
   const [initialInput] = useState(() => createInitialInput(store.getState(), route.params));
   const form = useZodForm(createRequestSchema(useNow()), initialInput);
   const leaveScreen = useDiscardGuard(form.formState.isDirty);
-  const { error, submit } = useSubmission({ hasHealthData: true });
+  const { error, runSubmission } = useSubmission({ hasHealthData: true });
   // Every attempt uses the same id, so that a repeat after a timeout creates no second request.
   const requestIdRef = useRef(createId());
 
@@ -82,5 +82,9 @@ export function useRequestForm({ route, navigation }: ScreenProps<'NewRequest'>)
     }
   }
 
-  return { form, error, sendRequest: form.handleSubmit(input => submit(() => postRequest(input))) };
+  return {
+    form,
+    error,
+    sendRequest: form.handleSubmit(input => runSubmission(() => postRequest(input))),
+  };
 }

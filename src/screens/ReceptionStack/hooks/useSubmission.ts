@@ -11,7 +11,7 @@ interface Submission {
   error: unknown;
   clearError(): void;
   /** Runs `send` after sign-in and, where needed, consent. Never rejects. */
-  submit(send: () => Promise<void>): Promise<void>;
+  runSubmission(send: () => Promise<void>): Promise<void>;
 }
 
 export function useSubmission({ hasHealthData }: { hasHealthData: boolean }): Submission {
@@ -39,7 +39,7 @@ export function useSubmission({ hasHealthData }: { hasHealthData: boolean }): Su
   return {
     error,
     clearError: () => setError(null),
-    submit: async send => {
+    runSubmission: async send => {
       Keyboard.dismiss();
       setError(null);
       await runSignedIn(async () => (await requireConsent()) && send()).catch(setError);

@@ -18,13 +18,16 @@ import {
   getOpenStatus,
 } from '../../../shared/domain/practice/openStatus';
 
-interface AbsenceCardProps {
+interface RequestAbsenceCardProps {
   practice: PracticeDetail;
   onRequestCover: (coverPracticeId: string) => void;
 }
 
 /** While the practice is absent: when it returns, and who can help until then. */
-export function AbsenceCard({ practice, onRequestCover }: AbsenceCardProps): ReactElement | null {
+export function RequestAbsenceCard({
+  practice,
+  onRequestCover,
+}: RequestAbsenceCardProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const now = useNow();

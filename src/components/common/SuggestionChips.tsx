@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Chip } from '../../../components/common/Chip';
-import type { Option } from '../../../components/common/option';
-import { Row } from '../../../components/common/Row';
+import { Chip } from './Chip';
+import type { Option } from './option';
+import { Row } from './Row';
 
 interface SuggestionChipsProps {
   options: Option<string>[];

@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/common/Button';
-import { ButtonRow } from '../../../components/common/ButtonRow';
-import { showErrorToast, showToast } from '../../../components/common/toast';
-import { useDevice } from '../../../services/device/DeviceContext';
-import type { LocalFile } from '../../../services/device/Files';
+import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
+import { showErrorToast, showToast } from './toast';
+import { useDevice } from '../../services/device/DeviceContext';
+import type { LocalFile } from '../../services/device/Files';
 
 interface FileButtonsProps {
   getFile: () => LocalFile | Promise<LocalFile>;

@@ -8,7 +8,7 @@ import { Text } from '../../../components/common/Text';
 import { Touchable } from '../../../components/common/Touchable';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
 
-interface OptionalSectionProps {
+interface ExpandableSectionProps {
   icon: IconName;
   title: string;
   summary: string;
@@ -18,14 +18,14 @@ interface OptionalSectionProps {
 }
 
 /** A part of a form that opens on demand. It never closes, so it cannot hide a field's error. */
-export function OptionalSection({
+export function ExpandableSection({
   icon,
   title,
   summary,
   isInitiallyOpen,
   onOpen,
   children,
-}: OptionalSectionProps): ReactElement {
+}: ExpandableSectionProps): ReactElement {
   const [isOpen, setIsOpen] = useState(isInitiallyOpen);
 
   function openSection(): void {

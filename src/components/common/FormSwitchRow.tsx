@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import type { ControlledFieldProps } from '../../../components/common/FormTextField';
-import { SwitchRow } from '../../../components/common/SwitchRow';
+import type { ControlledFieldProps } from './FormTextField';
+import { SwitchRow } from './SwitchRow';
 
 interface FormSwitchRowProps {
   label: string;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { DateTimeField } from '../../../components/common/DateTimeField';
-import type { FieldProps } from '../../../components/common/Field';
-import type { ControlledFieldProps } from '../../../components/common/FormTextField';
+import { DateTimeField } from './DateTimeField';
+import type { FieldProps } from './Field';
+import type { ControlledFieldProps } from './FormTextField';
 
 export function FormDateTimeField<Values extends FieldValues, Output>({
   control,
