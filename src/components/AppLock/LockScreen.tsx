@@ -15,7 +15,7 @@ export function LockScreen(): ReactElement {
   const navigation = useNavigation();
 
   return (
-    <Screen title={t('lock.appName')} hasBand>
+    <Screen title={t('more.appName')} hasBand>
       <EmptyState
         illustration={<Illustration icon="lock-closed" />}
         title={t('lock.locked.title')}
