@@ -3,6 +3,7 @@ import type { DeviceServices } from '../../src/services/device/DeviceServices';
 import type { Location } from '../../src/services/device/Location';
 import type { Notifications } from '../../src/services/device/Notifications';
 import type { ShareResult } from '../../src/services/device/Sharing';
+import { MINUTE_MS } from '../../src/shared/domain/durations';
 import { createFakePushGateway } from './createFakePushGateway';
 import type { DeviceEvent, SimulatedDevice } from './SimulatedDevice';
 
@@ -19,7 +20,6 @@ type SimulatedServices = Pick<
   | 'hideSplashScreen'
 >;
 
-const MINUTE_MS = 60_000;
 const CLOCK_POLL_INTERVAL_MS = 1000;
 
 function createClock(device: SimulatedDevice): Clock {

@@ -2,8 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { BottomSheet } from '../../src/components/common/BottomSheet';
 import { Button } from '../../src/components/common/Button';
 import type { DatePickerProps } from '../../src/services/device/views';
-
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from '../../src/shared/domain/durations';
 
 /** The input type of each mode, and the part of `YYYY-MM-DDTHH:mm` that it edits. */
 const INPUTS = {

@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import type { DeviceEvent, DeviceSettings } from '../../dev/device/SimulatedDevice';
 import { DEVICE_SETTINGS_KEY } from '../../dev/preview/previewControls';
 import type { DiaryChange } from '../../src/shared/domain/diary/diaryChange';
-import type { Settings } from '../../src/shared/redux/settingsSlice';
+import type { Settings } from '../../src/shared/domain/settings';
 import { START_TIME } from './environment';
 
 export interface LaunchOptions extends Partial<DeviceSettings> {

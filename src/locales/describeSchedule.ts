@@ -1,5 +1,7 @@
 import type { TFunction } from 'i18next';
-import { ALL_WEEKDAYS, type Medication } from '../shared/domain/diary/medication';
+import { WEEKDAYS } from '../shared/domain/calendarDate';
+import type { Medication } from '../shared/domain/diary/medication';
+import { joinParts } from '../shared/domain/joinParts';
 import type { Formatter } from './formatter';
 
 /** "Daily 08:00, 19:00 · After breakfast" or "Mon, Thu 08:00 · 0.5 per dose" */
@@ -12,10 +14,10 @@ export function describeSchedule(
     return schedule || t('diary.medications.noFixedTimes');
   }
   const days =
-    weekdays.length === ALL_WEEKDAYS.length
+    weekdays.length === WEEKDAYS.length
       ? t('diary.medications.daily')
       : weekdays.map(weekday => formatter.formatWeekday(weekday, 'short')).join(', ');
   const amount =
     unitsPerDose !== 1 && t('daily.doses.amount', { amount: formatter.formatNumber(unitsPerDose) });
-  return [`${days} ${doseTimes.join(', ')}`, amount, schedule].filter(Boolean).join(' · ');
+  return joinParts([`${days} ${doseTimes.join(', ')}`, amount, schedule]);
 }

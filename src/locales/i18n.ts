@@ -22,6 +22,10 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
+export function getLanguage(): Language {
+  return i18n.language === 'de' ? 'de' : 'en';
+}
+
 export function applyLanguage(setting: Language | 'system', preferredLanguages: string[]): void {
   const systemLanguage = preferredLanguages.find(code => code === 'de' || code === 'en') ?? 'en';
   const language = setting === 'system' ? systemLanguage : setting;

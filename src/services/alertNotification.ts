@@ -1,12 +1,12 @@
 import { createFormatter } from '../locales/formatter';
-import { i18n } from '../locales/i18n';
+import { getLanguage, i18n } from '../locales/i18n';
 import { getBerlinDate, isDeviceOnBerlinTime } from '../shared/domain/berlinTime';
 import type { AlertResponse } from './api/generated/api.schemas';
 import type { LocalNotification } from './device/Notifications';
 
 // The date is absolute, because a notification can stay on the screen for days.
 function formatStart(start: string): string {
-  const { formatDate, formatTime } = createFormatter(i18n.language === 'de' ? 'de' : 'en');
+  const { formatDate, formatTime } = createFormatter(getLanguage());
   const text = `${formatDate(getBerlinDate(start), 'weekdayDayMonth')}, ${formatTime(start, 'berlin')}`;
   return isDeviceOnBerlinTime(new Date(start))
     ? text

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
-import type { Settings } from '../../shared/redux/settingsSlice';
+import type { Settings } from '../../shared/domain/settings';
 import { ThemeContext } from '../../styles/ThemeContext';
 import { darkTheme, lightTheme } from '../../styles/themes';
 

@@ -1,7 +1,6 @@
 import { AppState } from 'react-native';
+import { MINUTE_MS } from '../../shared/domain/durations';
 import type { Clock } from '../device/Clock';
-
-const MINUTE_MS = 60_000;
 
 export const clock: Clock = {
   getNow: () => new Date(),

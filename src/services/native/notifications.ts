@@ -8,7 +8,8 @@ import notifee, {
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { checkNotifications, requestNotifications } from 'react-native-permissions';
-import { createTaskQueue } from '../../shared/redux/createTaskQueue';
+import { HOUR_MS } from '../../shared/domain/durations';
+import { createTaskQueue } from '../../shared/domain/createTaskQueue';
 import type {
   LocalNotification,
   Notifications,
@@ -18,7 +19,7 @@ import type { NotificationEvents } from './notificationEvents';
 import { convertCheckResult, convertRequestResult } from './permissionStatus';
 
 /** Android delivers an inexact alarm up to an hour late. */
-const MAX_ALARM_DELAY_MS = 60 * 60 * 1000;
+const MAX_ALARM_DELAY_MS = HOUR_MS;
 /** notifee rejects a trigger time that has passed by the time it validates it. */
 const MIN_TRIGGER_DELAY_MS = 1000;
 

@@ -1,7 +1,6 @@
 import { generateIcsCalendar } from 'ts-ics';
 import type { Appointment } from './diary/appointment';
-
-const DEFAULT_MINUTES = 30;
+import { getAppointmentEnd } from './diary/appointmentStatus';
 
 export interface AppointmentVenue {
   name: string;
@@ -19,8 +18,6 @@ export function createAppointmentCalendar(
   venue: AppointmentVenue,
   now: Date,
 ): string {
-  const start = new Date(appointment.start);
-  const end = new Date(start.getTime() + (appointment.minutes ?? DEFAULT_MINUTES) * 60_000);
   const location = [venue.name, venue.address].filter(Boolean).join(', ');
   return generateIcsCalendar({
     version: '2.0',
@@ -29,8 +26,8 @@ export function createAppointmentCalendar(
       {
         uid: `${encodeURIComponent(appointment.id)}@sprechzeit`,
         stamp: { date: now },
-        start: { date: start },
-        end: { date: end },
+        start: { date: new Date(appointment.start) },
+        end: { date: getAppointmentEnd(appointment) },
         summary: removeControlCodes(appointment.title),
         location: removeControlCodes(location) || undefined,
         description: removeControlCodes(appointment.notes) || undefined,

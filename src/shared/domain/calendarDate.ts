@@ -1,4 +1,5 @@
 import moment from 'moment';
+import { DAY_MS } from './durations';
 
 /** A `YYYY-MM-DD` date. It belongs to no time zone, and string order is date order. */
 export type CalendarDate = string;
@@ -6,8 +7,14 @@ export type CalendarDate = string;
 /** An `HH:mm` wall-clock time. */
 export type TimeOfDay = string;
 
+/** Both dates are included. */
+export interface DateRange {
+  from: CalendarDate;
+  to: CalendarDate;
+}
+
 export const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
-const DAY_MS = 24 * 60 * 60 * 1000;
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 /** Returns the date of `instant` in the device's time zone. */
 export function getLocalDate(instant: Date | string): CalendarDate {

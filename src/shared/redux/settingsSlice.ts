@@ -1,8 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { settingsSchema, type Settings } from '../domain/settings';
 
-export type { Settings };
-
 export const settingsSlice = createSlice({
   name: 'settings',
   initialState: settingsSchema.parse({}),

@@ -2,7 +2,7 @@ import type { Store } from '@reduxjs/toolkit';
 import { createPersistoid, getStoredState } from 'redux-persist';
 import type { z } from 'zod';
 import type { KeyValueStorage } from '../../services/device/KeyValueStorage';
-import { createTaskQueue } from './createTaskQueue';
+import { createTaskQueue } from '../domain/createTaskQueue';
 import type { RootState } from './rootReducer';
 
 // This module uses redux-persist's reader and writer without `persistReducer`, which overwrites

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { WEEKDAYS } from '../../../shared/domain/practice/weeklyHours';
+import { WEEKDAYS } from '../../../shared/domain/calendarDate';
 import { toggleItem } from '../../../shared/domain/toggleItem';
 import { BottomSheet } from '../../common/BottomSheet';
 import { Button } from '../../common/Button';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { WEEKDAYS, type HourRange } from '../../../shared/domain/practice/weeklyHours';
+import { WEEKDAYS } from '../../../shared/domain/calendarDate';
+import type { HourRange } from '../../../shared/domain/practice/weeklyHours';
 import { ListCard } from '../../common/ListCard';
 import { DayEditor } from './DayEditor';
 

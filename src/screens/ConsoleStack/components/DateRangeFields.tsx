@@ -4,8 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { FormDateField } from '../../../components/common/FormDateField';
 import { Grid } from '../../../components/common/Grid';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { parseTypedDate, type CalendarDate } from '../../../shared/domain/calendarDate';
-import type { DateRange } from '../../../shared/domain/console/dateRange';
+import {
+  parseTypedDate,
+  type CalendarDate,
+  type DateRange,
+} from '../../../shared/domain/calendarDate';
 
 interface DateRangeFieldsProps<Values extends DateRange, Output> {
   form: UseFormReturn<Values, unknown, Output>;

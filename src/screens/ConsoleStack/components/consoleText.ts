@@ -1,6 +1,5 @@
 import { capitalize, type Formatter } from '../../../locales/formatter';
-import type { CalendarDate } from '../../../shared/domain/calendarDate';
-import type { DateRange } from '../../../shared/domain/console/dateRange';
+import type { CalendarDate, DateRange } from '../../../shared/domain/calendarDate';
 
 export function joinDetails(...details: (string | null | false | undefined)[]): string {
   return details.filter(Boolean).join(' · ');

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../../components/common/ConfirmProvider';
 import { cancelPracticeBookings, listPracticeBookings } from '../../../services/api/generated/api';
-import type { DateRange } from '../../../shared/domain/console/dateRange';
+import type { DateRange } from '../../../shared/domain/calendarDate';
 import { usePracticeId } from './usePracticeId';
 
 /**

@@ -5,7 +5,7 @@ import {
 } from '../../../services/api/generated/api';
 import type { BookingResponse } from '../../../services/api/generated/api.schemas';
 import { fetchAllPages } from '../../../services/api/pagination';
-import type { DateRange } from '../../../shared/domain/console/dateRange';
+import type { DateRange } from '../../../shared/domain/calendarDate';
 import { usePracticeId } from './usePracticeId';
 
 /** Returns the bookings of `range` that have not started. A null range loads nothing. */

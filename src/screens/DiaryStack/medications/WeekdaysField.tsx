@@ -8,7 +8,7 @@ import { Row } from '../../../components/common/Row';
 import { SegmentedControl } from '../../../components/common/SegmentedControl';
 import { showErrorToast } from '../../../components/common/toast';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { ALL_WEEKDAYS } from '../../../shared/domain/diary/medication';
+import { WEEKDAYS } from '../../../shared/domain/calendarDate';
 import { toggleItem } from '../../../shared/domain/toggleItem';
 import type { MedicationFormValues } from './medicationForm';
 
@@ -19,7 +19,7 @@ export function WeekdaysField(): ReactElement {
     name: 'weekdays',
   });
   const weekdays = field.value;
-  const [isDaily, setIsDaily] = useState(weekdays.length === ALL_WEEKDAYS.length);
+  const [isDaily, setIsDaily] = useState(weekdays.length === WEEKDAYS.length);
   const error = fieldState.error?.message;
 
   // Unlike an input, the chips cannot take the focus, so the form does not scroll to their error.
@@ -42,13 +42,13 @@ export function WeekdaysField(): ReactElement {
           onChange={value => {
             if (value !== isDaily) {
               setIsDaily(value);
-              field.onChange(value ? ALL_WEEKDAYS : []);
+              field.onChange(value ? WEEKDAYS : []);
             }
           }}
         />
         {!isDaily && (
           <Row wrap>
-            {ALL_WEEKDAYS.map(weekday => (
+            {WEEKDAYS.map(weekday => (
               <Chip
                 key={weekday}
                 role="checkbox"

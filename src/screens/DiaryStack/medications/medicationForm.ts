@@ -1,11 +1,7 @@
 import { z } from 'zod';
 import type { Formatter } from '../../../locales/formatter';
-import { getLocalDate, type TimeOfDay } from '../../../shared/domain/calendarDate';
-import {
-  ALL_WEEKDAYS,
-  medicationInputSchema,
-  type Medication,
-} from '../../../shared/domain/diary/medication';
+import { getLocalDate, WEEKDAYS, type TimeOfDay } from '../../../shared/domain/calendarDate';
+import { medicationInputSchema, type Medication } from '../../../shared/domain/diary/medication';
 import { getRemainingUnits } from '../../../shared/domain/doses/stock';
 import { countTextSchema } from '../../../shared/domain/numberInput';
 
@@ -49,7 +45,7 @@ export function createMedicationFormValues(
     schedule: '',
     rxcui: '',
     doseTimes: [],
-    weekdays: ALL_WEEKDAYS,
+    weekdays: WEEKDAYS,
     startDate: getLocalDate(now),
     endDate: null,
     active: true,

@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/common/Notice';
 import { useFormatter } from '../../../hooks/useFormatter';
-import type { CalendarDate } from '../../../shared/domain/calendarDate';
+import type { CalendarDate, DateRange } from '../../../shared/domain/calendarDate';
 import type { Medication } from '../../../shared/domain/diary/medication';
-import type { DateRange } from '../../../shared/domain/doses/refill';
 import { selectProviderName } from '../../../shared/redux/diary/selectors';
 import { useAppSelector } from '../../../shared/redux/hooks';
 

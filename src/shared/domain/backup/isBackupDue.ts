@@ -1,5 +1,7 @@
+import { DAY_MS } from '../durations';
+
 const FIRST_BACKUP_RECORD_COUNT = 10;
-const MAX_CHANGE_AGE_MS = 30 * 24 * 60 * 60 * 1000;
+const MAX_CHANGE_AGE_MS = 30 * DAY_MS;
 
 export interface BackupStatus {
   recordCount: number;

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import type { AbsenceInput, AbsenceReason } from '../../../services/api/generated/api.schemas';
-import type { CalendarDate } from '../calendarDate';
+import type { CalendarDate, DateRange } from '../calendarDate';
 import { createIssueParams } from '../validationMessage';
-import { createDateRangeSchema, type DateRange } from './dateRange';
+import { createDateRangeSchema } from './dateRange';
 
 export const ABSENCE_REASONS = ['holiday', 'illness', 'other'] as const;
 const MAX_COVER_TEXT_LENGTH = 200;

@@ -1,13 +1,7 @@
 import { z } from 'zod';
-import { countDaysBetween, type CalendarDate } from '../calendarDate';
+import { countDaysBetween, type CalendarDate, type DateRange } from '../calendarDate';
 import { calendarDateSchema } from '../diary/fields';
 import { createIssueParams } from '../validationMessage';
-
-/** Both dates are included. */
-export interface DateRange {
-  from: CalendarDate;
-  to: CalendarDate;
-}
 
 // A date further from today than this is a mistyped year.
 const MAX_DISTANCE_DAYS = 5 * 366;

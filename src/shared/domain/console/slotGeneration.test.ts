@@ -1,5 +1,5 @@
 import { toBerlinTime } from '../berlinTime';
-import { WEEKDAYS } from '../practice/weeklyHours';
+import { WEEKDAYS } from '../calendarDate';
 import { generateSlots, MAX_SLOT_COUNT } from './slotGeneration';
 
 const NOW = new Date('2027-01-11T10:24:00+01:00');

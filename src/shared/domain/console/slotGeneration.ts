@@ -1,11 +1,16 @@
 import type { SlotCreate } from '../../../services/api/generated/api.schemas';
 import { getBerlinInstant } from '../berlinTime';
-import { addDays, getWeekday, type CalendarDate, type TimeOfDay } from '../calendarDate';
+import {
+  addDays,
+  getWeekday,
+  type CalendarDate,
+  type DateRange,
+  type TimeOfDay,
+} from '../calendarDate';
+import { MINUTE_MS } from '../durations';
 import { listOpeningRows, type Schedule } from '../practice/openStatus';
-import type { DateRange } from './dateRange';
 
 export const MAX_SLOT_COUNT = 5000;
-const MINUTE_MS = 60_000;
 
 export interface SlotSeries extends DateRange {
   weekdays: number[];

@@ -5,10 +5,10 @@ import type {
   SlotRange,
 } from '../../../services/api/generated/api.schemas';
 import { getBerlinInstant } from '../berlinTime';
-import type { CalendarDate, TimeOfDay } from '../calendarDate';
+import type { CalendarDate, DateRange, TimeOfDay } from '../calendarDate';
 import { END_OF_DAY, normalizeClosingTime, START_OF_DAY } from '../practice/weeklyHours';
 import { createIssueParams } from '../validationMessage';
-import { createDateRangeSchema, createPlanningDateSchema, type DateRange } from './dateRange';
+import { createDateRangeSchema, createPlanningDateSchema } from './dateRange';
 import type { SlotSeries } from './slotGeneration';
 
 export const SLOT_LENGTHS_MINUTES = [5, 10, 15, 20, 25, 30, 40, 45, 50, 60, 90, 120];

@@ -47,4 +47,3 @@ export const pendingBookingSchema = z.object({
   minutes: durationMinutesSchema,
   createdAt: instantSchema,
 });
-export type PendingBooking = z.output<typeof pendingBookingSchema>;

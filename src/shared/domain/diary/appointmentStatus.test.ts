@@ -11,6 +11,12 @@ test('an appointment in progress is upcoming', () => {
   expect(isUpcoming(buildOnDay('11', { minutes: 90 }), now)).toBe(true);
 });
 
+test('an appointment without a length stays upcoming after its start', () => {
+  const appointment = buildAppointment({ start: '2027-01-11T09:00:00Z', minutes: null });
+
+  expect(isUpcoming(appointment, new Date('2027-01-11T09:05:00Z'))).toBe(true);
+});
+
 test('an appointment that has ended is past', () => {
   expect(isUpcoming(buildOnDay('11', { minutes: 30 }), now)).toBe(false);
 });

@@ -1,10 +1,19 @@
+import { MINUTE_MS } from '../durations';
 import type { Appointment } from './appointment';
 
-const MINUTE_MS = 60_000;
+/** Assumed for an appointment that has no length. */
+const DEFAULT_APPOINTMENT_MINUTES = 30;
+
+export function getAppointmentEnd({
+  start,
+  minutes,
+}: Pick<Appointment, 'start' | 'minutes'>): Date {
+  return new Date(Date.parse(start) + (minutes ?? DEFAULT_APPOINTMENT_MINUTES) * MINUTE_MS);
+}
 
 /** An appointment stays upcoming until it has ended. */
-export function isUpcoming({ start, minutes }: Appointment, now: Date): boolean {
-  return Date.parse(start) + (minutes ?? 0) * MINUTE_MS >= now.getTime();
+export function isUpcoming(appointment: Appointment, now: Date): boolean {
+  return getAppointmentEnd(appointment) >= now;
 }
 
 /** Upcoming appointments come first, soonest first, and then past ones, latest first. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { CalendarDate, TimeOfDay } from '../calendarDate';
+import { WEEKDAYS, type CalendarDate, type TimeOfDay } from '../calendarDate';
 import { createIssueParams } from '../validationMessage';
 import {
   calendarDateSchema,
@@ -15,7 +15,6 @@ import {
 } from './fields';
 
 export const MAX_DOSE_TIME_COUNT = 12;
-export const ALL_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 export const stockUnitsSchema = z.number().min(0).max(100_000);
 
@@ -42,7 +41,7 @@ export const medicationInputSchema = z
       .refine(weekdays => weekdays.length > 0, {
         params: createIssueParams('records.validation.weekdayRequired'),
       })
-      .default(ALL_WEEKDAYS),
+      .default(WEEKDAYS),
     startDate: calendarDateSchema,
     endDate: calendarDateSchema.nullable().default(null),
     active: z.boolean().default(true),

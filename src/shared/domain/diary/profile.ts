@@ -12,9 +12,8 @@ import {
 } from './fields';
 
 export const BLOOD_TYPES = ['A+', 'A-', 'B+', 'B-', 'AB+', 'AB-', 'O+', 'O-'] as const;
-export type BloodType = (typeof BLOOD_TYPES)[number];
 
-export const profileInputSchema = z.object({
+const profileInputSchema = z.object({
   name: createRequiredTextSchema(TEXT_LIMITS.line),
   birthDate: calendarDateSchema.nullable().default(null),
   bloodType: z.enum(BLOOD_TYPES).nullable().default(null),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { END_OF_DAY } from '../practice/weeklyHours';
 import { createIssueParams } from '../validationMessage';
 import {
   createOptionalTextSchema,
@@ -21,11 +22,11 @@ export const FEDERAL_STATES = [
 const MAX_EMAIL_LENGTH = 320;
 const MAX_OPENING_HOUR_COUNT = 70;
 
-export const openingHourSchema = z
+const openingHourSchema = z
   .object({
     weekday: weekdaySchema,
     opens: timeOfDaySchema,
-    closes: timeOfDaySchema.or(z.literal('24:00')),
+    closes: timeOfDaySchema.or(z.literal(END_OF_DAY)),
   })
   .refine(row => row.opens < row.closes, {
     path: ['closes'],

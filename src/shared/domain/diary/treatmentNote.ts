@@ -8,7 +8,7 @@ import {
   TEXT_LIMITS,
 } from './fields';
 
-export const noteInputSchema = z.object({
+const noteInputSchema = z.object({
   date: calendarDateSchema,
   text: createRequiredTextSchema(TEXT_LIMITS.note),
   ...providerReferenceFields,

@@ -1,4 +1,5 @@
 import { countDaysBetween, type CalendarDate } from '../calendarDate';
+import { compareText } from '../compareText';
 import type { Vaccination } from './vaccination';
 
 const DUE_SOON_DAY_COUNT = 90;
@@ -15,13 +16,13 @@ export function listPendingVaccinations(
   vaccinations: readonly Vaccination[],
 ): PendingVaccination[] {
   const oldestFirst = [...vaccinations].sort((first, second) =>
-    first.date.localeCompare(second.date),
+    compareText(first.date, second.date),
   );
   const latestDates = new Map(oldestFirst.map(dose => [getSeriesKey(dose), dose.date]));
   return vaccinations
     .filter((vaccination): vaccination is PendingVaccination => vaccination.nextDue !== null)
     .filter(vaccination => vaccination.date === latestDates.get(getSeriesKey(vaccination)))
-    .sort((first, second) => first.nextDue.localeCompare(second.nextDue));
+    .sort((first, second) => compareText(first.nextDue, second.nextDue));
 }
 
 export function getDueStatus(nextDue: CalendarDate, today: CalendarDate): DueStatus {

@@ -28,7 +28,7 @@ export const VITAL_RANGES: Record<VitalUnit, ValueRange> = {
   'mmol/L': { min: 1.1, max: 33.3 },
   '°C': { min: 30, max: 45 },
 };
-export const DIASTOLIC_RANGE: ValueRange = { min: 30, max: 160 };
+const DIASTOLIC_RANGE: ValueRange = { min: 30, max: 160 };
 
 export function getVitalUnit(type: VitalType, glucoseUnit: GlucoseUnit): VitalUnit {
   return type === 'glucose' ? glucoseUnit : FIXED_UNITS[type];

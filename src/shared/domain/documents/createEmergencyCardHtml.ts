@@ -2,9 +2,9 @@ import { describeSchedule } from '../../../locales/describeSchedule';
 import { lightTheme } from '../../../styles/themes';
 import { getMedicationLabel, isMedicationCurrent, type Medication } from '../diary/medication';
 import type { EmergencyContact, Profile } from '../diary/profile';
+import { joinParts } from '../joinParts';
 import {
   describeBirthDate,
-  joinParts,
   renderPage,
   renderRecordedText,
   type DocumentContext,

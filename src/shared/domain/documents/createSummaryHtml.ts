@@ -1,15 +1,16 @@
 import { describeSchedule } from '../../../locales/describeSchedule';
 import { lightTheme } from '../../../styles/themes';
+import { compareText } from '../compareText';
 import { isMedicationCurrent, type Medication } from '../diary/medication';
 import type { EmergencyContact, Profile } from '../diary/profile';
 import type { TreatmentNote } from '../diary/treatmentNote';
 import type { Vaccination } from '../diary/vaccination';
 import { listPendingVaccinations } from '../diary/vaccinationStatus';
+import { joinParts } from '../joinParts';
 import type { Period } from '../vitalChart/samples';
 import {
   createPageFooterStyles,
   describeBirthDate,
-  joinParts,
   renderPage,
   renderRecordedText,
   type DocumentContext,
@@ -210,7 +211,7 @@ function renderNotes({ notes }: SummaryData, { t, formatter }: DocumentContext):
 }
 
 function sortNewestFirst<Item extends { date: string }>(records: readonly Item[]): Item[] {
-  return [...records].sort((first, second) => second.date.localeCompare(first.date));
+  return [...records].sort((first, second) => compareText(second.date, first.date));
 }
 
 export function createSummaryHtml(data: SummaryData, context: DocumentContext): string {

@@ -3,6 +3,7 @@ import type { Formatter } from '../../../locales/formatter';
 import { lightTheme } from '../../../styles/themes';
 import { getAgeInYears, type CalendarDate } from '../calendarDate';
 import type { Profile } from '../diary/profile';
+import { joinParts } from '../joinParts';
 import { html, type Content, type Markup } from './html';
 
 /** `t` and `formatter` are fixed to the document's language. */
@@ -42,10 +43,6 @@ export function createPageFooterStyles(name: string): string {
     @bottom-left { content: "${escapedName.join('')}"; ${font} }
     @bottom-right { content: counter(page) " / " counter(pages); ${font} }
   }`;
-}
-
-export function joinParts(parts: (string | false | null)[]): string {
-  return parts.filter(Boolean).join(' · ');
 }
 
 export function describeBirthDate({ birthDate }: Profile, context: DocumentContext): string {

@@ -1,4 +1,5 @@
 import { addDays, getLocalDate, type CalendarDate } from '../calendarDate';
+import { compareText } from '../compareText';
 import type { Dose, Medication } from '../diary/medication';
 import { listDosesOnDate, type ScheduledDose } from './doseSchedule';
 
@@ -41,7 +42,7 @@ export function listDoseDays(
         status,
       })),
       ...unmarkedDoses.map((dose): DoseEntry => ({ ...dose, status: 'unmarked' })),
-    ].sort((first, second) => first.time.localeCompare(second.time));
+    ].sort((first, second) => compareText(first.time, second.time));
     if (entries.length > 0) {
       days.push({ date, entries });
     }

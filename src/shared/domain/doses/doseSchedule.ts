@@ -1,4 +1,5 @@
 import { getLocalInstant, getWeekday, type CalendarDate, type TimeOfDay } from '../calendarDate';
+import { compareText } from '../compareText';
 import { getDoseId, isMedicationCurrent, type Medication } from '../diary/medication';
 
 export interface ScheduledDose {
@@ -36,7 +37,7 @@ export function listDayPlan(
     .flatMap(medication => listDosesOnDate(medication, date))
     .sort(
       (first, second) =>
-        first.time.localeCompare(second.time) ||
+        compareText(first.time, second.time) ||
         first.medication.name.localeCompare(second.medication.name),
     );
 }

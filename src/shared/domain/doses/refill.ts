@@ -1,14 +1,10 @@
-import { addDays, getLocalDate, type CalendarDate } from '../calendarDate';
+import { addDays, getLocalDate, type CalendarDate, type DateRange } from '../calendarDate';
+import { compareText } from '../compareText';
 import type { Medication } from '../diary/medication';
 import { getRunOutDate } from './stock';
 
 const REFILL_NOTICE_DAYS = 7;
 const REQUEST_NOTICE_DAYS = 14;
-
-export interface DateRange {
-  from: CalendarDate;
-  to: CalendarDate;
-}
 
 export interface Refill {
   medication: Medication;
@@ -23,7 +19,9 @@ export interface Refill {
 
 function mergeAdjacentRanges(ranges: readonly DateRange[]): DateRange[] {
   const merged: DateRange[] = [];
-  for (const { from, to } of [...ranges].sort((a, b) => a.from.localeCompare(b.from))) {
+  for (const { from, to } of [...ranges].sort((first, second) =>
+    compareText(first.from, second.from),
+  )) {
     const previous = merged.at(-1);
     if (previous && from <= addDays(previous.to, 1)) {
       previous.to = to;

@@ -1,6 +1,7 @@
 import type { NewsItemResponse } from '../../../services/api/generated/api.schemas';
+import { DAY_MS } from '../durations';
 
-const UNREAD_NEWS_MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
+const UNREAD_NEWS_MAX_AGE_MS = 30 * DAY_MS;
 
 /** Old items never count, so that a newly saved practice does not report its whole archive. */
 export function isNewsUnread(item: NewsItemResponse, readUntil: string | null, now: Date): boolean {

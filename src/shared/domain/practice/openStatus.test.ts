@@ -7,6 +7,7 @@ import {
 import sharedCases from '../../../../test-data/open-status-cases.json';
 import { getBerlinDate } from '../berlinTime';
 import { addDays } from '../calendarDate';
+import { MINUTE_MS } from '../durations';
 import {
   getOpenStatus,
   listAnnouncedAbsences,
@@ -15,7 +16,6 @@ import {
 } from './openStatus';
 
 const MONDAY = new Date('2027-01-11T10:00:00+01:00');
-const MINUTE_MS = 60_000;
 
 const normalizeInstant = (instant: string | null) => instant && new Date(instant).toISOString();
 

@@ -4,7 +4,13 @@ import type {
   OpenStatusResponse,
 } from '../../../services/api/generated/api.schemas';
 import { getBerlinDate, getBerlinInstant, toBerlinTime } from '../berlinTime';
-import { addDays, getWeekday, type CalendarDate, type TimeOfDay } from '../calendarDate';
+import {
+  addDays,
+  getWeekday,
+  type CalendarDate,
+  type DateRange,
+  type TimeOfDay,
+} from '../calendarDate';
 import { findPublicHoliday, type PublicHoliday } from './publicHolidays';
 import { END_OF_DAY, listDayRanges, START_OF_DAY } from './weeklyHours';
 
@@ -14,9 +20,7 @@ const CLOSING_LOOKAHEAD_DAYS = 7;
 const OPENING_LOOKAHEAD_DAYS = 366;
 const ABSENCE_NOTICE_DAYS = 30;
 
-export interface AbsencePeriod {
-  from: CalendarDate;
-  to: CalendarDate;
+export interface AbsencePeriod extends DateRange {
   cover?: { name: string } | null;
   coverText?: string | null;
 }

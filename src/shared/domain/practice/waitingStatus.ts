@@ -2,8 +2,9 @@ import type {
   WaitingLevel,
   WaitingStatusResponse,
 } from '../../../services/api/generated/api.schemas';
+import { HOUR_MS } from '../durations';
 
-const WAITING_STATUS_MAX_AGE_MS = 2 * 60 * 60 * 1000;
+const WAITING_STATUS_MAX_AGE_MS = 2 * HOUR_MS;
 
 export function getWaitingLevel(
   status: WaitingStatusResponse | null,

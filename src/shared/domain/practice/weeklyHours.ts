@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import type { OpeningHour } from '../../../services/api/generated/api.schemas';
-import type { TimeOfDay } from '../calendarDate';
+import { WEEKDAYS, type TimeOfDay } from '../calendarDate';
+import { compareText } from '../compareText';
 import { createIssueParams } from '../validationMessage';
 
 // A row never crosses midnight; it is what the server and the diary store.
 // A range is what people read and edit: it crosses midnight if `closes` is before `opens`.
 export type HourRange = OpeningHour;
 
-export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 export const START_OF_DAY = '00:00';
 export const END_OF_DAY = '24:00';
 export const MAX_RANGES_PER_DAY = 6;
@@ -19,7 +19,7 @@ function getNextWeekday(weekday: number): number {
 }
 
 function compareRanges(first: HourRange, second: HourRange): number {
-  return first.weekday - second.weekday || first.opens.localeCompare(second.opens);
+  return first.weekday - second.weekday || compareText(first.opens, second.opens);
 }
 
 /** In time order. */

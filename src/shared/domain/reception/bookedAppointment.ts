@@ -1,10 +1,7 @@
 import type { Appointment } from '../diary/appointment';
+import { getAppointmentEnd } from '../diary/appointmentStatus';
 
 export type BookedAppointment = Appointment & { bookingId: string };
-
-const MINUTE_MS = 60_000;
-/** Assumed for a diary appointment that has no length. */
-const DEFAULT_APPOINTMENT_MINUTES = 30;
 
 export function hasActiveBooking(appointment: Appointment): appointment is BookedAppointment {
   return appointment.bookingId !== null && appointment.cancelledBy === null;
@@ -24,11 +21,10 @@ export function findOverlappingAppointment(
   appointments: readonly Appointment[],
   slot: { start: string; minutes: number },
 ): Appointment | undefined {
-  const slotStartMs = Date.parse(slot.start);
-  const slotEndMs = slotStartMs + slot.minutes * MINUTE_MS;
-  return appointments.find(({ start, minutes, cancelledBy }) => {
-    const startMs = Date.parse(start);
-    const endMs = startMs + (minutes ?? DEFAULT_APPOINTMENT_MINUTES) * MINUTE_MS;
-    return cancelledBy === null && startMs < slotEndMs && slotStartMs < endMs;
-  });
+  return appointments.find(
+    appointment =>
+      appointment.cancelledBy === null &&
+      new Date(appointment.start) < getAppointmentEnd(slot) &&
+      new Date(slot.start) < getAppointmentEnd(appointment),
+  );
 }

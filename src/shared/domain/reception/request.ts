@@ -5,6 +5,7 @@ import type {
   RequestStatus,
   RequestType,
 } from '../../../services/api/generated/api.schemas';
+import { DAY_MS } from '../durations';
 import { createIssueParams } from '../validationMessage';
 import { createPatientSchema, getPatientDetails, type PatientInput } from './patient';
 
@@ -13,7 +14,7 @@ export const OPEN_STATUSES: RequestStatus[] = ['sent', 'accepted'];
 export const CLOSED_STATUSES: RequestStatus[] = ['declined', 'done', 'withdrawn'];
 export const MAX_REQUEST_TEXT_LENGTH = 1000;
 const MAX_MEDICATION_NAME_LENGTH = 1000;
-const RECENT_ANSWER_MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
+const RECENT_ANSWER_MAX_AGE_MS = 7 * DAY_MS;
 
 export interface RequestInput extends PatientInput {
   type: RequestType;

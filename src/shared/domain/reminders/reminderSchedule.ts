@@ -4,6 +4,7 @@ import type { Medication } from '../diary/medication';
 import type { Vaccination } from '../diary/vaccination';
 import { hasDoseSchedule, listDosesOnDate, type ScheduledDose } from '../doses/doseSchedule';
 import type { Refill } from '../doses/refill';
+import { MINUTE_MS } from '../durations';
 
 /** iOS keeps 64 pending notifications, and Android allows notifee 50. */
 export const MAX_REMINDER_COUNT = 50;
@@ -75,7 +76,7 @@ function listAppointmentReminders(appointment: Appointment): Reminder[] {
   if (reminderMinutesBefore === null || cancelledBy !== null) {
     return [];
   }
-  const triggerAt = new Date(Date.parse(start) - reminderMinutesBefore * 60_000);
+  const triggerAt = new Date(Date.parse(start) - reminderMinutesBefore * MINUTE_MS);
   return [{ id: `appointment-${id}`, triggerAt, kind: 'appointment', appointment }];
 }
 

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { VITAL_RANGES } from '../diary/vitalReading';
+import { DAY_MS } from '../durations';
 import { createChartGeometry, findNearestSample, listAxisDates } from './geometry';
 
-const DAY_MS = 86_400_000;
 const period = { from: '2027-01-01', to: '2027-01-10' };
 const startMs = new Date(2027, 0, 1).getTime();
 

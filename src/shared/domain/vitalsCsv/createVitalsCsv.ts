@@ -1,6 +1,7 @@
 import moment from 'moment';
 import Papa from 'papaparse';
 import type { Language } from '../../../locales/i18n';
+import { compareText } from '../compareText';
 import type { VitalUnit } from '../diary/vitalReading';
 import { mapInBatches } from '../mapInBatches';
 import type { ImportedReading } from './parseVitalsCsv';
@@ -41,9 +42,7 @@ const DIALECTS = {
 const BYTE_ORDER_MARK = '\ufeff';
 
 function groupIntoRows(readings: readonly ImportedReading[]): ImportedReading[][] {
-  const sorted = [...readings].sort((first, second) =>
-    first.takenAt < second.takenAt ? -1 : Number(first.takenAt > second.takenAt),
-  );
+  const sorted = [...readings].sort((first, second) => compareText(first.takenAt, second.takenAt));
   const rows: ImportedReading[][] = [];
   for (const reading of sorted) {
     const row = rows.at(-1);

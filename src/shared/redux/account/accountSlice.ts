@@ -28,8 +28,6 @@ export const accountSchema = z.object({
   shownAlertIds: z.array(z.string()).default([]),
 });
 
-export type AccountState = z.output<typeof accountSchema>;
-
 const initialState = accountSchema.parse({});
 
 export const accountSlice = createSlice({

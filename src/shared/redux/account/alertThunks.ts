@@ -3,7 +3,7 @@ import { acknowledgeAlert, listAlerts } from '../../../services/api/generated/ap
 import type { AlertResponse } from '../../../services/api/generated/api.schemas';
 import { fetchAllPages } from '../../../services/api/pagination';
 import { createId } from '../../domain/createId';
-import { createTaskQueue } from '../createTaskQueue';
+import { createTaskQueue } from '../../domain/createTaskQueue';
 import type { AppThunk } from '../store';
 import { alertShown, pushTokenSet, selectUser } from './accountSlice';
 

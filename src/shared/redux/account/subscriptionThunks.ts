@@ -5,7 +5,7 @@ import {
   removeSubscription,
 } from '../../../services/api/generated/api';
 import { fetchAllPages } from '../../../services/api/pagination';
-import { createTaskQueue } from '../createTaskQueue';
+import { createTaskQueue } from '../../domain/createTaskQueue';
 import { selectDiaryStatus } from '../diary/selectors';
 import { selectSavedPracticeIds } from '../practices/selectors';
 import type { AppThunk } from '../store';

@@ -1,9 +1,8 @@
 import { i18n } from '../../../locales/i18n';
+import { MINUTE_MS } from '../../domain/durations';
 import type { AppThunk } from '../store';
 import { appLockSettingsChanged, type AppLockSettings } from './appLockSettingsSlice';
 import { appLockChanged } from './appLockSlice';
-
-const MINUTE_MS = 60_000;
 
 export function coverApp(): AppThunk {
   return (dispatch, getState, { services }) => {

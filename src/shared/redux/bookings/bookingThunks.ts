@@ -10,6 +10,7 @@ import { MAX_PAGE_SIZE } from '../../../services/api/pagination';
 import type { Appointment } from '../../domain/diary/appointment';
 import type { RecordInput } from '../../domain/diary/collections';
 import { collectIds } from '../../domain/diary/references';
+import { MINUTE_MS } from '../../domain/durations';
 import {
   hasActiveBooking,
   listCancellableAppointments,
@@ -23,7 +24,7 @@ import type { AppThunk } from '../store';
 
 const DEFAULT_REMINDER_MINUTES = 120;
 /** A younger pending booking that the server does not know may still be in transit. */
-const PENDING_BOOKING_GRACE_PERIOD_MS = 5 * 60_000;
+const PENDING_BOOKING_GRACE_PERIOD_MS = 5 * MINUTE_MS;
 
 export interface BookingOrder {
   practice: { id: string; name: string };

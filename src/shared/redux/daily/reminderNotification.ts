@@ -1,11 +1,12 @@
 import { capitalize, createFormatter } from '../../../locales/formatter';
-import { i18n } from '../../../locales/i18n';
+import { getLanguage, i18n } from '../../../locales/i18n';
 import type {
   NotificationData,
   ScheduledNotification,
 } from '../../../services/device/Notifications';
 import { getLocalDate } from '../../domain/calendarDate';
 import { getMedicationLabel } from '../../domain/diary/medication';
+import { joinParts } from '../../domain/joinParts';
 import type { Reminder } from '../../domain/reminders/reminderSchedule';
 import { selectProfiles, selectProviderName, selectRecord } from '../diary/selectors';
 import type { RootState } from '../rootReducer';
@@ -20,7 +21,7 @@ interface ReminderContent {
 
 function describeReminder(reminder: Reminder, state: RootState): ReminderContent {
   const { t } = i18n;
-  const formatter = createFormatter(i18n.language === 'de' ? 'de' : 'en');
+  const formatter = createFormatter(getLanguage());
   const genericBody = t('daily.reminders.openForDetails');
   const triggerDate = getLocalDate(reminder.triggerAt);
   switch (reminder.kind) {
@@ -39,7 +40,7 @@ function describeReminder(reminder: Reminder, state: RootState): ReminderContent
       const { appointment } = reminder;
       const time = capitalize(formatter.formatDateTime(appointment.start, reminder.triggerAt));
       const parts = [time, appointment.title, selectProviderName(state, appointment)];
-      const text = parts.filter(Boolean).join(' · ');
+      const text = joinParts(parts);
       const details = [{ profileId: appointment.profileId, text }];
       return { genericBody: time, details, recordId: appointment.id };
     }

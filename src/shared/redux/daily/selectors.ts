@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { CalendarDate } from '../../domain/calendarDate';
+import { compareText } from '../../domain/compareText';
 import { listPendingVaccinations } from '../../domain/diary/vaccinationStatus';
 import { getVitalUnit, VITAL_TYPES } from '../../domain/diary/vitalReading';
 import type { VitalSeries } from '../../domain/documents/vitalChartMarkup';
@@ -33,7 +34,7 @@ export const selectRefills = createSelector(
         const absences = cached?.practice && !cached.isRemoved ? cached.practice.absences : [];
         return getRefill(medication, absences, today) ?? [];
       })
-      .sort((first, second) => first.runOutDate.localeCompare(second.runOutDate)),
+      .sort((first, second) => compareText(first.runOutDate, second.runOutDate)),
 );
 
 export const selectReminderSources = createSelector(

@@ -1,4 +1,4 @@
-import { createTaskQueue, type TaskQueue } from '../createTaskQueue';
+import { createTaskQueue, type TaskQueue } from '../../domain/createTaskQueue';
 
 /** Orders diary operations. Loading the history delays only the operations that need it. */
 export interface DiaryQueue {

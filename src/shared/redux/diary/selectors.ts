@@ -1,4 +1,5 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { compareText } from '../../domain/compareText';
 import type { Appointment } from '../../domain/diary/appointment';
 import type {
   CollectionName,
@@ -21,10 +22,6 @@ const filterByProfile = weakMapMemoize(
   <Item extends { profileId: string }>(records: readonly Item[], profileId: string) =>
     records.filter(record => record.profileId === profileId),
 );
-
-function compareText(first: string, second: string): number {
-  return first < second ? -1 : Number(first > second);
-}
 
 export function selectDiaryStatus(state: RootState): LoadStatus {
   return state.diary.status;

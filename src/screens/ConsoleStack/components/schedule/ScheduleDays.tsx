@@ -6,8 +6,7 @@ import {
   listScheduleDays,
 } from '../../../../services/api/generated/api';
 import { fetchAllPages } from '../../../../services/api/pagination';
-import { addDays, type CalendarDate } from '../../../../shared/domain/calendarDate';
-import { WEEKDAYS } from '../../../../shared/domain/practice/weeklyHours';
+import { addDays, WEEKDAYS, type CalendarDate } from '../../../../shared/domain/calendarDate';
 import { usePracticeId } from '../../hooks/usePracticeId';
 import { usePracticeToday } from '../../hooks/usePracticeToday';
 

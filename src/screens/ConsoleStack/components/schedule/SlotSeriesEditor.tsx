@@ -15,14 +15,13 @@ import { createSlots } from '../../../../services/api/generated/api';
 import type { PracticeDetail, SlotCreate } from '../../../../services/api/generated/api.schemas';
 import { useDevice } from '../../../../services/device/DeviceContext';
 import { getBerlinDate } from '../../../../shared/domain/berlinTime';
-import { addDays } from '../../../../shared/domain/calendarDate';
+import { addDays, WEEKDAYS } from '../../../../shared/domain/calendarDate';
 import { generateSlots } from '../../../../shared/domain/console/slotGeneration';
 import {
   createSlotSeriesSchema,
   DEFAULT_SLOT_MINUTES,
   DEFAULT_TIME_WINDOW,
 } from '../../../../shared/domain/console/slotSchemas';
-import { WEEKDAYS } from '../../../../shared/domain/practice/weeklyHours';
 import { useConsoleMutation } from '../../hooks/useConsoleMutation';
 import { usePracticeToday } from '../../hooks/usePracticeToday';
 import { useSlotPreview } from '../../hooks/useSlotPreview';
