@@ -3,7 +3,7 @@ import { useDevice } from '../services/device/DeviceContext';
 import type { PermissionStatus } from '../services/device/types';
 import { syncAccount } from '../shared/redux/account/syncAccount';
 import { useAppDispatch } from '../shared/redux/hooks';
-import { applyReminderSchedule } from '../shared/redux/reminderThunks';
+import { applyReminderSchedule } from '../shared/redux/reminders/reminderThunks';
 import { useAutoRefresh } from './useAutoRefresh';
 
 interface NotificationPermission {

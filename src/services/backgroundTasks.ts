@@ -1,5 +1,5 @@
 import { collectAlerts } from '../shared/redux/account/alertThunks';
-import { applyReminderSchedule } from '../shared/redux/reminderThunks';
+import { applyReminderSchedule } from '../shared/redux/reminders/reminderThunks';
 import type { AppStore, StoreLoader } from '../shared/redux/store';
 import type { DeviceServices } from './device/DeviceServices';
 

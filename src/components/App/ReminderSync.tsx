@@ -2,12 +2,12 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { useNow } from '../../hooks/useNow';
+import { selectReminderSources } from '../../shared/redux/reminders/selectors';
 import { showErrorToast } from '../common/toast';
 import { getLocalDate } from '../../shared/domain/calendarDate';
-import { selectReminderSources } from '../../shared/redux/daily/selectors';
 import { selectProfiles } from '../../shared/redux/diary/selectors';
 import { useAppDispatch, useAppSelector } from '../../shared/redux/hooks';
-import { applyReminderSchedule } from '../../shared/redux/reminderThunks';
+import { applyReminderSchedule } from '../../shared/redux/reminders/reminderThunks';
 
 /** Schedules the reminders at start, when their data changes and on return to the foreground. */
 export function ReminderSync(): null {

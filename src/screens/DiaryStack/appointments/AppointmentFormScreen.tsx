@@ -14,7 +14,7 @@ import { useZodForm } from '../../../hooks/useZodForm';
 import type { ScreenProps } from '../../../routes/rootStack';
 import { appointmentInputSchema } from '../../../shared/domain/diary/appointment';
 import { useAppDispatch } from '../../../shared/redux/hooks';
-import { requestReminderPermission } from '../../../shared/redux/reminderThunks';
+import { requestReminderPermission } from '../../../shared/redux/reminders/reminderThunks';
 import { ProviderField } from '../components/ProviderField';
 import { RecordFormScreen } from '../components/RecordFormScreen';
 import { useRecordEditor } from '../hooks/useRecordEditor';

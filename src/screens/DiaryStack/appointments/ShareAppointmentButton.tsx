@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { showErrorToast } from '../../../components/common/toast';
 import type { Appointment } from '../../../shared/domain/diary/appointment';
-import { shareAppointment } from '../../../shared/redux/daily/documentThunks';
+import { shareAppointment } from '../../../shared/redux/documents/documentThunks';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 
 export function ShareAppointmentButton({

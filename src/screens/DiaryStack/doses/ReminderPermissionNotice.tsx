@@ -6,8 +6,8 @@ import { useNow } from '../../../hooks/useNow';
 import { useDevice } from '../../../services/device/DeviceContext';
 import { countDaysBetween, getLocalDate } from '../../../shared/domain/calendarDate';
 import { getReminderSchedule } from '../../../shared/domain/reminders/reminderSchedule';
-import { selectReminderSources } from '../../../shared/redux/daily/selectors';
 import { useAppSelector } from '../../../shared/redux/hooks';
+import { selectReminderSources } from '../../../shared/redux/reminders/selectors';
 
 const NOTICE_DAY_COUNT = 14;
 

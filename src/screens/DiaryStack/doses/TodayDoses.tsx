@@ -7,7 +7,7 @@ import { ListRow } from '../../../components/common/ListRow';
 import { useNow } from '../../../hooks/useNow';
 import { getLocalDate, getLocalInstant } from '../../../shared/domain/calendarDate';
 import { getProfileName } from '../../../shared/domain/diary/profile';
-import { selectTodayDoses } from '../../../shared/redux/daily/selectors';
+import { selectTodayDoses } from '../../../shared/redux/doses/selectors';
 import { switchProfile } from '../../../shared/redux/diary/profileSelectionSlice';
 import { selectHistoryStatus, selectProfiles } from '../../../shared/redux/diary/selectors';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';

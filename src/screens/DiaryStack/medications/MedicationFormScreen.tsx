@@ -9,7 +9,7 @@ import { useNow } from '../../../hooks/useNow';
 import { useZodForm } from '../../../hooks/useZodForm';
 import type { ScreenProps } from '../../../routes/rootStack';
 import { useAppDispatch } from '../../../shared/redux/hooks';
-import { requestReminderPermission } from '../../../shared/redux/reminderThunks';
+import { requestReminderPermission } from '../../../shared/redux/reminders/reminderThunks';
 import { RecordFormScreen } from '../components/RecordFormScreen';
 import { useRecordEditor } from '../hooks/useRecordEditor';
 import {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useNow } from '../../../hooks/useNow';
 import { getLocalDate } from '../../../shared/domain/calendarDate';
-import { selectRefills } from '../../../shared/redux/daily/selectors';
+import { selectRefills } from '../../../shared/redux/doses/selectors';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { RefillCard } from './RefillCard';
 

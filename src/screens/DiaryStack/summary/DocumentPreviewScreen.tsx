@@ -13,7 +13,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import type { Language } from '../../../locales/i18n';
 import type { ScreenProps } from '../../../routes/rootStack';
 import { useDevice } from '../../../services/device/DeviceContext';
-import { createDocument } from '../../../shared/redux/daily/documentThunks';
+import { createDocument } from '../../../shared/redux/documents/documentThunks';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { spacing } from '../../../styles/tokens';
 

@@ -5,17 +5,17 @@ import { ListCard } from '../../../components/common/ListCard';
 import { ListRow } from '../../../components/common/ListRow';
 import { OptionRow } from '../../../components/common/OptionRow';
 import { SectionHeader } from '../../../components/common/SectionHeader';
+import type { DateRange } from '../../../shared/domain/calendarDate';
 import type { OptionalSection } from '../../../shared/domain/documents/summaryOptions';
-import type { Period } from '../../../shared/domain/vitalChart/samples';
-import { selectVitalSeries } from '../../../shared/redux/daily/selectors';
 import { selectHistoryStatus, selectProfileRecords } from '../../../shared/redux/diary/selectors';
 import { useAppSelector } from '../../../shared/redux/hooks';
+import { selectVitalSeries } from '../../../shared/redux/vitals/selectors';
 import { HistoryNotice } from '../components/HistoryNotice';
 
 interface SummarySectionsProps {
   profileId: string;
   /** Must keep its identity between renders. */
-  period: Period;
+  period: DateRange;
   excludedSections: OptionalSection[];
   onToggle: (section: OptionalSection) => void;
 }

@@ -17,7 +17,7 @@ import {
   vaccinationInputSchema,
 } from '../../../shared/domain/diary/vaccination';
 import { useAppDispatch } from '../../../shared/redux/hooks';
-import { requestReminderPermission } from '../../../shared/redux/reminderThunks';
+import { requestReminderPermission } from '../../../shared/redux/reminders/reminderThunks';
 import { RecordFormScreen } from '../components/RecordFormScreen';
 import { useRecordEditor } from '../hooks/useRecordEditor';
 

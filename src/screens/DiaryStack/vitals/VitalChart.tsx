@@ -6,7 +6,7 @@ import { Row } from '../../../components/common/Row';
 import { Text } from '../../../components/common/Text';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
-import { countDaysBetween } from '../../../shared/domain/calendarDate';
+import { countDaysBetween, type DateRange } from '../../../shared/domain/calendarDate';
 import type { VitalUnit } from '../../../shared/domain/diary/vitalReading';
 import {
   createChartGeometry,
@@ -14,7 +14,7 @@ import {
   listAxisDates,
   needsDownsampling,
 } from '../../../shared/domain/vitalChart/geometry';
-import type { Period, Sample } from '../../../shared/domain/vitalChart/samples';
+import type { Sample } from '../../../shared/domain/vitalChart/samples';
 import { ChartPlot } from './ChartPlot';
 
 const PLOT_HEIGHT = 168;
@@ -27,7 +27,7 @@ const MAX_DAY_LABEL_SPAN = 180;
 interface VitalChartProps {
   /** At least one, all inside `period`, oldest first. */
   samples: readonly Sample[];
-  period: Period;
+  period: DateRange;
   unit: VitalUnit;
   /** The summary that a screen reader speaks in place of the picture. */
   label: string;

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import type { CalendarDate } from '../../../shared/domain/calendarDate';
+import type { CalendarDate, DateRange } from '../../../shared/domain/calendarDate';
 import type { GlucoseUnit, VitalReading } from '../../../shared/domain/diary/vitalReading';
 import {
   createSample,
@@ -7,14 +7,13 @@ import {
   findDefaultRange,
   getRangePeriod,
   type ChartRange,
-  type Period,
   type Sample,
 } from '../../../shared/domain/vitalChart/samples';
 import { calculateStatistics, type Statistics } from '../../../shared/domain/vitalChart/statistics';
 
 interface ChartData {
   range: ChartRange;
-  period: Period;
+  period: DateRange;
   /** The samples inside `period`. */
   samples: Sample[];
   statistics: Statistics | null;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/common/ListRow';
 import { ListScreen } from '../../../components/common/ListScreen';
 import { describeRejection } from '../../../shared/domain/vitalsCsv/rejection';
-import type { ImportPreview } from '../../../shared/redux/daily/vitalsCsvThunks';
+import type { ImportPreview } from '../../../shared/redux/vitals/vitalsCsvThunks';
 import { ImportSummary } from './ImportSummary';
 
 interface ImportPreviewListProps {

@@ -14,7 +14,7 @@ import {
   summarizeByType,
   type TypeSummary,
 } from '../../../shared/domain/vitalsCsv/summarizeByType';
-import type { ImportPreview } from '../../../shared/redux/daily/vitalsCsvThunks';
+import type { ImportPreview } from '../../../shared/redux/vitals/vitalsCsvThunks';
 import { selectRecord } from '../../../shared/redux/diary/selectors';
 import { useAppSelector } from '../../../shared/redux/hooks';
 

@@ -8,7 +8,7 @@ import { OptionRow } from '../../../components/common/OptionRow';
 import { Screen } from '../../../components/common/Screen';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { ScreenProps } from '../../../routes/rootStack';
-import { createVitalsFile } from '../../../shared/redux/daily/vitalsCsvThunks';
+import { createVitalsFile } from '../../../shared/redux/vitals/vitalsCsvThunks';
 import { selectHistoryStatus, selectProfileRecords } from '../../../shared/redux/diary/selectors';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { HistoryNotice } from '../components/HistoryNotice';

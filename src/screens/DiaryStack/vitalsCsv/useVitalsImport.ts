@@ -14,7 +14,7 @@ import {
   analyzeVitalsFile,
   importReadings,
   type ImportAnalysis,
-} from '../../../shared/redux/daily/vitalsCsvThunks';
+} from '../../../shared/redux/vitals/vitalsCsvThunks';
 import { changeDiary } from '../../../shared/redux/diary/recordThunks';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 

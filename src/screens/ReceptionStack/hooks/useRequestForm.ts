@@ -18,7 +18,7 @@ import {
   getRequestContent,
   type RequestInput,
 } from '../../../shared/domain/reception/request';
-import { markRefillsRequested } from '../../../shared/redux/daily/doseThunks';
+import { markRefillsRequested } from '../../../shared/redux/doses/doseThunks';
 import { selectProfiles, selectRecords } from '../../../shared/redux/diary/selectors';
 import { useAppStore } from '../../../shared/redux/hooks';
 import { selectPractice } from '../../../shared/redux/practices/selectors';

@@ -1,5 +1,6 @@
 import { describeSchedule } from '../../../locales/describeSchedule';
 import { lightTheme } from '../../../styles/themes';
+import type { DateRange } from '../calendarDate';
 import { compareText } from '../compareText';
 import { isMedicationCurrent, type Medication } from '../diary/medication';
 import type { EmergencyContact, Profile } from '../diary/profile';
@@ -7,7 +8,6 @@ import type { TreatmentNote } from '../diary/treatmentNote';
 import type { Vaccination } from '../diary/vaccination';
 import { listPendingVaccinations } from '../diary/vaccinationStatus';
 import { joinParts } from '../joinParts';
-import type { Period } from '../vitalChart/samples';
 import {
   createPageFooterStyles,
   describeBirthDate,
@@ -21,7 +21,7 @@ import { CHART_STYLES, renderVitalChart, type VitalSeries } from './vitalChartMa
 /** The `providerName` of each record is the provider's current name. */
 export interface SummaryData {
   profile: Profile;
-  period: Period;
+  period: DateRange;
   contacts: readonly EmergencyContact[];
   medications: readonly Medication[];
   vaccinations: readonly Vaccination[];

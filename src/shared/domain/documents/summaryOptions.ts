@@ -1,7 +1,6 @@
 import moment from 'moment';
-import { CALENDAR_DATE_FORMAT, type CalendarDate } from '../calendarDate';
+import { CALENDAR_DATE_FORMAT, type CalendarDate, type DateRange } from '../calendarDate';
 import type { VitalType } from '../diary/vitalReading';
-import type { Period } from '../vitalChart/samples';
 
 export const SUMMARY_MONTH_COUNTS = [1, 3, 6, 12, 60];
 
@@ -17,7 +16,7 @@ export type DocumentRequest = { profileId: string } & (
   { kind: 'emergencyCard' } | ({ kind: 'summary' } & SummaryOptions)
 );
 
-export function getSummaryPeriod(monthCount: number, today: CalendarDate): Period {
+export function getSummaryPeriod(monthCount: number, today: CalendarDate): DateRange {
   const from = moment.utc(today).subtract(monthCount, 'months').format(CALENDAR_DATE_FORMAT);
   return { from, to: today };
 }

@@ -1,6 +1,6 @@
-import { addDays, countDaysBetween, type CalendarDate } from '../calendarDate';
+import { addDays, countDaysBetween, type CalendarDate, type DateRange } from '../calendarDate';
 import type { VitalUnit } from '../diary/vitalReading';
-import { getPeriodBounds, type Period, type Sample } from './samples';
+import { getPeriodBounds, type Sample } from './samples';
 import { summarizeSeries, summarizeValues } from './statistics';
 
 export interface Point {
@@ -29,7 +29,7 @@ export interface ChartGeometry {
 interface ChartInput {
   /** At least one, all inside `period`, oldest first. */
   samples: readonly Sample[];
-  period: Period;
+  period: DateRange;
   unit: VitalUnit;
   width: number;
   height: number;
@@ -155,6 +155,6 @@ export function createChartGeometry(input: ChartInput): ChartGeometry {
 }
 
 /** Returns the dates at the left end, the centre and the right end of the time axis. */
-export function listAxisDates({ from, to }: Period): CalendarDate[] {
+export function listAxisDates({ from, to }: DateRange): CalendarDate[] {
   return [from, addDays(from, Math.round(countDaysBetween(from, to) / 2)), to];
 }

@@ -1,17 +1,11 @@
 import moment from 'moment';
-import { addDays, getLocalDate, type CalendarDate } from '../calendarDate';
+import { addDays, getLocalDate, type CalendarDate, type DateRange } from '../calendarDate';
 import { convertReadingValue, type GlucoseUnit, type VitalReading } from '../diary/vitalReading';
 
 /** A reading in the display unit. `values` has one entry per series: two for blood pressure. */
 export interface Sample {
   timeMs: number;
   values: number[];
-}
-
-/** Includes both dates, in the device's time zone. */
-export interface Period {
-  from: CalendarDate;
-  to: CalendarDate;
 }
 
 export const CHART_RANGES = ['week', 'month', 'year', 'all'] as const;
@@ -33,7 +27,7 @@ export function getRangePeriod(
   range: ChartRange,
   samples: readonly Sample[],
   today: CalendarDate,
-): Period {
+): DateRange {
   const from = addDays(today, 1 - RANGE_DAY_COUNTS[range]);
   const [first, last] = [samples[0], samples.at(-1)];
   if (range !== 'all' || first === undefined || last === undefined) {
@@ -44,12 +38,12 @@ export function getRangePeriod(
   return { from: firstDate < from ? firstDate : from, to: lastDate > today ? lastDate : today };
 }
 
-/** `endMs` is exclusive. */
-export function getPeriodBounds({ from, to }: Period): { startMs: number; endMs: number } {
+/** In the device's time zone. `endMs` is exclusive. */
+export function getPeriodBounds({ from, to }: DateRange): { startMs: number; endMs: number } {
   return { startMs: moment(from).valueOf(), endMs: moment(addDays(to, 1)).valueOf() };
 }
 
-export function filterSamples(samples: readonly Sample[], period: Period): Sample[] {
+export function filterSamples(samples: readonly Sample[], period: DateRange): Sample[] {
   const { startMs, endMs } = getPeriodBounds(period);
   return samples.filter(({ timeMs }) => timeMs >= startMs && timeMs < endMs);
 }

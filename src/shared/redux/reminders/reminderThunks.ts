@@ -1,10 +1,10 @@
-import { getLocalDate } from '../domain/calendarDate';
-import { getReminderSchedule } from '../domain/reminders/reminderSchedule';
-import { createReminderNotification } from './daily/reminderNotification';
-import { selectReminderSources } from './daily/selectors';
-import { selectDiaryStatus } from './diary/selectors';
-import { waitForHistory } from './diary/storageThunks';
-import type { AppThunk } from './store';
+import { getLocalDate } from '../../domain/calendarDate';
+import { getReminderSchedule } from '../../domain/reminders/reminderSchedule';
+import { createReminderNotification } from './reminderNotification';
+import { selectDiaryStatus } from '../diary/selectors';
+import { waitForHistory } from '../diary/storageThunks';
+import type { AppThunk } from '../store';
+import { selectReminderSources } from './selectors';
 
 /** Keeps the pending notifications while the diary cannot be read. */
 export function applyReminderSchedule(): AppThunk<Promise<void>> {

@@ -1,16 +1,16 @@
-import { createTestDevice } from '../../../dev/testing/createTestDevice';
-import { seedDiary, startStore } from '../../../dev/testing/diaryStore';
+import { createTestDevice } from '../../../../dev/testing/createTestDevice';
+import { seedDiary, startStore } from '../../../../dev/testing/diaryStore';
 import {
   buildAppointment,
   buildMedication,
   buildProfile,
   buildVaccination,
   TEST_PROFILE_ID,
-} from '../../../dev/testing/recordFactories';
-import { runBackgroundTasks } from '../../services/backgroundTasks';
-import { deleteProfile } from './diary/recordThunks';
+} from '../../../../dev/testing/recordFactories';
+import { runBackgroundTasks } from '../../../services/backgroundTasks';
+import { deleteProfile } from '../diary/recordThunks';
 import { applyReminderSchedule, requestReminderPermission } from './reminderThunks';
-import { updateSettings } from './settingsSlice';
+import { updateSettings } from '../settingsSlice';
 
 const RECORDS = {
   profiles: [buildProfile({ id: TEST_PROFILE_ID }), buildProfile({ id: 'other', name: 'Leo' })],

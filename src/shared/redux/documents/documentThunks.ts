@@ -27,7 +27,7 @@ import { waitForHistory } from '../diary/storageThunks';
 import { selectPractice } from '../practices/selectors';
 import type { RootState } from '../rootReducer';
 import type { AppThunk } from '../store';
-import { selectVitalSeries } from './selectors';
+import { selectVitalSeries } from '../vitals/selectors';
 
 function getEmergencyCardData(state: RootState, profileId: string): EmergencyCardData {
   const profile = selectRecord(state, 'profiles', profileId);
