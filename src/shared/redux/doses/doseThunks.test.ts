@@ -1,0 +1,62 @@
+import { createTestDevice } from '../../../../dev/testing/createTestDevice';
+import { seedDiary, startStore } from '../../../../dev/testing/diaryStore';
+import {
+  buildMedication,
+  buildProfile,
+  TEST_PROFILE_ID,
+} from '../../../../dev/testing/recordFactories';
+import { selectRecords } from '../diary/selectors';
+import { markDoses, markRefillsRequested } from './doseThunks';
+import { selectTodayDoses } from './selectors';
+
+const TODAY = '2027-01-11';
+const medication = buildMedication({ doseTimes: ['08:00', '19:00'] });
+
+async function createStore(records = {}) {
+  const store = await startStore(createTestDevice().services);
+  await seedDiary(store, { medications: [medication], ...records });
+  return store;
+}
+
+function markMorningDose(store, status) {
+  return store.dispatch(markDoses(selectTodayDoses(store.getState(), TODAY).slice(0, 1), status));
+}
+
+function listStatuses(store, date = TODAY) {
+  return selectTodayDoses(store.getState(), date).map(dose => dose.status);
+}
+
+test.each(['skipped', 'unmarked'])('a taken dose can be changed to %s', async status => {
+  const store = await createStore();
+  await markMorningDose(store, 'taken');
+
+  await markMorningDose(store, status);
+
+  expect(listStatuses(store)).toEqual([status, 'unmarked']);
+});
+
+test("a mark does not apply to the next day's dose", async () => {
+  const store = await createStore();
+
+  await markMorningDose(store, 'taken');
+
+  expect(listStatuses(store, '2027-01-12')).toEqual(['unmarked', 'unmarked']);
+});
+
+test('a prescription request marks only the named medication of its profile', async () => {
+  const store = await createStore({
+    profiles: [buildProfile({ id: TEST_PROFILE_ID }), buildProfile({ id: 'leo' })],
+    medications: [
+      medication,
+      buildMedication({ dose: '10 mg' }),
+      buildMedication({ profileId: 'leo' }),
+    ],
+  });
+
+  await store.dispatch(markRefillsRequested(TEST_PROFILE_ID, ['Ramipril 5 mg']));
+
+  const medications = selectRecords(store.getState(), 'medications');
+  expect(medications.filter(record => record.refillRequestedAt !== null)).toMatchObject([
+    { id: medication.id },
+  ]);
+});
