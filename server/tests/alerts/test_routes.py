@@ -36,6 +36,16 @@ def test_subscriptions_are_private(practice, patient_client, staff_client):
     assert list_items(staff_client, "/me/subscriptions") == []
 
 
+def test_unsubscribing_keeps_the_subscription_of_another_user(
+    practice, patient_client, staff_client
+):
+    patient_client.put(f"/me/subscriptions/{practice.id}")
+
+    staff_client.delete(f"/me/subscriptions/{practice.id}")
+
+    assert len(list_items(patient_client, "/me/subscriptions")) == 1
+
+
 def test_unknown_practice_cannot_be_subscribed(patient_client):
     response = patient_client.put(f"/me/subscriptions/{uuid4()}")
 

@@ -38,3 +38,9 @@ def test_deletion_removes_the_alerts_of_staff(patient_client, staff_client, crea
 
 def test_last_staff_member_cannot_delete_the_account(staff_client):
     assert get_error(staff_client.delete("/me")) == (409, "last_staff_member")
+
+
+def test_deletion_keeps_the_sessions_of_other_accounts(patient_client, staff_client):
+    patient_client.delete("/me")
+
+    assert staff_client.get("/me").status_code == 200

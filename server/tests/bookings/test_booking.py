@@ -25,6 +25,11 @@ def test_booking_copies_the_slot(create_slot, practice, patient_client):
 
     assert datetime.fromisoformat(booking["start"]) == slot.start
     assert (booking["label"], booking["practiceName"]) == ("Dr. Kaya", practice.name)
+
+
+def test_booking_is_listed_for_its_account(create_booking, patient_client):
+    booking = create_booking()
+
     assert list_items(patient_client, "/me/bookings") == [booking]
 
 
@@ -94,6 +99,15 @@ def test_cancelled_booking_does_not_count_towards_the_limit(
     patient_client.delete(f"/bookings/{bookings[0]['id']}")
 
     assert book_slot(patient_client, create_slot()).status_code == 200
+
+
+def test_bookings_of_another_account_do_not_count_towards_the_limit(
+    create_slot, create_booking, create_client, create_user
+):
+    for days in range(1, 6):
+        create_booking(get_future_start(days=days))
+
+    assert book_slot(create_client(create_user()), create_slot()).status_code == 200
 
 
 def test_reconciliation_returns_only_own_bookings_among_the_ids(

@@ -45,6 +45,11 @@ def test_offline_patient_later_finds_the_cancellation(create_booking, patient_cl
 
     [booking] = list_items(patient_client, "/me/bookings", ids=[booking_id])
     assert (booking["status"], booking["cancelledBy"]) == ("cancelled", "practice")
+
+
+def test_cancellation_by_staff_alerts_the_patient(create_booking, patient_client, staff_client):
+    staff_client.delete(f"/bookings/{create_booking()['id']}")
+
     assert list_alert_kinds(patient_client) == ["booking_cancelled_by_practice"]
 
 
@@ -128,3 +133,28 @@ class TestBookingsInAnAbsence:
 
         assert list_statuses(patient_client) == ["booked", "cancelled", "cancelled", "booked"]
         assert list_alert_kinds(patient_client) == ["booking_cancelled_by_practice"] * 2
+
+
+class TestAnotherPractice:
+    @pytest.fixture
+    def post_as_other_staff(self, create_practice, create_user, create_client):
+        practice = create_practice()
+        client = create_client(create_user(practice))
+        return lambda path, body: client.post(f"/practices/{practice.id}/{path}", json=body)
+
+    @pytest.mark.parametrize("path", ["slots/cancel", "slots/delete-free"])
+    def test_cannot_delete_the_slots(
+        self, post_as_other_staff, create_slot, practice, staff_client, path
+    ):
+        create_slot()
+
+        post_as_other_staff(path, build_range()).raise_for_status()
+
+        assert len(list_items(staff_client, f"/practices/{practice.id}/slots")) == 1
+
+    def test_cannot_cancel_the_bookings(self, post_as_other_staff, create_booking, patient_client):
+        create_booking()
+
+        post_as_other_staff("slots/cancel", build_range()).raise_for_status()
+
+        assert list_statuses(patient_client) == ["booked"]

@@ -90,7 +90,7 @@ async def test_simultaneous_batches_create_a_slot_once(
     assert sum(response.json()["createdCount"] for response in responses) == 1
 
 
-def test_public_list_has_only_bookable_slots_and_no_patient(
+def test_public_list_has_only_bookable_slots(
     client, create_slot, create_booking, create_absence, practice, path
 ):
     create_slot(get_future_start(days=-1))
@@ -102,6 +102,13 @@ def test_public_list_has_only_bookable_slots_and_no_patient(
     [slot] = list_items(client, path)
 
     assert slot["id"] == str(free_slot.id)
+
+
+def test_public_slot_has_no_booking_fields(client, create_slot, path):
+    create_slot()
+
+    [slot] = list_items(client, path)
+
     assert set(slot) == {"id", "start", "minutes", "label"}
 
 

@@ -30,6 +30,16 @@ def test_creating_alerts_the_subscriber(subscriber_client, staff_client, path):
     assert (alert["subjectId"], alert["detail"]) == (item["id"], item["title"])
 
 
+def test_creating_does_not_alert_a_subscriber_of_another_practice(
+    patient_client, staff_client, create_practice, path
+):
+    patient_client.put(f"/me/subscriptions/{create_practice().id}").raise_for_status()
+
+    staff_client.post(path, json=NEWS)
+
+    assert list_alert_kinds(patient_client) == []
+
+
 def test_creating_does_not_alert_a_former_subscriber(
     subscriber_client, staff_client, practice, path
 ):
@@ -40,21 +50,47 @@ def test_creating_does_not_alert_a_former_subscriber(
     assert list_alert_kinds(subscriber_client) == []
 
 
-def test_editing_changes_the_item_without_a_second_alert(subscriber_client, staff_client, path):
+def test_editing_changes_the_item(staff_client, path):
     item = staff_client.post(path, json=NEWS).json()
 
     staff_client.put(f"{path}/{item['id']}", json=NEWS | {"title": "Corrected"})
 
-    assert list_items(subscriber_client, path) == [item | {"title": "Corrected"}]
-    assert list_alert_kinds(subscriber_client) == ["news"]
+    assert list_items(staff_client, path) == [item | {"title": "Corrected"}]
 
 
-def test_deleting_removes_the_item_and_its_alerts(subscriber_client, staff_client, path):
+def test_editing_corrects_the_title_of_a_pending_alert(subscriber_client, staff_client, path):
+    item = staff_client.post(path, json=NEWS).json()
+
+    staff_client.put(f"{path}/{item['id']}", json=NEWS | {"title": "Corrected"})
+
+    alerts = list_items(subscriber_client, "/me/alerts")
+    assert [alert["detail"] for alert in alerts] == ["Corrected"]
+
+
+def test_unsubscribing_removes_only_the_pending_news_alerts(
+    subscriber_client, staff_client, create_request, practice, path
+):
+    staff_client.post(path, json=NEWS)
+    staff_client.patch(f"/requests/{create_request().id}", json={"status": "accepted"})
+
+    subscriber_client.delete(f"/me/subscriptions/{practice.id}")
+
+    assert list_alert_kinds(subscriber_client) == ["request_accepted"]
+
+
+def test_deleting_removes_the_item(staff_client, path):
     item = staff_client.post(path, json=NEWS).json()
 
     staff_client.delete(f"{path}/{item['id']}")
 
-    assert list_items(subscriber_client, path) == []
+    assert list_items(staff_client, path) == []
+
+
+def test_deleting_removes_the_pending_alerts(subscriber_client, staff_client, path):
+    item = staff_client.post(path, json=NEWS).json()
+
+    staff_client.delete(f"{path}/{item['id']}")
+
     assert list_alert_kinds(subscriber_client) == []
 
 

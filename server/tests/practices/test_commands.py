@@ -1,5 +1,6 @@
 from uuid import uuid4
 
+from tests.factories import get_future_start
 from tests.practices.factories import get_date, get_names
 
 
@@ -26,6 +27,17 @@ def test_removed_practice_leaves_every_list(
     run_command("remove-practice", practice.id)
 
     assert search_names("dom") == list_open_names() == get_names(client.get("/towns")) == []
+
+
+def test_removal_reports_the_number_of_future_bookings(
+    run_command, practice, create_booking, patient_client
+):
+    bookings = [create_booking(get_future_start(days=days)) for days in (1, 2, 3)]
+    patient_client.delete(f"/bookings/{bookings[0]['id']}")
+
+    result = run_command("remove-practice", practice.id)
+
+    assert "future bookings deleted: 2." in result.stderr
 
 
 def test_removal_deletes_the_form_files(run_command, settings, practice, create_form):

@@ -88,6 +88,11 @@ async def test_removed_member_gets_no_more_staff_events(
     await patient_api.post("/requests", json=build_request_body(practice))
 
     assert await list_recipients("request:new") == set()
+
+
+async def test_removal_reaches_only_the_team(staff_api, practice, sockets, list_recipients):
+    await staff_api.delete(f"/practices/{practice.id}/staff/{sockets['colleague'].user.id}")
+
     assert await list_recipients("account:update") == {"colleague"}
 
 

@@ -1,7 +1,7 @@
 import pytest
 
 from dev.inbox import find_free_port
-from sprechzeit.staff.invitations import MAX_OPEN_INVITATIONS
+from sprechzeit.staff.invitations import MAX_OPEN_INVITATIONS, delete_expired_invitations
 from tests.factories import advance_clock, get_error, list_alert_kinds, list_items
 
 
@@ -20,10 +20,18 @@ def invitation(invite_colleague, patient):
     return invite_colleague(patient.email).json()
 
 
-def test_invitation_is_mailed_and_shown_in_the_app(invitation, inbox, practice, patient_client):
+def test_invitation_is_mailed(invitation, inbox, practice):
     assert practice.name in inbox.list_mails(invitation["email"])[0].body
-    assert invitation.pop("isMailDelivered") is True
+    assert invitation["isMailDelivered"] is True
+
+
+def test_invitation_is_listed_for_the_invitee(invitation, patient_client):
+    del invitation["isMailDelivered"]
+
     assert list_items(patient_client, "/me/invitations") == [invitation]
+
+
+def test_invitation_alerts_the_invitee(invitation, patient_client):
     assert list_alert_kinds(patient_client) == ["invitation"]
 
 
@@ -75,6 +83,25 @@ def test_expired_invitation_cannot_be_accepted(invitation, patient_client, time_
     advance_clock(time_machine, days=15)
 
     assert patient_client.post(f"/me/invitations/{invitation['id']}/accept").status_code == 404
+
+
+def test_expired_invitation_loses_its_alert(session, invitation, patient_client, time_machine):
+    advance_clock(time_machine, days=15)
+
+    delete_expired_invitations(session)
+
+    assert list_alert_kinds(patient_client) == []
+
+
+def test_removed_member_cannot_rejoin_with_an_earlier_invitation(
+    invitation, practice, patient, patient_client, staff_client, run_command, path
+):
+    run_command("add-staff", patient.email, "--practice-id", practice.id)
+    staff_client.delete(f"{path}/{patient.id}").raise_for_status()
+
+    response = patient_client.post(f"/me/invitations/{invitation['id']}/accept")
+
+    assert get_error(response) == (404, "not_found")
 
 
 def test_staff_of_another_practice_cannot_accept(

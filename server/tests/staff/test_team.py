@@ -7,7 +7,7 @@ from sprechzeit.auth.users import find_user, list_staff_ids
 from tests.factories import get_error, list_alert_kinds
 
 
-def test_removed_member_loses_the_staff_routes_but_stays_a_patient(
+def test_removed_member_loses_the_staff_routes(
     practice, staff_client, create_user, create_client
 ):
     colleague = create_user(practice)
@@ -16,6 +16,14 @@ def test_removed_member_loses_the_staff_routes_but_stays_a_patient(
     staff_client.delete(f"/practices/{practice.id}/staff/{colleague.id}")
 
     assert colleague_client.get(f"/practices/{practice.id}/requests").status_code == 403
+
+
+def test_removed_member_stays_a_patient(practice, staff_client, create_user, create_client):
+    colleague = create_user(practice)
+    colleague_client = create_client(colleague)
+
+    staff_client.delete(f"/practices/{practice.id}/staff/{colleague.id}")
+
     assert colleague_client.get("/me").json()["role"] == "patient"
 
 

@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import delete, select, update
 from sqlalchemy.orm import Session
 
-from sprechzeit.alerts.models import Alert, Subscription
+from sprechzeit.alerts.models import Alert, AlertKind, Subscription
 from sprechzeit.alerts.schemas import AlertPage, SubscriptionPage
 from sprechzeit.auth.models import User, UserSession
 from sprechzeit.pagination import PageRequest, load_page
@@ -34,6 +34,9 @@ def add_subscription(session: Session, user: User, practice_id: UUID) -> None:
 
 def remove_subscription(session: Session, user: User, practice_id: UUID) -> None:
     session.execute(delete(Subscription).filter_by(user_id=user.id, practice_id=practice_id))
+    session.execute(
+        delete(Alert).filter_by(user_id=user.id, practice_id=practice_id, kind=AlertKind.NEWS)
+    )
     session.commit()
 
 

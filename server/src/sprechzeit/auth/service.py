@@ -9,7 +9,7 @@ from sprechzeit.practices.service import lock_practice
 from sprechzeit.realtime.events import EventPublisher
 from sprechzeit.requests.models import PatientRequest
 from sprechzeit.staff.models import Invitation
-from sprechzeit.staff.service import require_other_staff
+from sprechzeit.staff.service import delete_invitations, require_other_staff
 
 
 def sign_out(session: Session, events: EventPublisher, user_session: UserSession) -> None:
@@ -32,7 +32,7 @@ def delete_account(session: Session, events: EventPublisher, user: User) -> None
     ).subquery()
     practice_ids = session.scalars(select(subjects.c.practice_id).distinct()).all()
     session.execute(delete(Alert).where(Alert.subject_id.in_(select(subjects.c.id))))
-    session.execute(delete(Invitation).where(Invitation.email == user.email))
+    delete_invitations(session, Invitation.email == user.email)
     session_ids = delete_sessions(session, UserSession.user_id == user.id)
     session.execute(delete(User).where(User.id == user.id))
     session.commit()

@@ -1,9 +1,9 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
-from sprechzeit.alerts.models import AlertKind, Subscription
+from sprechzeit.alerts.models import Alert, AlertKind, Subscription
 from sprechzeit.alerts.outbox import add_alerts, delete_subject_alerts
 from sprechzeit.error_codes import ErrorCode
 from sprechzeit.errors import NotFoundError
@@ -57,6 +57,7 @@ def update_news(
 ) -> NewsItemResponse:
     item = lock_news_item(session, practice_id, news_id)
     item.title, item.body = body.title, body.body
+    session.execute(update(Alert).filter_by(subject_id=news_id).values(detail=body.title))
     session.commit()
     events.publish_practice_update(practice_id)
     return NewsItemResponse.model_validate(item)

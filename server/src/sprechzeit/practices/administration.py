@@ -1,11 +1,13 @@
 """The operator's tasks on the directory."""
 
 from collections.abc import Iterator
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import func, select, update
 from sqlalchemy.orm import Session
 
+from sprechzeit.bookings.service import count_bookings, match_upcoming
 from sprechzeit.forms.models import Form
 from sprechzeit.practices.indexing import index_towns
 from sprechzeit.practices.models import Absence, Practice
@@ -18,6 +20,11 @@ from sprechzeit.settings import Settings
 BATCH_SIZE = 1000
 
 
+class RemovedPractice(NamedTuple):
+    name: str
+    upcoming_booking_count: int
+
+
 def find_practices(session: Session, query: str) -> Iterator[tuple[Practice, int]]:
     """Yield every practice that matches `query`, with its staff count."""
     practice_count = session.execute(select(func.count(Practice.key))).scalar_one()
@@ -28,9 +35,10 @@ def find_practices(session: Session, query: str) -> Iterator[tuple[Practice, int
         yield from session.execute(statement)
 
 
-def remove_practice(session: Session, settings: Settings, practice_id: UUID) -> str:
-    """Delete the practice and its files, and return its name."""
+def remove_practice(session: Session, settings: Settings, practice_id: UUID) -> RemovedPractice:
+    """Delete the practice with its records and files."""
     practice = lock_practice(session, practice_id)
+    upcoming_booking_count = count_bookings(session, match_upcoming(practice_id))
     file_names = session.scalars(
         select(Form.file_name).where(Form.practice_id == practice_id)
     ).all()
@@ -47,4 +55,4 @@ def remove_practice(session: Session, settings: Settings, practice_id: UUID) -> 
     session.commit()
     for file_name in file_names:
         (settings.uploads_directory / file_name).unlink(missing_ok=True)
-    return practice.name
+    return RemovedPractice(practice.name, upcoming_booking_count)

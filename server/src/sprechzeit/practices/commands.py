@@ -43,7 +43,13 @@ def list_practices(query: Annotated[str, typer.Argument()] = "") -> None:
 
 
 def remove_practice(practice_id: UUID) -> None:
-    """Delete a practice with its news, forms, slots, requests and feedback."""
+    """Delete a practice with its news, forms, slots, bookings, requests and feedback."""
     with open_session() as session:
-        name = administration.remove_practice(session, load_settings(), practice_id)
-    typer.echo(f"Removed {to_printable(name)}.")
+        removed = administration.remove_practice(session, load_settings(), practice_id)
+    typer.echo(f"Removed {to_printable(removed.name)}.")
+    if removed.upcoming_booking_count:
+        typer.echo(
+            f"Warning: future bookings deleted: {removed.upcoming_booking_count}. "
+            "Their patients were not alerted.",
+            err=True,
+        )

@@ -18,7 +18,7 @@ from sprechzeit.practices.service import lock_practice
 from sprechzeit.realtime.events import EventPublisher
 from sprechzeit.staff.models import Invitation
 from sprechzeit.staff.schemas import InvitationPage, InvitationResponse, TeamResponse
-from sprechzeit.staff.service import link_staff_member
+from sprechzeit.staff.service import delete_invitations, link_staff_member
 
 INVITATION_LIFETIME = timedelta(days=14)
 MAX_OPEN_INVITATIONS = 20
@@ -153,5 +153,5 @@ def commit_team_change(
 
 
 def delete_expired_invitations(session: Session) -> None:
-    session.execute(delete(Invitation).where(Invitation.expires_at <= get_now()))
+    delete_invitations(session, Invitation.expires_at <= get_now())
     session.commit()

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import delete, or_, update
+from sqlalchemy import ColumnElement, delete, or_, select, update
 from sqlalchemy.orm import Session
 
 from sprechzeit.alerts.models import STAFF_ALERT_KINDS, Alert
@@ -10,6 +10,14 @@ from sprechzeit.error_codes import ErrorCode
 from sprechzeit.errors import ConflictError, NotFoundError
 from sprechzeit.practices.service import lock_practice
 from sprechzeit.realtime.events import EventPublisher
+from sprechzeit.staff.models import Invitation
+
+
+def delete_invitations(session: Session, *conditions: ColumnElement[bool]) -> None:
+    """Delete the matching invitations and their alerts in the caller's transaction."""
+    invitation_ids = select(Invitation.id).where(*conditions)
+    session.execute(delete(Alert).where(Alert.subject_id.in_(invitation_ids)))
+    session.execute(delete(Invitation).where(*conditions))
 
 
 def link_staff_member(session: Session, user: User, practice_id: UUID) -> None:
@@ -21,6 +29,10 @@ def link_staff_member(session: Session, user: User, practice_id: UUID) -> None:
     )
     if linked_id is None:
         raise ConflictError(ErrorCode.ALREADY_STAFF, "the user is staff of another practice")
+    # An invitation that stayed open would let the user rejoin after a removal.
+    delete_invitations(
+        session, Invitation.practice_id == practice_id, Invitation.email == user.email
+    )
     session.refresh(user)
 
 
