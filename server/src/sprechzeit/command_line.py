@@ -29,7 +29,9 @@ def load_settings() -> Settings:
     try:
         return Settings()
     except ValidationError as error:
-        causes = (f"SPRECHZEIT_{str(e['loc'][0]).upper()}: {e['msg']}" for e in error.errors())
+        causes = (
+            f"SPRECHZEIT_{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()
+        )
         exit_with_error("; ".join(causes))
 
 

@@ -1,6 +1,7 @@
 """The one error format of the API: `{code, message, fields?}`."""
 
 from collections.abc import Mapping
+from datetime import date
 from http import HTTPStatus
 from typing import Any
 
@@ -67,6 +68,13 @@ class ConflictError(ApiError):
 
 class InvalidInputError(ApiError):
     status_code = HTTPStatus.UNPROCESSABLE_ENTITY
+
+
+class EndBeforeStartError(InvalidInputError):
+    def __init__(self, start: date, end: date) -> None:
+        super().__init__(
+            ErrorCode.END_BEFORE_START, f"to ({end}) must not be before from ({start})", field="to"
+        )
 
 
 class TooManyRequestsError(ApiError):

@@ -32,9 +32,9 @@ async def delete_expired_data(database: Database, socket_server: socketio.AsyncS
     ):
         await database.run_write(delete_rows)
     session_ids = await database.run_write(delete_expired_sessions)
-    emit_events = BackgroundTasks()
-    EventPublisher(socket_server, emit_events).publish_session_end(session_ids)
-    await emit_events()
+    background_tasks = BackgroundTasks()
+    EventPublisher(socket_server, background_tasks).publish_session_end(session_ids)
+    await background_tasks()
 
 
 def create_scheduler(database: Database, socket_server: socketio.AsyncServer) -> AsyncIOScheduler:

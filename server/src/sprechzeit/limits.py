@@ -23,7 +23,7 @@ class RequestLimitMiddleware:
 
         is_refused = False
 
-        # Starlette answers 413 in plain text, past the exception handlers.
+        # Starlette answers 413 in plain text, bypassing the exception handlers.
         async def send_with_json_refusal(message: Message) -> None:
             nonlocal is_refused
             if message["type"] == "http.response.start" and message["status"] == 413:

@@ -15,7 +15,7 @@ class Settings(BaseSettings):
     data_directory: Path = Path("data")
     database_url: str | None = None
     redis_url: str | None = None
-    # Comma-separated addresses or networks whose X-Forwarded-For header is believed.
+    # Comma-separated addresses or networks whose X-Forwarded-For header is trusted.
     trusted_proxies: str = "127.0.0.1"
 
     smtp_host: str = "localhost"

@@ -4,6 +4,7 @@ import pytest
 
 from sprechzeit.practices.service import lock_practice
 from tests.practices.factories import get_names
+from tests.servers import build_headers
 
 MONDAY_EVENING = "2027-01-11T19:00:00+01:00"
 
@@ -82,7 +83,7 @@ def test_lock_returns_the_current_values_of_a_loaded_practice(session, practice,
 
 
 def test_one_of_several_concurrent_edits_wins(client, url, create_token, staff):
-    headers = {"Authorization": f"Bearer {create_token(staff)}"}
+    headers = build_headers(create_token(staff))
     body = {"version": 1, "hours": [], "openOnPublicHolidays": False}
 
     with ThreadPoolExecutor(4) as executor:

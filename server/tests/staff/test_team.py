@@ -7,9 +7,7 @@ from sprechzeit.auth.users import find_user, list_staff_ids
 from tests.factories import get_error, list_alert_kinds
 
 
-def test_removed_member_loses_the_staff_routes(
-    practice, staff_client, create_user, create_client
-):
+def test_removed_member_loses_the_staff_routes(practice, staff_client, create_user, create_client):
     colleague = create_user(practice)
     colleague_client = create_client(colleague)
 

@@ -24,7 +24,7 @@ def other_staff_client(create_client, create_user, other_practice):
 
 @pytest.fixture
 def get_outcomes(path_values, create_client, create_user, other_staff_client):
-    """Call a route as each outsider and then as `owner_client`. "ok" stands for any 2xx."""
+    """Call a route as each non-owner and then as `owner_client`. "ok" stands for any 2xx."""
 
     def get(operation_id, owner_client, **more_clients):
         clients = {
@@ -48,9 +48,9 @@ def get_outcomes(path_values, create_client, create_user, other_staff_client):
 def test_every_route_has_a_rule(app):
     paths_by_name = {route.name: route.path for route in iter_route_contexts(app.routes)}
 
-    unruled_paths = {path for name, path in paths_by_name.items() if name not in RULES}
+    paths_without_rule = {path for name, path in paths_by_name.items() if name not in RULES}
 
-    assert unruled_paths == {"/openapi.json", "/socket.io"}
+    assert paths_without_rule == {"/openapi.json", "/socket.io"}
 
 
 @pytest.mark.parametrize("operation_id", list_operation_ids(Access.PUBLIC))
@@ -105,7 +105,7 @@ def test_foreign_record_is_not_found_below_the_own_practice(
     assert call_route(other_staff_client, operation_id, path_values).status_code == 404
 
 
-def test_outsider_reads_nothing_of_a_patient(path_values, other_practice, other_staff_client):
+def test_other_staff_read_nothing_of_a_patient(path_values, other_practice, other_staff_client):
     path_values["practice_id"] = other_practice.id
 
     for operation_id, route in ROUTES.items():

@@ -88,14 +88,14 @@ def list_free_slots(
 ) -> SlotPage:
     first_day = day or get_today()
     days = list_bookable_days(session, practice_id, first_day, day)
-    free_dates = [day.date for day in days if day.free_count][: page.fetch_count]
+    free_dates = [slot_day.date for slot_day in days if slot_day.free_count]
     statement = (
         select(Slot)
         .where(
             Slot.practice_id == practice_id,
             Slot.booking_id.is_(None),
             Slot.start > get_now(),
-            Slot.day.in_(free_dates),
+            Slot.day.in_(free_dates[: page.fetch_count]),
             match_days(Slot.start, first_day, day),
         )
         .order_by(Slot.start, Slot.label)

@@ -6,7 +6,7 @@ from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from sprechzeit.database import Base
-from sprechzeit.patients import PatientRecord
+from sprechzeit.patients.models import PatientRecord
 from sprechzeit.practices.models import Practice
 
 

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from sprechzeit.auth.dependencies import CurrentUser
-from sprechzeit.bookings import availability, service
+from sprechzeit.bookings import availability, cancellation, service
 from sprechzeit.bookings.schemas import (
     BookingCreate,
     BookingPage,
@@ -65,4 +65,4 @@ def cancel_booking(
     booking_id: UUID, user: CurrentUser, session: DatabaseSession, events: Events
 ) -> BookingResponse:
     """For the patient and the practice's staff. The slot becomes free again."""
-    return service.cancel_booking(session, events, user, booking_id)
+    return cancellation.cancel_booking(session, events, user, booking_id)

@@ -6,7 +6,7 @@ from pydantic import Field
 
 from sprechzeit.bookings.models import BookingParty, BookingStatus
 from sprechzeit.pagination import Page
-from sprechzeit.patients import PatientRecordCreate, PatientRecordResponse
+from sprechzeit.patients.schemas import PatientRecordCreate, PatientRecordResponse
 from sprechzeit.schemas import CalendarDate, Instant, RequestSchema, Schema
 
 MAX_SLOTS_PER_CALL = 5000

@@ -1,7 +1,6 @@
 """Bookings. Every change to a practice's slots or bookings holds the lock of that practice."""
 
 from collections.abc import Sequence
-from datetime import date
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, delete, func, select
@@ -13,23 +12,20 @@ from sprechzeit.auth.models import User
 from sprechzeit.auth.users import list_staff_ids
 from sprechzeit.bookings.availability import (
     find_availability_error,
-    match_days,
     require_booking_feature,
 )
-from sprechzeit.bookings.models import Booking, BookingParty, BookingStatus, Slot
+from sprechzeit.bookings.models import Booking, BookingStatus, Slot
 from sprechzeit.bookings.schemas import (
     BookingCreate,
     BookingPage,
     BookingResponse,
-    CancellationResult,
-    DateRange,
     PracticeBookingPage,
 )
 from sprechzeit.clock import get_now
 from sprechzeit.error_codes import ErrorCode
-from sprechzeit.errors import ConflictError, InvalidInputError, NotFoundError
+from sprechzeit.errors import ConflictError
 from sprechzeit.pagination import PageRequest, fetch_page, load_page
-from sprechzeit.patients import RECORD_RETENTION, insert_record, require_same_values
+from sprechzeit.patients.service import RECORD_RETENTION, insert_record, require_same_values
 from sprechzeit.practices.models import Practice
 from sprechzeit.practices.service import load_schedule, lock_practice
 from sprechzeit.realtime.events import EventPublisher
@@ -40,13 +36,6 @@ MAX_UPCOMING_BOOKINGS = 5
 class SlotTakenError(ConflictError):
     def __init__(self, slot_id: UUID) -> None:
         super().__init__(ErrorCode.SLOT_TAKEN, f"the slot {slot_id} is no longer free")
-
-
-class EndBeforeStartError(InvalidInputError):
-    def __init__(self, start: date, end: date) -> None:
-        super().__init__(
-            ErrorCode.END_BEFORE_START, f"to ({end}) must not be before from ({start})", field="to"
-        )
 
 
 def match_upcoming(practice_id: UUID) -> ColumnElement[bool]:
@@ -106,11 +95,11 @@ def commit_changes(
 ) -> None:
     """Commit with an alert per booking for the other party, and publish the new state to both."""
     staff_ids = list_staff_ids(session, practice_id)
-    alerts_patient = alert_kind is AlertKind.BOOKING_CANCELLED_BY_PRACTICE
+    is_patient_alert = alert_kind is AlertKind.BOOKING_CANCELLED_BY_PRACTICE
     for booking in bookings:
         add_alerts(
             session,
-            [booking.user_id] if alerts_patient else staff_ids,
+            [booking.user_id] if is_patient_alert else staff_ids,
             alert_kind,
             practice_id=practice_id,
             subject_id=booking.id,
@@ -121,60 +110,6 @@ def commit_changes(
         response = BookingResponse.model_validate(booking)
         events.publish_booking_update(response, [booking.user_id, *staff_ids])
     events.publish_slots_update(practice_id)
-
-
-def cancel_bookings(
-    session: Session,
-    events: EventPublisher,
-    practice_id: UUID,
-    condition: ColumnElement[bool],
-    party: BookingParty,
-) -> int:
-    """Cancel the upcoming bookings that match `condition`, free their slots and commit."""
-    rows = session.execute(
-        select(Booking, Slot)
-        .outerjoin(Slot, Slot.booking_id == Booking.id)
-        .where(match_upcoming(practice_id), condition)
-    )
-    bookings = []
-    for booking, slot in rows.all():
-        booking.status, booking.cancelled_by = BookingStatus.CANCELLED, party
-        bookings.append(booking)
-        if slot:
-            slot.booking_id = None
-    alert_kind = (
-        AlertKind.BOOKING_CANCELLED_BY_PATIENT
-        if party is BookingParty.PATIENT
-        else AlertKind.BOOKING_CANCELLED_BY_PRACTICE
-    )
-    commit_changes(session, events, practice_id, bookings, alert_kind)
-    return len(bookings)
-
-
-def cancel_booking(
-    session: Session, events: EventPublisher, user: User, booking_id: UUID
-) -> BookingResponse:
-    booking = session.get(Booking, booking_id)
-    if booking is None or not booking.is_visible_to(user):
-        raise NotFoundError(ErrorCode.NOT_FOUND, f"no booking has the id {booking_id}")
-    lock_practice(session, booking.practice_id)
-    party = BookingParty.PATIENT if booking.user_id == user.id else BookingParty.PRACTICE
-    if not cancel_bookings(session, events, booking.practice_id, Booking.id == booking_id, party):
-        session.refresh(booking)
-    if booking.status is BookingStatus.BOOKED:
-        raise ConflictError(ErrorCode.SLOT_IN_PAST, f"the booking {booking_id} has already started")
-    return BookingResponse.model_validate(booking)
-
-
-def cancel_practice_bookings(
-    session: Session, events: EventPublisher, practice_id: UUID, days: DateRange
-) -> CancellationResult:
-    if days.last_day < days.first_day:
-        raise EndBeforeStartError(days.first_day, days.last_day)
-    lock_practice(session, practice_id)
-    condition = match_days(Booking.start, days.first_day, days.last_day)
-    booking_count = cancel_bookings(session, events, practice_id, condition, BookingParty.PRACTICE)
-    return CancellationResult(cancelled_booking_count=booking_count)
 
 
 def list_user_bookings(

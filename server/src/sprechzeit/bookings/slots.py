@@ -9,6 +9,7 @@ from sqlalchemy import ColumnElement, and_, delete, select, true
 from sqlalchemy.orm import Session
 
 from sprechzeit.bookings.availability import find_availability_error
+from sprechzeit.bookings.cancellation import cancel_bookings
 from sprechzeit.bookings.models import Booking, BookingParty, Slot
 from sprechzeit.bookings.schemas import (
     MAX_SLOT_MINUTES,
@@ -19,10 +20,10 @@ from sprechzeit.bookings.schemas import (
     SlotCreate,
     SlotRange,
 )
-from sprechzeit.bookings.service import EndBeforeStartError, SlotTakenError, cancel_bookings
+from sprechzeit.bookings.service import SlotTakenError
 from sprechzeit.clock import PRACTICE_TIME_ZONE, get_now, get_today
 from sprechzeit.error_codes import ErrorCode
-from sprechzeit.errors import ConflictError, InvalidInputError, NotFoundError
+from sprechzeit.errors import ConflictError, EndBeforeStartError, InvalidInputError, NotFoundError
 from sprechzeit.practices.models import Practice
 from sprechzeit.practices.service import get_practice, load_schedule, lock_practice
 from sprechzeit.realtime.events import EventPublisher

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from sprechzeit.auth.dependencies import StaffPracticeId
-from sprechzeit.bookings import availability, service, slots
+from sprechzeit.bookings import availability, cancellation, service, slots
 from sprechzeit.bookings.models import Booking
 from sprechzeit.bookings.schemas import (
     CancellationResult,
@@ -105,4 +105,4 @@ def cancel_practice_bookings(
     practice_id: StaffPracticeId, body: DateRange, session: DatabaseSession, events: Events
 ) -> CancellationResult:
     """Cancels the bookings that an absence affects and alerts the patients. The slots remain."""
-    return service.cancel_practice_bookings(session, events, practice_id, body)
+    return cancellation.cancel_practice_bookings(session, events, practice_id, body)

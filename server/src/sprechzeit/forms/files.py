@@ -13,7 +13,7 @@ from sprechzeit.error_codes import ErrorCode
 from sprechzeit.errors import InvalidInputError
 
 MAX_FILE_BYTES = 10 * 1024 * 1024
-# PDF readers accept the header anywhere in this many leading bytes.
+# A byte order mark and white space may precede the header within this many bytes.
 PDF_HEADER_RANGE_BYTES = 1024
 
 

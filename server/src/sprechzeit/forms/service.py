@@ -27,6 +27,11 @@ def get_form(session: Session, practice_id: UUID, form_id: UUID) -> Form:
     return form
 
 
+def lock_form(session: Session, practice_id: UUID, form_id: UUID) -> Form:
+    lock_practice(session, practice_id)
+    return get_form(session, practice_id, form_id)
+
+
 def count_forms(session: Session, practice_id: UUID) -> int:
     return session.scalars(select(func.count()).where(Form.practice_id == practice_id)).one()
 
@@ -84,8 +89,7 @@ def create_form(
 def update_form(
     session: Session, events: EventPublisher, practice_id: UUID, form_id: UUID, body: FormUpdate
 ) -> FormResponse:
-    lock_practice(session, practice_id)
-    form = get_form(session, practice_id, form_id)
+    form = lock_form(session, practice_id, form_id)
     form.title, form.description = body.title, body.description
     session.commit()
     events.publish_practice_update(practice_id)
@@ -101,8 +105,7 @@ def replace_form_file(
     upload: UploadFile,
 ) -> FormResponse:
     with store_pdf(uploads_directory, upload) as path:
-        lock_practice(session, practice_id)
-        form = get_form(session, practice_id, form_id)
+        form = lock_form(session, practice_id, form_id)
         previous_path = uploads_directory / form.file_name
         form.file_name, form.file_size = path.name, path.stat().st_size
         session.commit()
@@ -118,8 +121,7 @@ def delete_form(
     practice_id: UUID,
     form_id: UUID,
 ) -> None:
-    lock_practice(session, practice_id)
-    form = get_form(session, practice_id, form_id)
+    form = lock_form(session, practice_id, form_id)
     session.delete(form)
     session.commit()
     (uploads_directory / form.file_name).unlink(missing_ok=True)

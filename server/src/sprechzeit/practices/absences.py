@@ -5,7 +5,7 @@ from sqlalchemy.orm import Session
 
 from sprechzeit.clock import get_today
 from sprechzeit.error_codes import ErrorCode
-from sprechzeit.errors import ConflictError, InvalidInputError, NotFoundError
+from sprechzeit.errors import ConflictError, EndBeforeStartError, InvalidInputError, NotFoundError
 from sprechzeit.practices.detail import load_cover
 from sprechzeit.practices.models import Absence, Practice
 from sprechzeit.practices.schemas import AbsenceResponse
@@ -26,8 +26,7 @@ def get_absence(session: Session, practice: Practice, absence_id: UUID) -> Absen
 
 def validate_dates(session: Session, absence: Absence, body: AbsenceInput) -> None:
     if body.end_date < body.start_date:
-        message = f"to must not be before from, got {body.start_date} to {body.end_date}"
-        raise InvalidInputError(ErrorCode.END_BEFORE_START, message, field="to")
+        raise EndBeforeStartError(body.start_date, body.end_date)
 
     is_other = (Absence.practice_key == absence.practice_key) & (Absence.id != absence.id)
     overlaps = (Absence.start_date <= body.end_date) & (Absence.end_date >= body.start_date)

@@ -21,9 +21,9 @@ def import_practices(file: Annotated[Path, typer.Argument(exists=True, dir_okay=
         typer.echo("Checking the rows", err=True)
         row_count = validate_table(table)
 
-        def report_progress(done_count: int) -> None:
-            if done_count % PROGRESS_INTERVAL_ROWS == 0:
-                typer.echo(f"Processed {done_count} of {row_count} rows", err=True)
+        def report_progress(processed_count: int) -> None:
+            if processed_count % PROGRESS_INTERVAL_ROWS == 0:
+                typer.echo(f"Processed {processed_count} of {row_count} rows", err=True)
 
         counts = import_table(session, table, report_progress)
     typer.echo(

@@ -45,7 +45,9 @@ class CsvTable:
         self.text = text
         self.header_line, self.delimiter, headings = self.find_header()
         self.columns = [to_column(heading) for heading in headings]
-        self.ignored_headings = [h.strip() for h in headings if h.strip() and not to_column(h)]
+        self.ignored_headings = [
+            heading.strip() for heading in headings if heading.strip() and not to_column(heading)
+        ]
 
         location = f"line {self.header_line}"
         if missing := [column for column in REQUIRED_COLUMNS if column not in self.columns]:

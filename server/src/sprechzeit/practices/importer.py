@@ -92,11 +92,11 @@ def import_table(
     """Import all rows in one transaction, and report the number done after each batch."""
     counts = ImportCounts()
     rows = (parse_row(line_number, cells) for line_number, cells in table.read_rows())
-    done_count = 0
+    processed_count = 0
     while batch := list(islice(rows, BATCH_SIZE)):
         import_batch(session, batch, counts)
-        done_count += len(batch)
-        report_progress(done_count)
+        processed_count += len(batch)
+        report_progress(processed_count)
     index_towns(session)
     optimize_index(session.connection())
     session.commit()

@@ -1,4 +1,4 @@
-"""Keeps the derived tables in step with `practices`, inside the caller's transaction."""
+"""Keeps the derived tables consistent with `practices`, inside the caller's transaction."""
 
 from collections.abc import Collection, Sequence
 

@@ -5,7 +5,7 @@ from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sprechzeit.clock import get_now
-from sprechzeit.patients import PatientRecord
+from sprechzeit.patients.models import PatientRecord
 
 
 class RequestType(StrEnum):

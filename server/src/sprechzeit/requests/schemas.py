@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import Field, model_validator
 
 from sprechzeit.pagination import Page
-from sprechzeit.patients import PatientRecordCreate, PatientRecordResponse
+from sprechzeit.patients.schemas import PatientRecordCreate, PatientRecordResponse
 from sprechzeit.requests.models import RequestStatus, RequestType
 from sprechzeit.schemas import RequestSchema
 

@@ -13,7 +13,7 @@ from sprechzeit.error_codes import ErrorCode
 from sprechzeit.errors import ConflictError, ForbiddenError, NotFoundError
 from sprechzeit.features import require_staffed_feature
 from sprechzeit.pagination import PageRequest, load_page
-from sprechzeit.patients import RECORD_RETENTION, insert_record, require_same_values
+from sprechzeit.patients.service import RECORD_RETENTION, insert_record, require_same_values
 from sprechzeit.practices.service import lock_practice
 from sprechzeit.realtime.events import EventPublisher
 from sprechzeit.requests.models import PatientRequest, RequestStatus, RequestType

@@ -1,0 +1,1 @@
+"""What requests and bookings have in common: the practice, the account and the named patient."""
