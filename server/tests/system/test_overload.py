@@ -2,11 +2,14 @@ import asyncio
 import random
 import socket
 from collections import Counter
+from contextlib import ExitStack
 
 import pytest
 
 from dev.inbox import HOST
+from sprechzeit.database import MAX_CONCURRENT_WRITES
 from tests.factories import build_booking_body, build_request_body, get_error, get_future_start
+from tests.servers import TIMEOUT_SECONDS
 from tests.system.rules import NEWS, call_route
 
 pytestmark = pytest.mark.anyio
@@ -74,6 +77,31 @@ async def test_emergency_list_answers_while_smtp_hangs(
     await asyncio.gather(*code_requests)
     assert {response.status_code for response in responses} == {200}
     assert pending_count == 60
+
+
+async def test_write_succeeds_while_invitation_mails_hang(
+    settings, hanging_smtp_server, practice, staff, create_token, create_async_client
+):
+    settings.smtp_timeout_seconds = 300
+    client = create_async_client(create_token(staff))
+    path = f"/practices/{practice.id}/staff/invitations"
+    invitations = asyncio.gather(
+        *(
+            client.post(path, json={"email": f"user{index}@example.org"})
+            for index in range(MAX_CONCURRENT_WRITES)
+        )
+    )
+    with ExitStack() as connections:
+        for _ in range(MAX_CONCURRENT_WRITES):
+            connection, _address = await asyncio.to_thread(hanging_smtp_server.accept)
+            connections.enter_context(connection)
+
+        response = await asyncio.wait_for(
+            client.post("/feedback", json={"stars": 5}), TIMEOUT_SECONDS
+        )
+
+    await invitations
+    assert response.status_code == 201
 
 
 async def test_hanging_smtp_server_is_reported(settings, hanging_smtp_server, create_async_client):

@@ -8,7 +8,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from sprechzeit.auth.models import User, UserSession
 from sprechzeit.auth.sessions import authenticate_token
-from sprechzeit.database import DatabaseSession
+from sprechzeit.database import AppDatabase, DatabaseSession
 from sprechzeit.error_codes import ErrorCode
 from sprechzeit.errors import ForbiddenError, UnauthorizedError
 
@@ -48,3 +48,16 @@ async def require_staff(practice_id: UUID, user: CurrentUser) -> UUID:
 
 # The path parameter `practice_id`, once the caller is known to be staff of that practice.
 StaffPracticeId = Annotated[UUID, Depends(require_staff)]
+
+
+async def require_staff_without_session(
+    practice_id: UUID, credentials: BearerCredentials, database: AppDatabase
+) -> UUID:
+    user_session = await database.run_read(
+        lambda session: get_current_session(credentials, session)
+    )
+    return await require_staff(practice_id, user_session.user)
+
+
+# For a route that waits for SMTP. `StaffPracticeId` holds a database semaphore until it returns.
+SessionlessStaffPracticeId = Annotated[UUID, Depends(require_staff_without_session)]

@@ -1,11 +1,10 @@
 from uuid import UUID
 
 from fastapi import APIRouter
-from fastapi.concurrency import run_in_threadpool
 
-from sprechzeit.auth.dependencies import CurrentUser, StaffPracticeId
+from sprechzeit.auth.dependencies import CurrentUser, SessionlessStaffPracticeId, StaffPracticeId
 from sprechzeit.auth.schemas import UserResponse
-from sprechzeit.database import DatabaseSession
+from sprechzeit.database import AppDatabase, DatabaseSession
 from sprechzeit.mail import AppMailer
 from sprechzeit.pagination import Pagination
 from sprechzeit.realtime.events import Events
@@ -27,18 +26,16 @@ def get_team(practice_id: StaffPracticeId, session: DatabaseSession) -> TeamResp
 
 @router.post("/practices/{practice_id}/staff/invitations", status_code=201)
 async def invite_colleague(
-    practice_id: StaffPracticeId,
+    practice_id: SessionlessStaffPracticeId,
     body: InvitationCreate,
-    session: DatabaseSession,
+    database: AppDatabase,
     events: Events,
     mailer: AppMailer,
 ) -> InvitationDelivery:
     """The invitation appears in the colleague's app, whether or not its mail is delivered."""
-    invitation = await run_in_threadpool(
-        invitations.create_invitation, session, events, practice_id, body.email
+    invitation = await database.run_write(
+        invitations.create_invitation, events, practice_id, body.email
     )
-    # A slow SMTP server must not hold a database connection.
-    await run_in_threadpool(session.close)
     is_delivered = await invitations.send_invitation_mail(mailer, invitation, body.language)
     return InvitationDelivery(**invitation.model_dump(), is_mail_delivered=is_delivered)
 
