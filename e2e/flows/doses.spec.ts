@@ -78,6 +78,20 @@ test('a low stock becomes a sent prescription request in three taps', async ({ p
   await expect(phone.getText('Prescription requested: today')).toBeVisible();
 });
 
+test('a medication without stock or prescriber leads to a request', async ({ phone }) => {
+  const practice = await createStaffedPractice();
+  await openSampleDiary(phone, { practiceNames: [practice.name] });
+  await phone.saveRecords({ medications: [createLowStockMedication({ stock: null })] });
+  await phone.pressButton(/^Medications/);
+  await phone.pressButton(/^Amlodipine/);
+
+  await phone.pressButton('Choose prescriber');
+  await phone.selectOption(practice.name);
+  await phone.pressButton('Request prescription');
+
+  await expect(phone.page.getByRole('checkbox', { name: /^Amlodipine/ })).toBeChecked();
+});
+
 test('a refill warns ahead of an absence of the prescriber', async ({ phone }) => {
   const practice = await createStaffedPractice();
   const absence = { from: '2027-01-15', to: '2027-02-26', reason: 'holiday' };

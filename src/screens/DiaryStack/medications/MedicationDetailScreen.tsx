@@ -22,6 +22,7 @@ import { DoseSheet } from '../doses/DoseSheet';
 import { HistoryNotice } from '../components/HistoryNotice';
 import { useProfileTitle } from '../hooks/useProfileTitle';
 import { MedicationCard } from './MedicationCard';
+import { PrescriptionCard } from '../refill/PrescriptionCard';
 import { RefillWarnings } from '../refill/RefillWarnings';
 import { StockCard } from '../refill/StockCard';
 
@@ -75,7 +76,11 @@ export function MedicationDetailScreen({
       listHeader={
         <>
           <MedicationCard medication={medication} />
-          <RefillWarnings profileId={profileId} medicationId={medicationId} />
+          <RefillWarnings
+            profileId={profileId}
+            medicationId={medicationId}
+            placeholder={<PrescriptionCard medication={medication} />}
+          />
           <StockCard medication={medication} />
           <SectionHeader title={t('daily.medication.history', { count: dayCount })} />
           {days.length > 0 && <DoseCounts days={days} />}

@@ -6,6 +6,7 @@ import { useContactActions } from '../../../hooks/useContactActions';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useSavedProviders } from '../../../hooks/useSavedProviders';
 import type { Medication } from '../../../shared/domain/diary/medication';
+import { ChoosePrescriberButton } from './ChoosePrescriberButton';
 
 /** Offers the shortest way to a prescription that the prescriber and the connection allow. */
 export function RefillButton({ medication }: { medication: Medication }): ReactElement {
@@ -17,8 +18,7 @@ export function RefillButton({ medication }: { medication: Medication }): ReactE
   const { id: medicationId, profileId } = medication;
 
   if (prescriber === undefined) {
-    const openForm = (): void => navigation.navigate('MedicationForm', { profileId, medicationId });
-    return <Button label={t('daily.refill.choosePrescriber')} onPress={openForm} />;
+    return <ChoosePrescriberButton medicationId={medicationId} />;
   }
   const { id: providerId, practice, details } = prescriber;
   if (practice?.features.requests && (isOnline || details.phone === '')) {

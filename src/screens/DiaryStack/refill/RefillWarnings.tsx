@@ -9,9 +9,15 @@ interface RefillWarningsProps {
   profileId: string;
   /** Limits the warnings to one medication, on its own screen. */
   medicationId?: string;
+  /** Shown if no warning is due. */
+  placeholder?: ReactElement;
 }
 
-export function RefillWarnings({ profileId, medicationId }: RefillWarningsProps): ReactElement {
+export function RefillWarnings({
+  profileId,
+  medicationId,
+  placeholder,
+}: RefillWarningsProps): ReactElement {
   const today = getLocalDate(useNow());
   const refills = useAppSelector(state => selectRefills(state, today)).filter(
     ({ medication, warningDate }) =>
@@ -20,6 +26,7 @@ export function RefillWarnings({ profileId, medicationId }: RefillWarningsProps)
   );
   return (
     <>
+      {refills.length === 0 && placeholder}
       {refills.map(refill => (
         <RefillCard
           key={refill.medication.id}
