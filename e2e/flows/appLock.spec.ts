@@ -105,11 +105,12 @@ test('a locked emergency card also hides the open saved providers', async ({ pho
   await phone.page.getByRole('switch', { name: 'Keep the emergency card readable' }).click();
   await phone.pressButton('Back');
   await phone.openTab('Emergency');
-  await phone.getText('Dr. Roth').waitFor();
+  const providerRow = phone.getButton(/^Dr. Roth/);
+  await providerRow.waitFor();
 
   await leaveApp(phone, 120);
 
-  await expect(phone.getText('Dr. Roth')).toBeHidden();
+  await expect(providerRow).toBeHidden();
 });
 
 test('an unreadable diary can be replaced or deleted only after unlocking', async ({ phone }) => {
