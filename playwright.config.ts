@@ -14,6 +14,7 @@ const STARTUP_TIMEOUT_MS = 180_000;
 
 export default defineConfig({
   fullyParallel: true,
+  workers: '75%',
   forbidOnly: !!process.env.CI,
   reporter: 'list',
   timeout: 120_000,
