@@ -55,7 +55,7 @@ export function RequestAbsenceCard({
       />
       <ListRow
         title={coverName ? t('reception.request.cover', { name: coverName }) : contactName}
-        subtitle={phoneNumber}
+        subtitle={phoneNumber ?? undefined}
         trailing={!!phoneNumber && <CallButton name={contactName} phoneNumber={phoneNumber} />}
       />
       {cover?.features.requests && (
