@@ -2,7 +2,7 @@ import { createAccount, createStaffedPractice, signIn } from '../support/account
 import { countTaps, openConsole, submitForm } from '../support/console';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
-import { sendRequest } from '../support/reception';
+import { blockSocket, sendRequest } from '../support/reception';
 
 const PRESET = 'It will be on your health card by tomorrow.';
 
@@ -98,7 +98,7 @@ test('a withdrawal during typing is announced and the draft stays readable', asy
 test("without live updates, a colleague's earlier answer is shown after the refusal", async ({
   phone,
 }) => {
-  await phone.page.routeWebSocket(/socket\.io/, socket => socket.close());
+  await blockSocket(phone);
   const { practice, path } = await openRequest(phone);
   await practice.staff.callApi('PATCH', path, {
     status: 'declined',

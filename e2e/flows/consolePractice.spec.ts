@@ -16,7 +16,7 @@ import type { Phone } from '../support/Phone';
 import { createPractice } from '../support/operator';
 import { getProviderRow, openPractice, savePractices } from '../support/providers';
 
-async function openBothSides(phone: Phone, patientPhone: Phone, columns = {}) {
+async function openConsoleAndDetail(phone: Phone, patientPhone: Phone, columns = {}) {
   const practice = await createStaffedPractice(columns);
   await openConsole(phone, practice.staff);
   await patientPhone.launchApp();
@@ -36,7 +36,7 @@ test(
   { tag: '@acceptance-3' },
   async ({ phone, secondPhone }) => {
     const cover = await createPractice({ street: 'Deichstraße 9' });
-    await openBothSides(phone, secondPhone);
+    await openConsoleAndDetail(phone, secondPhone);
 
     await phone.pressButton('Absences and cover');
     await phone.pressButton('Add absence');
@@ -84,7 +84,7 @@ test(
 );
 
 test('edited and deleted news reach the open patient screen', async ({ phone, secondPhone }) => {
-  const practice = await openBothSides(phone, secondPhone);
+  const practice = await openConsoleAndDetail(phone, secondPhone);
   await practice.staff.callApi('POST', `/practices/${practice.id}/news`, {
     title: 'Flu vacine',
     body: 'Text',
@@ -107,7 +107,7 @@ test('one tap sets the waiting level on the open patient screen', async ({
   phone,
   secondPhone,
 }) => {
-  await openBothSides(phone, secondPhone);
+  await openConsoleAndDetail(phone, secondPhone);
   const getTapCount = await countTaps(phone);
 
   await phone.selectOption('High');
@@ -120,7 +120,7 @@ test('profile, contact and hours edits reach the open patient screen', async ({
   phone,
   secondPhone,
 }) => {
-  await openBothSides(phone, secondPhone);
+  await openConsoleAndDetail(phone, secondPhone);
   await expect(secondPhone.getButton(/^Book$/)).toBeVisible();
 
   await phone.pressButton('Practice profile');

@@ -1,4 +1,5 @@
 import { createStaffedPractice } from '../support/accounts';
+import { fillFields } from '../support/diary';
 import { expect, test } from '../support/fixtures';
 import { createPractice, runCommand } from '../support/operator';
 import type { Phone } from '../support/Phone';
@@ -9,6 +10,7 @@ import {
   savePractices,
   searchDirectory,
 } from '../support/providers';
+import { SERVER_ERROR } from '../support/serverError';
 
 const FAMILY_DOCTOR = 'Hausarztpraxis am Stadtpark';
 const PAEDIATRICIAN = 'Kinderarztpraxis Sonnenhof';
@@ -24,9 +26,7 @@ async function restartOffline(phone: Phone): Promise<void> {
 
 async function addManualProvider(phone: Phone, fields: Record<string, string>): Promise<void> {
   await phone.pressButton('Manual entry');
-  for (const [label, value] of Object.entries(fields)) {
-    await phone.getField(label).fill(value);
-  }
+  await fillFields(phone, fields);
   await phone.pressButton('Save');
 }
 
@@ -122,9 +122,7 @@ test('a failing server leaves Call working and does not blame the connection', a
   phone,
 }) => {
   await savePractices(phone, [FAMILY_DOCTOR]);
-  await phone.page.route('**/practices/*', route =>
-    route.fulfill({ status: 503, headers: { 'Access-Control-Allow-Origin': '*' } }),
-  );
+  await phone.page.route('**/practices/*', route => route.fulfill(SERVER_ERROR));
 
   await getProviderRow(phone, FAMILY_DOCTOR).click();
   await phone.pressButton(/^Call$/);

@@ -19,6 +19,7 @@ import {
   sendRequest,
   uploadForm,
 } from '../support/reception';
+import { SERVER_ERROR } from '../support/serverError';
 
 const WEEK = {
   mon: '08:00-12:00, 15:00-18:00',
@@ -29,7 +30,7 @@ const WEEK = {
 };
 const PATIENT_NAMES = ['Anna Weber', 'Mehmet Yılmaz', 'Hannelore Schmidt-Rottluff', 'Leo Brandt'];
 
-function capture(phone: Phone, name: string) {
+function captureConsole(phone: Phone, name: string) {
   return captureScreen(phone, `console-${name}`, { withTablet: true });
 }
 
@@ -41,7 +42,7 @@ async function openAndCapture(
 ) {
   await phone.pressButton(buttonName);
   await expect(phone.getText(loadedText).first()).toBeVisible();
-  await capture(phone, name);
+  await captureConsole(phone, name);
 }
 
 async function createBusyPractice() {
@@ -101,32 +102,32 @@ test('home and inbox', async ({ phone }) => {
   await openConsole(phone, practice.staff);
   await phone.selectOption('Low');
   await phone.getText('set just now').waitFor();
-  await capture(phone, 'home');
+  await captureConsole(phone, 'home');
 
   await openAndCapture(phone, 'New requests', 'Anna Weber', 'inbox');
   await phone.pressButton('Anna Weber');
   await phone.selectOption('It will be on your health card by tomorrow.');
-  await capture(phone, 'request');
+  await captureConsole(phone, 'request');
   await practice.staff.callApi('PATCH', `/requests/${requests[0].id}`, {
     status: 'accepted',
     reply: 'You can collect it from 14:00.',
   });
   await phone.getText('A colleague has already accepted').waitFor();
-  await capture(phone, 'request-conflict');
+  await captureConsole(phone, 'request-conflict');
   await phone.pressButton(/^Close$/);
   await phone.selectOption('Accepted');
   await phone.getButton('Mark as done').waitFor();
-  await capture(phone, 'inbox-accepted');
+  await captureConsole(phone, 'inbox-accepted');
 
   await phone.pressButton(/^Back$/);
   await phone.updateDevice({ isConnected: false });
-  await capture(phone, 'home-offline');
+  await captureConsole(phone, 'home-offline');
   await openAndCapture(phone, /^Back$/, 'Practice console', 'more-entry');
 });
 
 test('empty lists', async ({ phone }) => {
   await openConsole(phone, (await createStaffedPractice({ features: 'requests', mon: '' })).staff);
-  await capture(phone, 'home-new-practice');
+  await captureConsole(phone, 'home-new-practice');
   for (const [buttonName, text, name] of [
     ['New requests', 'All answered', 'inbox'],
     [/^News/, 'No news yet', 'news'],
@@ -147,10 +148,10 @@ test('loading and error', async ({ phone }) => {
   const heldRoutes: Route[] = [];
   await phone.page.route(/\/requests\?/, route => heldRoutes.push(route));
   await openAndCapture(phone, 'New requests', 'Inbox', 'inbox-loading');
-  const failure = { status: 503, headers: { 'Access-Control-Allow-Origin': '*' } };
+  const failure = SERVER_ERROR;
   await Promise.all(heldRoutes.map(route => route.fulfill(failure)));
   await phone.getButton('Retry').waitFor();
-  await capture(phone, 'inbox-error');
+  await captureConsole(phone, 'inbox-error');
 });
 
 test('profile, contacts and hours', async ({ phone }) => {
@@ -205,7 +206,7 @@ test('absences', async ({ phone }) => {
   await phone.pressButton(/^Close$/);
   await chooseCover(phone, cover.name);
   await phone.getText('The cover is absent too').waitFor();
-  await capture(phone, 'absence-cover-absent');
+  await captureConsole(phone, 'absence-cover-absent');
   await openAndCapture(phone, /^Save$/, 'Cancel 4 bookings?', 'absence-cancel-offer');
   await openAndCapture(phone, 'Keep bookings', 'Dr. Jensen', 'absences');
 });
@@ -225,7 +226,7 @@ test('slots', async ({ phone }) => {
   await phone.selectOption('From – to');
   await fillDates(phone, '12.01.2027', '31.12.2029');
   await phone.getText('more than 5,000 slots').waitFor();
-  await capture(phone, 'series-too-many');
+  await captureConsole(phone, 'series-too-many');
 });
 
 test('news, forms and feedback', async ({ phone }) => {
@@ -275,7 +276,7 @@ test('team and invitation', async ({ phone }) => {
 
   await practice.staff.callApi('DELETE', `/practices/${practice.id}/staff/${colleague.user.id}`);
   await phone.getText('For practice staff only').waitFor();
-  await capture(phone, 'no-access');
+  await captureConsole(phone, 'no-access');
   await invite(colleague.user.email);
   await openAndCapture(phone, 'Leave the console', 'invites you to its team', 'invitation');
 });

@@ -9,10 +9,10 @@ import {
   savePractices,
   searchDirectory,
 } from '../support/providers';
+import { SERVER_ERROR } from '../support/serverError';
 
 const FAMILY_DOCTOR = 'Hausarztpraxis am Stadtpark';
 const PAEDIATRICIAN = 'Kinderarztpraxis Sonnenhof';
-const SERVER_ERROR = { status: 503, headers: { 'Access-Control-Allow-Origin': '*' } };
 
 async function captureWhenVisible(
   phone: Phone,

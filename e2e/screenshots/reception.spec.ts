@@ -17,10 +17,10 @@ import {
   sendRequest,
   tapLatestNotification,
 } from '../support/reception';
+import { SERVER_ERROR } from '../support/serverError';
 
 const FAMILY_DOCTOR = 'Hausarztpraxis am Stadtpark';
 const PDF_RENDER_DELAY_MS = 5000;
-const SERVER_ERROR = { status: 503, headers: { 'Access-Control-Allow-Origin': '*' } };
 
 async function captureWhenVisible(phone: Phone, text: string, name: string): Promise<void> {
   await phone.getText(text).first().waitFor();

@@ -53,7 +53,7 @@ async function resizePage(page: Page, size: Size): Promise<void> {
 }
 
 /** Makes the page tall enough to show everything that scrolls. */
-async function savePicture(
+async function saveScreenshot(
   page: Page,
   name: string,
   variant: string,
@@ -90,20 +90,20 @@ export async function captureScreen(
   { withTablet = false, maxHeight = MAX_HEIGHT } = {},
 ): Promise<void> {
   const { page } = phone;
-  await savePicture(page, name, 'light', PHONE, maxHeight);
+  await saveScreenshot(page, name, 'light', PHONE, maxHeight);
   await checkAccessibility(page, name);
   if (withTablet) {
-    await savePicture(page, name, 'tablet', TABLET, maxHeight);
+    await saveScreenshot(page, name, 'tablet', TABLET, maxHeight);
   }
 
   await page.emulateMedia({ colorScheme: 'dark' });
-  await savePicture(page, name, 'dark', PHONE, maxHeight);
+  await saveScreenshot(page, name, 'dark', PHONE, maxHeight);
   await page.emulateMedia({ colorScheme: 'light' });
 
   await phone.updateAppSettings({ language: 'de' });
   await resizePage(page, SMALL_PHONE);
   const restoreText = await page.evaluateHandle(enlargeText);
-  await savePicture(page, name, 'large-german', SMALL_PHONE, maxHeight);
+  await saveScreenshot(page, name, 'large-german', SMALL_PHONE, maxHeight);
   await restoreText.evaluate(restore => restore());
   await phone.updateAppSettings({ language: 'system' });
   await resizePage(page, PHONE);

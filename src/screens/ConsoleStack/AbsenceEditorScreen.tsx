@@ -19,14 +19,14 @@ import {
 import { createDateRangeSchema } from '../../shared/domain/console/dateRange';
 import { CoverCard } from './components/absences/CoverCard';
 import { BookingList } from './components/BookingList';
+import { ConfirmDeleteButton } from './components/ConfirmDeleteButton';
 import { DateRangeFields } from './components/DateRangeFields';
-import { DeleteButton } from './components/DeleteButton';
 import { SubmitFooter } from './components/SubmitFooter';
 import { useBookingCancellationOffer } from './hooks/useBookingCancellationOffer';
 import { useConsoleMutation } from './hooks/useConsoleMutation';
+import { useLeaveWithToast } from './hooks/useLeaveWithToast';
 import { usePracticeId } from './hooks/usePracticeId';
 import { usePracticeToday } from './hooks/usePracticeToday';
-import { useSaveAndLeave } from './hooks/useSaveAndLeave';
 import { useUpcomingBookings } from './hooks/useUpcomingBookings';
 
 function getAbsenceValues(
@@ -52,7 +52,7 @@ export function AbsenceEditorScreen({
   const absence = route.params?.absence;
   const form = useZodForm(createAbsenceSchema(practiceId, today), getAbsenceValues(absence, today));
   const { control, formState } = form;
-  const leaveWithToast = useSaveAndLeave(formState.isDirty);
+  const leaveWithToast = useLeaveWithToast(formState.isDirty);
   const [from, to] = useWatch({ control, name: ['from', 'to'] });
   const range = createDateRangeSchema(today).safeParse({ from, to }).data ?? null;
   const bookingQuery = useUpcomingBookings(range);
@@ -69,7 +69,7 @@ export function AbsenceEditorScreen({
     },
   });
 
-  const submit = form.handleSubmit(input =>
+  const submitForm = form.handleSubmit(input =>
     mutation.mutate(input, {
       onSuccess: count =>
         leaveWithToast(
@@ -88,7 +88,7 @@ export function AbsenceEditorScreen({
           label={t('common.save')}
           mutation={mutation}
           hasFieldErrors={Object.keys(formState.errors).length > 0}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >
@@ -122,7 +122,7 @@ export function AbsenceEditorScreen({
       <CoverCard control={control} range={range} />
       {range && <BookingList query={bookingQuery} />}
       {absence && (
-        <DeleteButton
+        <ConfirmDeleteButton
           subject="absences"
           onDelete={() => deleteAbsence(practiceId, absence.id)}
           onDeleted={leaveWithToast}

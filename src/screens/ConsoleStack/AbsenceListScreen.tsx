@@ -5,7 +5,7 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { Illustration } from '../../components/common/Illustration';
 import type { ScreenProps } from '../../routes/rootStack';
 import { useGetPractice } from '../../services/api/generated/api';
-import { AbsenceCard } from './components/absences/AbsenceCard';
+import { AbsenceListCard } from './components/absences/AbsenceListCard';
 import { ConsoleListScreen } from './components/ConsoleListScreen';
 import { usePracticeId } from './hooks/usePracticeId';
 
@@ -16,7 +16,7 @@ export function AbsenceListScreen({ navigation }: ScreenProps<'ConsoleAbsences'>
     <ConsoleListScreen
       title={t('console.absences.title')}
       list={{ items: data?.absences, error, refetch }}
-      renderItem={absence => <AbsenceCard absence={absence} />}
+      renderItem={absence => <AbsenceListCard absence={absence} />}
       emptyState={
         <EmptyState
           illustration={<Illustration icon="sunny" tone="warning" />}

@@ -15,12 +15,12 @@ import {
   formEditSchema,
   formUploadSchema,
 } from '../../shared/domain/console/contentSchemas';
-import { DeleteButton } from './components/DeleteButton';
+import { ConfirmDeleteButton } from './components/ConfirmDeleteButton';
 import { FileCard } from './components/forms/FileCard';
 import { SubmitFooter } from './components/SubmitFooter';
 import { useFormUpload } from './hooks/useFormUpload';
+import { useLeaveWithToast } from './hooks/useLeaveWithToast';
 import { usePracticeId } from './hooks/usePracticeId';
-import { useSaveAndLeave } from './hooks/useSaveAndLeave';
 
 export function FormEditorScreen({ route }: ScreenProps<'ConsoleFormEditor'>): ReactElement {
   const { t } = useTranslation();
@@ -35,7 +35,7 @@ export function FormEditorScreen({ route }: ScreenProps<'ConsoleFormEditor'>): R
     control: form.control,
     name: 'file',
   });
-  const leaveWithToast = useSaveAndLeave(form.formState.isDirty);
+  const leaveWithToast = useLeaveWithToast(form.formState.isDirty);
   const { mutation, progress } = useFormUpload(savedForm?.id);
 
   function selectFile(file: PickedFile): void {
@@ -49,7 +49,7 @@ export function FormEditorScreen({ route }: ScreenProps<'ConsoleFormEditor'>): R
     }
   }
 
-  const submit = form.handleSubmit(input =>
+  const submitForm = form.handleSubmit(input =>
     mutation.mutate(input, { onSuccess: () => leaveWithToast(t('console.forms.saved')) }),
   );
 
@@ -69,7 +69,7 @@ export function FormEditorScreen({ route }: ScreenProps<'ConsoleFormEditor'>): R
           <SubmitFooter
             label={t(savedForm ? 'common.save' : 'console.forms.upload')}
             mutation={mutation}
-            onPress={submit}
+            onPress={submitForm}
           />
         </>
       }
@@ -94,7 +94,7 @@ export function FormEditorScreen({ route }: ScreenProps<'ConsoleFormEditor'>): R
         />
       </Card>
       {savedForm && (
-        <DeleteButton
+        <ConfirmDeleteButton
           subject="forms"
           onDelete={() => deleteForm(practiceId, savedForm.id)}
           onDeleted={leaveWithToast}

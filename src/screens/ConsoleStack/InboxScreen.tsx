@@ -6,6 +6,7 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { Illustration } from '../../components/common/Illustration';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { usePagedList } from '../../hooks/usePagedList';
+import { joinDetails } from '../../locales/joinDetails';
 import {
   getListPracticeRequestsQueryKey,
   listPracticeRequests,
@@ -16,8 +17,7 @@ import type {
   RequestType,
 } from '../../services/api/generated/api.schemas';
 import { ConsoleListScreen } from './components/ConsoleListScreen';
-import { joinDetails } from './components/consoleText';
-import { RequestCard } from './components/inbox/RequestCard';
+import { InboxRequestCard } from './components/inbox/InboxRequestCard';
 import { usePracticeId } from './hooks/usePracticeId';
 
 const FILTERS = ['new', 'accepted', 'closed'] as const;
@@ -48,7 +48,7 @@ export function InboxScreen(): ReactElement {
       title={t('console.inbox.title')}
       list={list}
       feature="requests"
-      renderItem={request => <RequestCard request={request} />}
+      renderItem={request => <InboxRequestCard request={request} />}
       listHeader={
         <>
           <SegmentedControl

@@ -9,23 +9,23 @@ import type { ScreenProps } from '../../routes/rootStack';
 import { createNews, deleteNews, updateNews } from '../../services/api/generated/api';
 import type { NewsItemInput } from '../../services/api/generated/api.schemas';
 import { CONTENT_LIMITS, newsSchema } from '../../shared/domain/console/contentSchemas';
-import { DeleteButton } from './components/DeleteButton';
+import { ConfirmDeleteButton } from './components/ConfirmDeleteButton';
 import { SubmitFooter } from './components/SubmitFooter';
 import { useConsoleMutation } from './hooks/useConsoleMutation';
+import { useLeaveWithToast } from './hooks/useLeaveWithToast';
 import { usePracticeId } from './hooks/usePracticeId';
-import { useSaveAndLeave } from './hooks/useSaveAndLeave';
 
 export function NewsEditorScreen({ route }: ScreenProps<'ConsoleNewsEditor'>): ReactElement {
   const { t } = useTranslation();
   const practiceId = usePracticeId();
   const item = route.params?.item;
   const form = useZodForm(newsSchema, { title: item?.title ?? '', body: item?.body ?? '' });
-  const leaveWithToast = useSaveAndLeave(form.formState.isDirty);
+  const leaveWithToast = useLeaveWithToast(form.formState.isDirty);
   const mutation = useConsoleMutation({
     mutationFn: (input: NewsItemInput) =>
       item ? updateNews(practiceId, item.id, input) : createNews(practiceId, input),
   });
-  const submit = form.handleSubmit(input =>
+  const submitForm = form.handleSubmit(input =>
     mutation.mutate(input, {
       onSuccess: () => leaveWithToast(t(item ? 'console.saved' : 'console.news.published')),
     }),
@@ -37,7 +37,7 @@ export function NewsEditorScreen({ route }: ScreenProps<'ConsoleNewsEditor'>): R
         <SubmitFooter
           label={t(item ? 'common.save' : 'console.news.publish')}
           mutation={mutation}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >
@@ -65,7 +65,7 @@ export function NewsEditorScreen({ route }: ScreenProps<'ConsoleNewsEditor'>): R
         />
       </Card>
       {item && (
-        <DeleteButton
+        <ConfirmDeleteButton
           subject="news"
           onDelete={() => deleteNews(practiceId, item.id)}
           onDeleted={leaveWithToast}

@@ -41,7 +41,7 @@ export function SingleSlotScreen({
     mutationFn: (slot: SlotCreate) => createSlots(practiceId, { slots: [slot] }),
     onSuccess: () => showToast(t('console.series.created', { count: 1 })),
   });
-  const submit = form.handleSubmit(slot =>
+  const submitForm = form.handleSubmit(slot =>
     mutation.mutate(slot, {
       onSuccess: () =>
         leaveScreen(() => navigation.popTo('ConsoleSchedule', { date: getBerlinDate(slot.start) })),
@@ -51,7 +51,11 @@ export function SingleSlotScreen({
     <Screen
       title={t('console.singleSlot.title')}
       footer={
-        <SubmitFooter label={t('console.singleSlot.add')} mutation={mutation} onPress={submit} />
+        <SubmitFooter
+          label={t('console.singleSlot.add')}
+          mutation={mutation}
+          onPress={submitForm}
+        />
       }
     >
       <Card>

@@ -8,6 +8,7 @@ import { Notice } from '../../components/common/Notice';
 import { OptionRow } from '../../components/common/OptionRow';
 import { Screen } from '../../components/common/Screen';
 import { useZodForm } from '../../hooks/useZodForm';
+import { joinDetails } from '../../locales/joinDetails';
 import type { ScreenProps } from '../../routes/rootStack';
 import { cancelSlots, deleteFreeSlots } from '../../services/api/generated/api';
 import type { CancellationResult, SlotRange } from '../../services/api/generated/api.schemas';
@@ -18,15 +19,14 @@ import {
   isInSlotRange,
 } from '../../shared/domain/console/slotSchemas';
 import { BookingList } from './components/BookingList';
-import { joinDetails } from './components/consoleText';
 import { DateRangeFields } from './components/DateRangeFields';
 import { LabelChoice } from './components/schedule/LabelChoice';
 import { TimeWindowField } from './components/schedule/TimeWindowField';
 import { SubmitFooter } from './components/SubmitFooter';
 import { useConsoleMutation } from './hooks/useConsoleMutation';
+import { useLeaveWithToast } from './hooks/useLeaveWithToast';
 import { usePracticeId } from './hooks/usePracticeId';
 import { usePracticeToday } from './hooks/usePracticeToday';
-import { useSaveAndLeave } from './hooks/useSaveAndLeave';
 import { useUpcomingBookings } from './hooks/useUpcomingBookings';
 
 const MODES = ['cancel', 'deleteFree'] as const;
@@ -40,7 +40,7 @@ export function SlotRangeScreen({ route }: ScreenProps<'ConsoleSlotRange'>): Rea
   const [mode, setMode] = useState<(typeof MODES)[number]>('cancel');
   const schema = createSlotRangeSchema(today);
   const form = useZodForm(schema, { from: date, to: date, times: DEFAULT_TIME_WINDOW, label });
-  const leaveWithToast = useSaveAndLeave(form.formState.isDirty);
+  const leaveWithToast = useLeaveWithToast(form.formState.isDirty);
   const values = useWatch({ control: form.control });
   const range = schema.safeParse(values).data;
   const bookingQuery = useUpcomingBookings(
@@ -59,7 +59,7 @@ export function SlotRangeScreen({ route }: ScreenProps<'ConsoleSlotRange'>): Rea
     );
   }
 
-  const submit = form.handleSubmit(async slotRange => {
+  const submitForm = form.handleSubmit(async slotRange => {
     const count = mode === 'cancel' ? (bookings?.length ?? 0) : 0;
     const isConfirmed = await confirm({
       title: count > 0 ? t('console.affected.question', { count }) : t('console.range.question'),
@@ -84,7 +84,7 @@ export function SlotRangeScreen({ route }: ScreenProps<'ConsoleSlotRange'>): Rea
           hasFieldErrors={Object.keys(form.formState.errors).length > 0}
           // Nobody should cancel bookings that they have not been shown.
           disabled={mode === 'cancel' && range !== undefined && bookings === undefined}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >

@@ -59,7 +59,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
           autoCapitalize="none"
           autoCorrect={false}
           returnKeyType="send"
-          onSubmitEditing={() => submitEmail()}
+          onSubmitEditing={() => !isPending && submitEmail()}
         />
         {hasErrorCode(error, 'rate_limited') && (
           <Button

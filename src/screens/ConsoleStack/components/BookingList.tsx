@@ -12,10 +12,10 @@ import { markGermanTime } from '../../../components/Providers/describeProvider';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useNow } from '../../../hooks/useNow';
 import { capitalize } from '../../../locales/formatter';
+import { joinDetails } from '../../../locales/joinDetails';
 import type { BookingResponse } from '../../../services/api/generated/api.schemas';
 import { getErrorMessage } from '../../../services/api/getErrorMessage';
 import type { QueryState } from '../hooks/consoleQueries';
-import { joinDetails } from './consoleText';
 
 interface BookingListProps {
   query: QueryState<BookingResponse[]>;

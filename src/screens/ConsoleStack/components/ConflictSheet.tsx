@@ -14,7 +14,7 @@ interface ConflictSheetProps<Values extends FieldValues, Update> {
 }
 
 export function ConflictSheet<Values extends FieldValues, Update>({
-  editor: { conflict, closeConflict, discardDraft, submit },
+  editor: { conflict, closeConflict, discardDraft, submitForm },
   renderChanges,
 }: ConflictSheetProps<Values, Update>): ReactElement | null {
   const { t } = useTranslation();
@@ -36,7 +36,10 @@ export function ConflictSheet<Values extends FieldValues, Update>({
         tone={outcome === 'merge' ? 'info' : 'warning'}
         message={t(`console.conflict.${outcome}.message`)}
       />
-      <Button label={t(`console.conflict.${outcome}.save`)} onPress={() => closeAndRun(submit)} />
+      <Button
+        label={t(`console.conflict.${outcome}.save`)}
+        onPress={() => closeAndRun(submitForm)}
+      />
       <Button label={t('common.discard.cancel')} variant="tonal" onPress={closeConflict} />
       <Button
         label={t('console.conflict.discard')}

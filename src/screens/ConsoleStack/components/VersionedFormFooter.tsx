@@ -5,7 +5,7 @@ import type { VersionedForm } from '../hooks/useVersionedForm';
 import { SubmitFooter } from './SubmitFooter';
 
 export function VersionedFormFooter<Values extends FieldValues, Update>({
-  editor: { form, mutation, submit },
+  editor: { form, mutation, submitForm },
 }: {
   editor: VersionedForm<Values, Update>;
 }): ReactElement {
@@ -16,7 +16,7 @@ export function VersionedFormFooter<Values extends FieldValues, Update>({
       label={t('common.save')}
       mutation={mutation}
       hasFieldErrors={Object.keys(errors).length > 0}
-      onPress={submit}
+      onPress={submitForm}
     />
   );
 }

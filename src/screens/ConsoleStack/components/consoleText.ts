@@ -1,10 +1,6 @@
 import { capitalize, type Formatter } from '../../../locales/formatter';
 import type { CalendarDate, DateRange } from '../../../shared/domain/calendarDate';
 
-export function joinDetails(...details: (string | null | false | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
-
 /** "Mon 15 Feb – Fri 19 Feb", or one date for a single day. */
 export function formatDateRange(
   { from, to }: DateRange,

@@ -5,7 +5,7 @@ import { useConsoleMutation } from './useConsoleMutation';
 
 interface ConfirmedActionOptions {
   confirmation: Omit<ConfirmOptions, 'isDestructive'>;
-  perform: () => Promise<unknown>;
+  performAction: () => Promise<unknown>;
   successMessage: string;
   /** Not called if the component has been unmounted meanwhile. */
   onDone?: () => void;
@@ -19,13 +19,13 @@ interface ConfirmedAction {
 /** A destructive action: it asks first, and reports its result in a toast. */
 export function useConfirmedAction({
   confirmation,
-  perform,
+  performAction,
   successMessage,
   onDone,
 }: ConfirmedActionOptions): ConfirmedAction {
   const confirm = useConfirm();
   const { mutate, isPending } = useConsoleMutation({
-    mutationFn: perform,
+    mutationFn: performAction,
     onSuccess: () => showToast(successMessage),
     onError: error => showErrorToast(getErrorMessage(error)),
   });

@@ -8,7 +8,7 @@ import { getPracticeProfile } from '../../../services/api/generated/api';
 import type { PracticeProfile } from '../../../services/api/generated/api.schemas';
 import { mergeEdits, type MergeResult } from '../../../shared/domain/console/mergeEdits';
 import { useConsoleMutation } from './useConsoleMutation';
-import { useSaveAndLeave } from './useSaveAndLeave';
+import { useLeaveWithToast } from './useLeaveWithToast';
 
 interface VersionedFormOptions<Values extends FieldValues, Update> {
   /** The latest profile that the app knows. */
@@ -27,7 +27,7 @@ export interface VersionedForm<Values extends FieldValues, Update> {
   form: UseFormReturn<Values, unknown, Update>;
   mutation: { error: Error | null; isPending: boolean };
   conflict: EditConflict<Values> | null;
-  submit: () => Promise<void>;
+  submitForm: () => Promise<void>;
   closeConflict: () => void;
   discardDraft: () => void;
 }
@@ -48,7 +48,7 @@ export function useVersionedForm<Values extends FieldValues, Update extends obje
   const [conflict, setConflict] = useState<EditConflict<Values> | null>(null);
   const form = useZodForm(schema, getValues(profile) as DefaultValues<Values>);
   const { isDirty } = form.formState;
-  const leaveWithToast = useSaveAndLeave(isDirty);
+  const leaveWithToast = useLeaveWithToast(isDirty);
 
   function loadProfile(nextProfile: PracticeProfile): void {
     setBaseProfile(nextProfile);
@@ -101,7 +101,7 @@ export function useVersionedForm<Values extends FieldValues, Update extends obje
     form,
     mutation,
     conflict,
-    submit: form.handleSubmit(update => mutation.mutate(update, { onSuccess: handleResult })),
+    submitForm: form.handleSubmit(update => mutation.mutate(update, { onSuccess: handleResult })),
     closeConflict: () => setConflict(null),
     discardDraft: () => loadProfile(baseProfile),
   };

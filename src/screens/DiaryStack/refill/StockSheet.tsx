@@ -69,7 +69,7 @@ export function StockSheet({ medication, change, onClose }: StockSheetProps): Re
         isLarge
         selectTextOnFocus
         autoFocus={initialUnits === null}
-        onSubmitEditing={() => void saveStock()}
+        onSubmitEditing={() => !formState.isSubmitting && saveStock()}
       />
       {formState.errors.root?.message && (
         <Notice tone="danger" message={formState.errors.root.message} />

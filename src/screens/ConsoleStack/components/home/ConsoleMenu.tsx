@@ -5,12 +5,13 @@ import { Icon } from '../../../../components/common/Icon';
 import { ListCard } from '../../../../components/common/ListCard';
 import { ListRow } from '../../../../components/common/ListRow';
 import { useFormatter } from '../../../../hooks/useFormatter';
+import { joinDetails } from '../../../../locales/joinDetails';
 import type {
   ConsoleSummary,
   PracticeDetail,
 } from '../../../../services/api/generated/api.schemas';
 import { usePracticeToday } from '../../hooks/usePracticeToday';
-import { formatAverage, joinDetails } from '../consoleText';
+import { formatAverage } from '../consoleText';
 
 interface ConsoleMenuProps {
   practice: PracticeDetail;

@@ -18,7 +18,7 @@ import type {
 } from '../../../../services/api/generated/api.schemas';
 import { CONTENT_LIMITS, replySchema } from '../../../../shared/domain/console/contentSchemas';
 import { useConsoleMutation } from '../../hooks/useConsoleMutation';
-import { useSaveAndLeave } from '../../hooks/useSaveAndLeave';
+import { useLeaveWithToast } from '../../hooks/useLeaveWithToast';
 import { SubmitFooter } from '../SubmitFooter';
 import { applyPreset, listReplyPresets } from './replyPresets';
 import { RequestDetails } from './RequestDetails';
@@ -36,7 +36,7 @@ export function RequestEditor({ request }: { request: RequestResponse }): ReactE
   const [seenStatus, setSeenStatus] = useState(request.status);
   const targetStatus = seenStatus === 'sent' ? decision : 'done';
   const presets = listReplyPresets(request.type, targetStatus, t);
-  const leaveWithToast = useSaveAndLeave(reply !== '' && !presets.includes(reply));
+  const leaveWithToast = useLeaveWithToast(reply !== '' && !presets.includes(reply));
   const mutation = useConsoleMutation({
     mutationFn: (update: RequestUpdate) => updateRequest(request.id, update),
   });
@@ -55,7 +55,7 @@ export function RequestEditor({ request }: { request: RequestResponse }): ReactE
     setSeenStatus(request.status);
   }
 
-  const submit = form.handleSubmit(values =>
+  const submitForm = form.handleSubmit(values =>
     mutation.mutate(
       { ...values, status: targetStatus },
       { onSuccess: () => leaveWithToast(t(`console.request.sent.${targetStatus}`)) },
@@ -69,7 +69,7 @@ export function RequestEditor({ request }: { request: RequestResponse }): ReactE
       label={t(`console.request.submit.${targetStatus}`)}
       variant={targetStatus === 'declined' ? 'danger' : 'primary'}
       mutation={mutation}
-      onPress={submit}
+      onPress={submitForm}
     />
   );
 

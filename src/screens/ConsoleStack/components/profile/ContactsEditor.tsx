@@ -11,6 +11,7 @@ import { Illustration } from '../../../../components/common/Illustration';
 import { Row } from '../../../../components/common/Row';
 import { Screen } from '../../../../components/common/Screen';
 import { Text } from '../../../../components/common/Text';
+import { joinDetails } from '../../../../locales/joinDetails';
 import { updateContacts } from '../../../../services/api/generated/api';
 import type { PracticeProfile } from '../../../../services/api/generated/api.schemas';
 import {
@@ -21,7 +22,6 @@ import {
 import { spacing } from '../../../../styles/tokens';
 import { useVersionedForm } from '../../hooks/useVersionedForm';
 import { ConflictSheet } from '../ConflictSheet';
-import { joinDetails } from '../consoleText';
 import { VersionedFormFooter } from '../VersionedFormFooter';
 
 export function ContactsEditor({ profile }: { profile: PracticeProfile }): ReactElement {

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../../components/common/Card';
 import { FormSelectField } from '../../../../components/common/FormSelectField';
+import { FormSwitchRow } from '../../../../components/common/FormSwitchRow';
 import { FormTextField } from '../../../../components/common/FormTextField';
 import { ListCard } from '../../../../components/common/ListCard';
 import { Screen } from '../../../../components/common/Screen';
 import { SectionHeader } from '../../../../components/common/SectionHeader';
-import { SwitchRow } from '../../../../components/common/SwitchRow';
 import { createKindOptions } from '../../../../components/Providers/providerOptions';
 import { updatePractice } from '../../../../services/api/generated/api';
 import type { PracticeProfile } from '../../../../services/api/generated/api.schemas';
@@ -51,18 +50,12 @@ export function ProfileEditor({ profile }: { profile: PracticeProfile }): ReactE
       <SectionHeader title={t('console.profile.sections.features')} />
       <ListCard>
         {PRACTICE_FEATURES.map(feature => (
-          <Controller
+          <FormSwitchRow
             key={feature}
             control={control}
             name={feature}
-            render={({ field }) => (
-              <SwitchRow
-                label={t(`console.profile.fields.${feature}`)}
-                description={t(`console.profile.featureHints.${feature}`)}
-                value={field.value}
-                onChange={field.onChange}
-              />
-            )}
+            label={t(`console.profile.fields.${feature}`)}
+            description={t(`console.profile.featureHints.${feature}`)}
           />
         ))}
       </ListCard>

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../../../components/common/Chip';
 import { FormTextField } from '../../../../components/common/FormTextField';
-import { Row } from '../../../../components/common/Row';
+import { SuggestionChips } from '../../../../components/common/SuggestionChips';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { useListSpecialties } from '../../../../services/api/generated/api';
 import type { ProfileUpdate, ProfileValues } from '../../../../shared/domain/console/profileSchema';
@@ -36,16 +35,12 @@ export function SpecialtyField({ control }: SpecialtyFieldProps): ReactElement {
         isOptional
       />
       {hasSuggestions && (
-        <Row wrap>
-          {matches.slice(0, MAX_SUGGESTION_COUNT).map(specialty => (
-            <Chip
-              key={specialty.id}
-              role="button"
-              label={specialty[language]}
-              onPress={() => field.onChange(specialty.de)}
-            />
-          ))}
-        </Row>
+        <SuggestionChips
+          options={matches
+            .slice(0, MAX_SUGGESTION_COUNT)
+            .map(specialty => ({ value: specialty.de, label: specialty[language] }))}
+          onSelect={field.onChange}
+        />
       )}
     </>
   );

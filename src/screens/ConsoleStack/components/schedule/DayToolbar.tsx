@@ -4,8 +4,8 @@ import { Button } from '../../../../components/common/Button';
 import { Chip } from '../../../../components/common/Chip';
 import { ChipGroup } from '../../../../components/common/ChipGroup';
 import { Row } from '../../../../components/common/Row';
+import { joinDetails } from '../../../../locales/joinDetails';
 import type { ScheduleSlot } from '../../../../services/api/generated/api.schemas';
-import { joinDetails } from '../consoleText';
 
 interface DayToolbarProps {
   slots: ScheduleSlot[];

@@ -8,10 +8,10 @@ import { Touchable } from '../../../../components/common/Touchable';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { useIsNarrow } from '../../../../hooks/useIsNarrow';
 import { useNow } from '../../../../hooks/useNow';
+import { joinDetails } from '../../../../locales/joinDetails';
 import type { ScheduleSlot } from '../../../../services/api/generated/api.schemas';
 import { createThemedStyles } from '../../../../styles/ThemeContext';
 import { radius, spacing } from '../../../../styles/tokens';
-import { joinDetails } from '../consoleText';
 
 interface SlotRowProps {
   slot: ScheduleSlot;

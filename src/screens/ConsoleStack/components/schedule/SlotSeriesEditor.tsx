@@ -69,7 +69,7 @@ export function SlotSeriesEditor({ practice }: { practice: PracticeDetail }): Re
     );
   }
 
-  const submit = form.handleSubmit(series => {
+  const submitForm = form.handleSubmit(series => {
     const { slots } = generateSlots(practice, series, clock.getNow());
     const [firstSlot] = slots;
     if (firstSlot) {
@@ -91,7 +91,7 @@ export function SlotSeriesEditor({ practice }: { practice: PracticeDetail }): Re
           hasFieldErrors={Object.keys(formState.errors).length > 0}
           disabled={count === 0}
           disabledReason={preview.isTooLarge ? t('errors.codes.too_many_slots') : undefined}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >

@@ -8,11 +8,11 @@ import { markGermanTime } from '../../../../components/Providers/describeProvide
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { useNow } from '../../../../hooks/useNow';
 import { capitalize } from '../../../../locales/formatter';
+import { joinDetails } from '../../../../locales/joinDetails';
 import { cancelBooking, deleteSlot } from '../../../../services/api/generated/api';
 import type { ScheduleSlot } from '../../../../services/api/generated/api.schemas';
 import { useConsoleMutation } from '../../hooks/useConsoleMutation';
 import { usePracticeId } from '../../hooks/usePracticeId';
-import { joinDetails } from '../consoleText';
 import { PatientDetails } from '../PatientDetails';
 import { SubmitFooter } from '../SubmitFooter';
 

@@ -19,7 +19,7 @@ export function InvitationRow({ invitation }: { invitation: InvitationResponse }
       message: t('console.team.revoke.message', { email }),
       confirmLabel: t('console.team.revoke.confirm'),
     },
-    perform: () => revokeInvitation(practiceId, id),
+    performAction: () => revokeInvitation(practiceId, id),
     successMessage: t('console.team.revoke.done'),
   });
   return (

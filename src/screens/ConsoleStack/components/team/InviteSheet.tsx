@@ -26,7 +26,9 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement 
         ? showToast(t('console.team.invited'))
         : showErrorToast(t('console.team.mailFailed')),
   });
-  const submit = form.handleSubmit(({ email }) => mutation.mutate(email, { onSuccess: onClose }));
+  const submitForm = form.handleSubmit(({ email }) =>
+    mutation.mutate(email, { onSuccess: onClose }),
+  );
   return (
     <BottomSheet title={t('console.team.invite')} onClose={onClose}>
       <Text color="textMuted">{t('console.team.inviteMessage')}</Text>
@@ -39,9 +41,9 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement 
         autoCorrect={false}
         autoFocus
         returnKeyType="send"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => !mutation.isPending && submitForm()}
       />
-      <SubmitFooter label={t('console.team.send')} mutation={mutation} onPress={submit} />
+      <SubmitFooter label={t('console.team.send')} mutation={mutation} onPress={submitForm} />
     </BottomSheet>
   );
 }

@@ -25,7 +25,7 @@ export function MemberRow({ member: { id, email }, isRemovable }: MemberRowProps
       message: t(`console.team.${action}.message`, { email }),
       confirmLabel: t(`console.team.${action}.confirm`),
     },
-    perform: () => removeStaffMember(practiceId, id),
+    performAction: () => removeStaffMember(practiceId, id),
     successMessage: t(`console.team.${action}.done`),
   });
   return (

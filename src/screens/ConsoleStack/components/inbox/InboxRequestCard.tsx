@@ -11,16 +11,16 @@ import { Touchable } from '../../../../components/common/Touchable';
 import { markGermanTime } from '../../../../components/Providers/describeProvider';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { useNow } from '../../../../hooks/useNow';
+import { joinDetails } from '../../../../locales/joinDetails';
 import { hasErrorCode } from '../../../../services/api/ApiError';
 import { updateRequest } from '../../../../services/api/generated/api';
 import type { RequestResponse } from '../../../../services/api/generated/api.schemas';
 import { getErrorMessage } from '../../../../services/api/getErrorMessage';
 import { spacing } from '../../../../styles/tokens';
 import { useConsoleMutation } from '../../hooks/useConsoleMutation';
-import { joinDetails } from '../consoleText';
 import { RequestHeading } from './RequestHeading';
 
-export function RequestCard({ request }: { request: RequestResponse }): ReactElement {
+export function InboxRequestCard({ request }: { request: RequestResponse }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDateTime } = useFormatter();

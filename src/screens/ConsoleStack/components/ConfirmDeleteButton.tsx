@@ -3,14 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { useConfirmedAction } from '../hooks/useConfirmedAction';
 
-interface DeleteButtonProps {
+interface ConfirmDeleteButtonProps {
   /** The section of the console's texts that has the wording. */
   subject: 'absences' | 'news' | 'forms';
   onDelete: () => Promise<unknown>;
   onDeleted: () => void;
 }
 
-export function DeleteButton({ subject, onDelete, onDeleted }: DeleteButtonProps): ReactElement {
+export function ConfirmDeleteButton({
+  subject,
+  onDelete,
+  onDeleted,
+}: ConfirmDeleteButtonProps): ReactElement {
   const { t } = useTranslation();
   const { startAction, isPending } = useConfirmedAction({
     confirmation: {
@@ -18,7 +22,7 @@ export function DeleteButton({ subject, onDelete, onDeleted }: DeleteButtonProps
       message: t(`console.${subject}.delete.message`),
       confirmLabel: t('common.delete'),
     },
-    perform: onDelete,
+    performAction: onDelete,
     successMessage: t(`console.${subject}.delete.done`),
     onDone: () => onDeleted(),
   });

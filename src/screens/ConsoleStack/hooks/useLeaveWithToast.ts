@@ -2,7 +2,7 @@ import { showToast } from '../../../components/common/toast';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 
 /** Guards a form's unsaved input. The returned function leaves the screen without asking. */
-export function useSaveAndLeave(hasChanges: boolean): (message?: string) => void {
+export function useLeaveWithToast(hasChanges: boolean): (message?: string) => void {
   const leaveScreen = useDiscardGuard(hasChanges);
   return message => {
     if (message !== undefined) {

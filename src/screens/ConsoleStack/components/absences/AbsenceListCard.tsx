@@ -9,14 +9,15 @@ import { ListRow } from '../../../../components/common/ListRow';
 import { Row } from '../../../../components/common/Row';
 import { ABSENCE_ICONS } from '../../../../components/Providers/absenceIcons';
 import { useFormatter } from '../../../../hooks/useFormatter';
+import { joinDetails } from '../../../../locales/joinDetails';
 import type { AbsenceResponse } from '../../../../services/api/generated/api.schemas';
 import { findOverlappingRange } from '../../../../shared/domain/console/dateRange';
 import { getCoverName } from '../../../../shared/domain/practice/openStatus';
 import { spacing } from '../../../../styles/tokens';
 import { usePracticeToday } from '../../hooks/usePracticeToday';
-import { formatDateRange, joinDetails } from '../consoleText';
+import { formatDateRange } from '../consoleText';
 
-export function AbsenceCard({ absence }: { absence: AbsenceResponse }): ReactElement {
+export function AbsenceListCard({ absence }: { absence: AbsenceResponse }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useFormatter();
