@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 import { WEEKDAYS } from '../shared/domain/calendarDate';
 import type { Medication } from '../shared/domain/diary/medication';
-import { joinParts } from '../shared/domain/joinParts';
 import type { Formatter } from './formatter';
+import { joinDetails } from './joinDetails';
 
 /** "Daily 08:00, 19:00 · After breakfast" or "Mon, Thu 08:00 · 0.5 per dose" */
 export function describeSchedule(
@@ -19,5 +19,5 @@ export function describeSchedule(
       : weekdays.map(weekday => formatter.formatWeekday(weekday, 'short')).join(', ');
   const amount =
     unitsPerDose !== 1 && t('daily.doses.amount', { amount: formatter.formatNumber(unitsPerDose) });
-  return joinParts([`${days} ${doseTimes.join(', ')}`, amount, schedule]);
+  return joinDetails(`${days} ${doseTimes.join(', ')}`, amount, schedule);
 }

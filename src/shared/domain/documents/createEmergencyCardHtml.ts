@@ -1,8 +1,8 @@
 import { describeSchedule } from '../../../locales/describeSchedule';
+import { joinDetails } from '../../../locales/joinDetails';
 import { lightTheme } from '../../../styles/themes';
 import { getMedicationLabel, isMedicationCurrent, type Medication } from '../diary/medication';
 import type { EmergencyContact, Profile } from '../diary/profile';
-import { joinParts } from '../joinParts';
 import {
   describeBirthDate,
   renderPage,
@@ -96,7 +96,7 @@ export function createEmergencyCardHtml(data: EmergencyCardData, context: Docume
     .sort((first, second) => first.title.localeCompare(second.title));
   const contacts = data.contacts.map(contact => ({
     title: contact.name,
-    detail: joinParts([contact.relation, contact.phone]),
+    detail: joinDetails(contact.relation, contact.phone),
   }));
   const listLines = [...medications, ...contacts].map(({ title, detail }) => `${title}  ${detail}`);
 

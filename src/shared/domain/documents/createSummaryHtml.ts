@@ -1,4 +1,5 @@
 import { describeSchedule } from '../../../locales/describeSchedule';
+import { joinDetails } from '../../../locales/joinDetails';
 import { lightTheme } from '../../../styles/themes';
 import type { DateRange } from '../calendarDate';
 import { compareText } from '../compareText';
@@ -7,7 +8,6 @@ import type { EmergencyContact, Profile } from '../diary/profile';
 import type { TreatmentNote } from '../diary/treatmentNote';
 import type { Vaccination } from '../diary/vaccination';
 import { listPendingVaccinations } from '../diary/vaccinationStatus';
-import { joinParts } from '../joinParts';
 import {
   createPageFooterStyles,
   describeBirthDate,
@@ -80,7 +80,7 @@ function renderHeader({ profile, period }: SummaryData, context: DocumentContext
   return html`<header>
     <div>
       <h1>${profile.name || t('daily.document.unnamed')}</h1>
-      <p>${joinParts([describeBirthDate(profile, context), bloodType])}</p>
+      <p>${joinDetails(describeBirthDate(profile, context), bloodType)}</p>
     </div>
     <p>
       <b>${t('daily.document.summary')}</b><br />
@@ -94,7 +94,7 @@ function renderHeader({ profile, period }: SummaryData, context: DocumentContext
 function renderFacts({ profile, contacts }: SummaryData, context: DocumentContext): Markup {
   const { t } = context;
   const contactLines = contacts.map(
-    ({ name, relation, phone }) => `${joinParts([name, relation])}\n${phone}`,
+    ({ name, relation, phone }) => `${joinDetails(name, relation)}\n${phone}`,
   );
   const renderFact = (title: string, text: string, className = ''): Markup =>
     html`<div class="fact ${className}">
@@ -116,7 +116,7 @@ function describeMedicationPeriod(medication: Medication, context: DocumentConte
   const dates = endDate
     ? `${start} – ${formatter.formatDate(endDate, 'numeric')}`
     : t('daily.document.since', { date: start });
-  return joinParts([dates, !active && t('diary.medications.status.paused')]);
+  return joinDetails(dates, !active && t('diary.medications.status.paused'));
 }
 
 function renderMedicationTable(medications: Medication[], context: DocumentContext): Markup {
@@ -199,7 +199,7 @@ function renderNotes({ notes }: SummaryData, { t, formatter }: DocumentContext):
   const articles = sortNewestFirst(notes).map(
     ({ date, providerName, text }) =>
       html`<article>
-        <b>${joinParts([formatter.formatDate(date, 'numeric'), providerName])}</b>
+        <b>${joinDetails(formatter.formatDate(date, 'numeric'), providerName)}</b>
         <p>${text}</p>
       </article>`,
   );

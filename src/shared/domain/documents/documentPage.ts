@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 import type { Formatter } from '../../../locales/formatter';
+import { joinDetails } from '../../../locales/joinDetails';
 import { lightTheme } from '../../../styles/themes';
 import { getAgeInYears, type CalendarDate } from '../calendarDate';
 import type { Profile } from '../diary/profile';
-import { joinParts } from '../joinParts';
 import { html, type Content, type Markup } from './html';
 
 /** `t` and `formatter` are fixed to the document's language. */
@@ -50,10 +50,10 @@ export function describeBirthDate({ birthDate }: Profile, context: DocumentConte
   if (birthDate === null) {
     return '';
   }
-  return joinParts([
+  return joinDetails(
     t('diary.profile.born', { date: formatter.formatDate(birthDate) }),
     t('daily.document.age', { count: getAgeInYears(birthDate, today) }),
-  ]);
+  );
 }
 
 /** An empty field must not read as "none". */

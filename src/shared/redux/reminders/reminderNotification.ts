@@ -1,12 +1,12 @@
 import { capitalize, createFormatter } from '../../../locales/formatter';
 import { getLanguage, i18n } from '../../../locales/i18n';
+import { joinDetails } from '../../../locales/joinDetails';
 import type {
   NotificationData,
   ScheduledNotification,
 } from '../../../services/device/Notifications';
 import { getLocalDate } from '../../domain/calendarDate';
 import { getMedicationLabel } from '../../domain/diary/medication';
-import { joinParts } from '../../domain/joinParts';
 import type { Reminder } from '../../domain/reminders/reminderSchedule';
 import { selectProfiles, selectProviderName, selectRecord } from '../diary/selectors';
 import type { RootState } from '../rootReducer';
@@ -40,7 +40,7 @@ function describeReminder(reminder: Reminder, state: RootState): ReminderContent
       const { appointment } = reminder;
       const time = capitalize(formatter.formatDateTime(appointment.start, reminder.triggerAt));
       const parts = [time, appointment.title, selectProviderName(state, appointment)];
-      const text = joinParts(parts);
+      const text = joinDetails(...parts);
       const details = [{ profileId: appointment.profileId, text }];
       return { genericBody: time, details, recordId: appointment.id };
     }
