@@ -1,7 +1,7 @@
 import { createAbsenceSchema } from './absenceSchema';
 import { formUploadSchema, MAX_FORM_FILE_BYTES } from './contentSchemas';
 import { createDateRangeSchema } from './dateRange';
-import { profileSchema } from './profileSchema';
+import { practiceProfileSchema } from './profileSchema';
 import { createSlotRangeSchema, DEFAULT_TIME_WINDOW, isInSlotRange } from './slotSchemas';
 
 const TODAY = '2027-01-11';
@@ -87,5 +87,5 @@ test.each([
   ['', undefined],
   ['north', undefined],
 ])('the latitude %j is read as %s', (text, expected) => {
-  expect(profileSchema.in.shape.lat.safeParse(text).data).toBe(expected);
+  expect(practiceProfileSchema.in.shape.lat.safeParse(text).data).toBe(expected);
 });

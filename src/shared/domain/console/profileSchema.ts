@@ -29,7 +29,7 @@ function createCoordinateSchema(minimum: number, maximum: number): z.ZodType<num
     });
 }
 
-export const profileSchema = z
+export const practiceProfileSchema = z
   .object({
     name: createRequiredTextSchema(160),
     kind: z.enum(PROVIDER_KINDS),
@@ -61,8 +61,8 @@ export const profileSchema = z
     features: { requests, booking, forms, waitingRoom, feedback },
   }));
 
-export type ProfileValues = z.input<typeof profileSchema>;
-export type ProfileUpdate = z.output<typeof profileSchema>;
+export type ProfileValues = z.input<typeof practiceProfileSchema>;
+export type ProfileUpdate = z.output<typeof practiceProfileSchema>;
 
 /** The switches are top-level fields, so that a merge treats each one separately. */
 export function getProfileValues(profile: PracticeProfile): ProfileValues {

@@ -14,7 +14,7 @@ import {
   getProfileValues,
   MAX_PROFILE_TEXT_LENGTH,
   PRACTICE_FEATURES,
-  profileSchema,
+  practiceProfileSchema,
 } from '../../../../shared/domain/console/profileSchema';
 import { useVersionedForm } from '../../hooks/useVersionedForm';
 import { ConflictSheet } from '../ConflictSheet';
@@ -29,7 +29,7 @@ export function ProfileEditor({ profile }: { profile: PracticeProfile }): ReactE
   const editor = useVersionedForm({
     profile,
     versionField: 'profileVersion',
-    schema: profileSchema,
+    schema: practiceProfileSchema,
     getValues: getProfileValues,
     save: update => updatePractice(profile.id, update),
   });
