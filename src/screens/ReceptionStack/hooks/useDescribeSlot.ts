@@ -3,7 +3,7 @@ import { markGermanTime } from '../../../components/Providers/describeProvider';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useNow } from '../../../hooks/useNow';
 import { capitalize } from '../../../locales/formatter';
-import { joinDetails } from '../../../locales/joinDetails';
+import { joinParts } from '../../../shared/domain/joinParts';
 
 interface DescribedSlot {
   start: string;
@@ -17,9 +17,9 @@ export function useDescribeSlot(): (slot: DescribedSlot) => string {
   const { formatDateTime } = useFormatter();
   const now = useNow();
   return ({ start, minutes, label }) =>
-    joinDetails(
+    joinParts([
       markGermanTime(capitalize(formatDateTime(start, now, 'berlin')), now),
       !!minutes && t('reception.booking.minutes', { minutes }),
       label,
-    );
+    ]);
 }
