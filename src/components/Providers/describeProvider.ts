@@ -1,8 +1,8 @@
 import type { Formatter } from '../../locales/formatter';
 import { i18n } from '../../locales/i18n';
+import { joinDetails } from '../../locales/joinDetails';
 import { getBerlinDate, isDeviceOnBerlinTime } from '../../shared/domain/berlinTime';
 import { countDaysBetween } from '../../shared/domain/calendarDate';
-import { joinParts } from '../../shared/domain/joinParts';
 import type { OpenStatus } from '../../shared/domain/practice/openStatus';
 import { getSpecialtyLabel, type ContactDetails } from '../../shared/domain/practice/provider';
 import { END_OF_DAY, START_OF_DAY } from '../../shared/domain/practice/weeklyHours';
@@ -15,7 +15,7 @@ export function describeKind(
   // The directory's specialties are German, and some only repeat the kind.
   const isRepeated = details.specialty === i18n.t(kindKey, { lng: 'de' });
   const specialty = isRepeated ? '' : getSpecialtyLabel(details, i18n.language);
-  return joinParts([i18n.t(kindKey), specialty]);
+  return joinDetails(i18n.t(kindKey), specialty);
 }
 
 /** Adds "(German time)" to a practice's time if the device is in another time zone. */

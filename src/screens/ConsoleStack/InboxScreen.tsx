@@ -6,6 +6,7 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { Illustration } from '../../components/common/Illustration';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { usePagedList } from '../../hooks/usePagedList';
+import { joinDetails } from '../../locales/joinDetails';
 import {
   getListPracticeRequestsQueryKey,
   listPracticeRequests,
@@ -15,7 +16,6 @@ import type {
   ListPracticeRequestsParams,
   RequestType,
 } from '../../services/api/generated/api.schemas';
-import { joinParts } from '../../shared/domain/joinParts';
 import { ConsoleListScreen } from './components/ConsoleListScreen';
 import { InboxRequestCard } from './components/inbox/InboxRequestCard';
 import { usePracticeId } from './hooks/usePracticeId';
@@ -56,10 +56,10 @@ export function InboxScreen(): ReactElement {
             container="screen"
             options={FILTERS.map(value => ({
               value,
-              label: joinParts([
+              label: joinDetails(
                 t(`console.inbox.filters.${value}`),
                 value === 'new' && newCount > 0 && String(newCount),
-              ]),
+              ),
             }))}
             value={filter}
             onChange={setFilter}

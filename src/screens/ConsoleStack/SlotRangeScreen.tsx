@@ -8,6 +8,7 @@ import { Notice } from '../../components/common/Notice';
 import { OptionRow } from '../../components/common/OptionRow';
 import { Screen } from '../../components/common/Screen';
 import { useZodForm } from '../../hooks/useZodForm';
+import { joinDetails } from '../../locales/joinDetails';
 import type { ScreenProps } from '../../routes/rootStack';
 import { cancelSlots, deleteFreeSlots } from '../../services/api/generated/api';
 import type { CancellationResult, SlotRange } from '../../services/api/generated/api.schemas';
@@ -17,7 +18,6 @@ import {
   DEFAULT_TIME_WINDOW,
   isInSlotRange,
 } from '../../shared/domain/console/slotSchemas';
-import { joinParts } from '../../shared/domain/joinParts';
 import { BookingList } from './components/BookingList';
 import { DateRangeFields } from './components/DateRangeFields';
 import { LabelChoice } from './components/schedule/LabelChoice';
@@ -53,10 +53,10 @@ export function SlotRangeScreen({ route }: ScreenProps<'ConsoleSlotRange'>): Rea
   });
 
   function describeResult({ deletedSlotCount, cancelledBookingCount }: CancellationResult): string {
-    return joinParts([
+    return joinDetails(
       t('console.range.deleted', { count: deletedSlotCount }),
       cancelledBookingCount > 0 && t('console.range.cancelled', { count: cancelledBookingCount }),
-    ]);
+    );
   }
 
   const submitForm = form.handleSubmit(async slotRange => {

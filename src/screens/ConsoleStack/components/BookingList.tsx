@@ -12,9 +12,9 @@ import { markGermanTime } from '../../../components/Providers/describeProvider';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useNow } from '../../../hooks/useNow';
 import { capitalize } from '../../../locales/formatter';
+import { joinDetails } from '../../../locales/joinDetails';
 import type { BookingResponse } from '../../../services/api/generated/api.schemas';
 import { getErrorMessage } from '../../../services/api/getErrorMessage';
-import { joinParts } from '../../../shared/domain/joinParts';
 import type { QueryState } from '../hooks/consoleQueries';
 
 interface BookingListProps {
@@ -58,10 +58,10 @@ export function BookingList({ query }: BookingListProps): ReactElement {
           <ListRow
             key={id}
             title={patientName}
-            subtitle={joinParts([
+            subtitle={joinDetails(
               capitalize(markGermanTime(formatDateTime(start, now, 'berlin'), now)),
               label,
-            ])}
+            )}
             leading={<Avatar name={patientName} />}
             trailing={
               callbackPhone ? (

@@ -8,9 +8,9 @@ import { Row } from '../../../components/common/Row';
 import { Text } from '../../../components/common/Text';
 import { Touchable } from '../../../components/common/Touchable';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { joinDetails } from '../../../locales/joinDetails';
 import { getMedicationLabel } from '../../../shared/domain/diary/medication';
 import type { DoseEntry } from '../../../shared/domain/doses/doseHistory';
-import { joinParts } from '../../../shared/domain/joinParts';
 import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, spacing } from '../../../styles/tokens';
 import { useMarkDoses } from './useMarkDoses';
 import { DoseSheet } from './DoseSheet';
@@ -31,12 +31,12 @@ export function DoseRow({ dose, isDue }: DoseRowProps): ReactElement {
   const name = getMedicationLabel(medication);
   const { icon, tone } = DOSE_STATUS_STYLES[status];
   const isOverdue = isDue && status === 'unmarked';
-  const details = joinParts([
+  const details = joinDetails(
     t('daily.doses.todayAt', { time }),
     medication.unitsPerDose !== 1 &&
       t('daily.doses.amount', { amount: formatNumber(medication.unitsPerDose) }),
     status === 'unmarked' ? isDue && t('daily.doses.due') : t(`daily.doses.marked.${status}`),
-  ]);
+  );
   return (
     <Row gap="xs">
       <Touchable

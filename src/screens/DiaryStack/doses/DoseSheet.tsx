@@ -6,9 +6,9 @@ import { Column } from '../../../components/common/Column';
 import { OptionRow } from '../../../components/common/OptionRow';
 import { Text } from '../../../components/common/Text';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { joinDetails } from '../../../locales/joinDetails';
 import { getMedicationLabel } from '../../../shared/domain/diary/medication';
 import type { DoseEntry } from '../../../shared/domain/doses/doseHistory';
-import { joinParts } from '../../../shared/domain/joinParts';
 import { useMarkDoses } from './useMarkDoses';
 import { DOSE_STATUSES } from './doseStatusStyles';
 
@@ -26,7 +26,7 @@ export function DoseSheet({ dose, onClose, onOpenMedication }: DoseSheetProps): 
   const dueText = `${formatDate(dose.date, 'weekdayDayMonth')}, ${dose.time}`;
   return (
     <BottomSheet title={title} onClose={onClose}>
-      <Text color="textMuted">{joinParts([dueText, dose.medication.schedule])}</Text>
+      <Text color="textMuted">{joinDetails(dueText, dose.medication.schedule)}</Text>
       <Column role="radiogroup" aria-label={title}>
         {DOSE_STATUSES.map(status => (
           <OptionRow

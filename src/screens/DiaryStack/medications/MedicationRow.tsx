@@ -6,10 +6,10 @@ import { ListRow } from '../../../components/common/ListRow';
 import { Text } from '../../../components/common/Text';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { describeSchedule } from '../../../locales/describeSchedule';
+import { joinDetails } from '../../../locales/joinDetails';
 import type { CalendarDate } from '../../../shared/domain/calendarDate';
 import { getMedicationLabel, type Medication } from '../../../shared/domain/diary/medication';
 import { getMedicationStatus } from '../../../shared/domain/diary/medicationStatus';
-import { joinParts } from '../../../shared/domain/joinParts';
 import { SECTION_APPEARANCE } from '../sectionAppearance';
 
 interface MedicationRowProps {
@@ -24,11 +24,11 @@ export function MedicationRow({ medication, today }: MedicationRowProps): ReactE
   const { id, startDate, endDate } = medication;
   const { icon, tone } = SECTION_APPEARANCE.medications;
   const status = getMedicationStatus(medication, today);
-  const period = joinParts([
+  const period = joinDetails(
     status === 'planned' &&
       t('diary.medications.starts', { date: formatter.formatDate(startDate) }),
     endDate && t('diary.medications.until', { date: formatter.formatDate(endDate) }),
-  ]);
+  );
   return (
     <ListRow
       leading={<IconCircle icon={icon} tone={status === 'active' ? tone : 'neutral'} />}

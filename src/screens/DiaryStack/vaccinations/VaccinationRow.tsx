@@ -7,10 +7,10 @@ import { Button } from '../../../components/common/Button';
 import { IconCircle } from '../../../components/common/IconCircle';
 import { ListRow } from '../../../components/common/ListRow';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { joinDetails } from '../../../locales/joinDetails';
 import type { CalendarDate } from '../../../shared/domain/calendarDate';
 import type { Vaccination } from '../../../shared/domain/diary/vaccination';
 import { getDueStatus } from '../../../shared/domain/diary/vaccinationStatus';
-import { joinParts } from '../../../shared/domain/joinParts';
 import { spacing } from '../../../styles/tokens';
 import { SECTION_APPEARANCE } from '../sectionAppearance';
 
@@ -32,10 +32,10 @@ export function VaccinationRow({
   const { id, profileId, vaccine, date, batch, nextDue } = vaccination;
   const status = isPending && nextDue !== null ? getDueStatus(nextDue, today) : null;
   const isDue = status === 'overdue' || status === 'dueSoon';
-  const details = joinParts([
+  const details = joinDetails(
     formatDate(date),
     batch && t('diary.vaccinations.batchValue', { batch }),
-  ]);
+  );
   return (
     <>
       <ListRow

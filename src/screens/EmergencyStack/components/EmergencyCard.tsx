@@ -10,10 +10,10 @@ import { Text } from '../../../components/common/Text';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useNow } from '../../../hooks/useNow';
 import { describeSchedule } from '../../../locales/describeSchedule';
+import { joinDetails } from '../../../locales/joinDetails';
 import { getLocalDate } from '../../../shared/domain/calendarDate';
 import { isMedicationCurrent } from '../../../shared/domain/diary/medication';
 import type { Profile } from '../../../shared/domain/diary/profile';
-import { joinParts } from '../../../shared/domain/joinParts';
 import { selectProfileRecords } from '../../../shared/redux/diary/selectors';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { spacing } from '../../../styles/tokens';
@@ -70,7 +70,7 @@ export function EmergencyCard({ profile }: { profile: Profile }): ReactElement {
                   {name}
                 </Text>
                 <Text variant="screenTitle" weight="regular" color="textMuted">
-                  {joinParts([relation, phone])}
+                  {joinDetails(relation, phone)}
                 </Text>
               </Column>
               <CallButton name={name} phoneNumber={phone} variant="filled" />

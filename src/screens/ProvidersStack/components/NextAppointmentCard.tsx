@@ -16,10 +16,10 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useNow } from '../../../hooks/useNow';
 import { capitalize } from '../../../locales/formatter';
+import { joinDetails } from '../../../locales/joinDetails';
 import { countDaysBetween, getLocalDate } from '../../../shared/domain/calendarDate';
 import type { Appointment } from '../../../shared/domain/diary/appointment';
 import { getProfileName } from '../../../shared/domain/diary/profile';
-import { joinParts } from '../../../shared/domain/joinParts';
 import { selectProfiles, selectProviderName } from '../../../shared/redux/diary/selectors';
 import { useAppSelector } from '../../../shared/redux/hooks';
 
@@ -36,7 +36,7 @@ export function NextAppointmentCard({ appointment }: { appointment: Appointment 
 
   const owner = profiles.find(profile => profile.id === appointment.profileId);
   const ownerName = owner && profiles.length > 1 ? getProfileName(owner, t) : '';
-  const caption = joinParts([t('providers.list.nextAppointment'), ownerName]);
+  const caption = joinDetails(t('providers.list.nextAppointment'), ownerName);
   const date = getAppointmentDate(appointment);
   const today = getLocalDate(now);
   // The badge names no month, so it identifies only a day of the coming week.

@@ -8,8 +8,8 @@ import { Card } from '../../../components/common/Card';
 import { Notice } from '../../../components/common/Notice';
 import { useBookingCancellation } from '../../../hooks/useBookingCancellation';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { joinDetails } from '../../../locales/joinDetails';
 import type { BookingResponse } from '../../../services/api/generated/api.schemas';
-import { joinParts } from '../../../shared/domain/joinParts';
 import { useDescribeSlot } from '../hooks/useDescribeSlot';
 import { DiaryButton } from './DiaryButton';
 import { RecordHeading } from '../../../components/Reception/RecordHeading';
@@ -22,11 +22,11 @@ export function BookingCard({ booking }: { booking: BookingResponse }): ReactEle
   const { confirmCancellation, isCancelling } = useBookingCancellation();
   const { id, start, minutes, label, status, practiceId } = booking;
   const isBooked = status === 'booked';
-  const details = joinParts([
+  const details = joinDetails(
     booking.patientName,
     t('reception.booking.minutes', { minutes }),
     label,
-  ]);
+  );
 
   return (
     <Card>

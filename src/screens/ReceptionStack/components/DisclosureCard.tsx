@@ -7,7 +7,7 @@ import { Row } from '../../../components/common/Row';
 import { Text } from '../../../components/common/Text';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useUser } from '../../../hooks/useUser';
-import { joinParts } from '../../../shared/domain/joinParts';
+import { joinDetails } from '../../../locales/joinDetails';
 import type { PatientDetails } from '../../../shared/domain/reception/patient';
 import type { RequestContent } from '../../../shared/domain/reception/request';
 import { spacing } from '../../../styles/tokens';
@@ -22,13 +22,13 @@ export function DisclosureCard({ content }: DisclosureCardProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const user = useUser();
-  const details = joinParts([
+  const details = joinDetails(
     describePatient(content, formatter),
     content.callbackPhone,
     content.medicationName,
     content.text && t('reception.disclosure.message'),
     user?.email ?? t('reception.disclosure.email'),
-  ]);
+  );
   return (
     <Card style={styles.card}>
       <Row>

@@ -3,7 +3,7 @@ import { markGermanTime } from '../../../components/Providers/describeProvider';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useNow } from '../../../hooks/useNow';
 import { capitalize } from '../../../locales/formatter';
-import { joinParts } from '../../../shared/domain/joinParts';
+import { joinDetails } from '../../../locales/joinDetails';
 
 interface DescribedSlot {
   start: string;
@@ -17,9 +17,9 @@ export function useDescribeSlot(): (slot: DescribedSlot) => string {
   const { formatDateTime } = useFormatter();
   const now = useNow();
   return ({ start, minutes, label }) =>
-    joinParts([
+    joinDetails(
       markGermanTime(capitalize(formatDateTime(start, now, 'berlin')), now),
       !!minutes && t('reception.booking.minutes', { minutes }),
       label,
-    ]);
+    );
 }

@@ -9,9 +9,9 @@ import { ListRow } from '../../../../components/common/ListRow';
 import { Row } from '../../../../components/common/Row';
 import { ABSENCE_ICONS } from '../../../../components/Providers/absenceIcons';
 import { useFormatter } from '../../../../hooks/useFormatter';
+import { joinDetails } from '../../../../locales/joinDetails';
 import type { AbsenceResponse } from '../../../../services/api/generated/api.schemas';
 import { findOverlappingRange } from '../../../../shared/domain/console/dateRange';
-import { joinParts } from '../../../../shared/domain/joinParts';
 import { getCoverName } from '../../../../shared/domain/practice/openStatus';
 import { spacing } from '../../../../styles/tokens';
 import { usePracticeToday } from '../../hooks/usePracticeToday';
@@ -31,12 +31,12 @@ export function AbsenceListCard({ absence }: { absence: AbsenceResponse }): Reac
         leading={<IconCircle icon={ABSENCE_ICONS[absence.reason]} tone="warning" size={44} />}
         title={formatDateRange(absence, today, formatter)}
         titleWeight="bold"
-        subtitle={joinParts([
+        subtitle={joinDetails(
           t(`console.absences.reasons.${absence.reason}`),
           coverName
             ? t('providers.absence.cover', { name: coverName })
             : t('console.absences.noCover'),
-        ])}
+        )}
         onPress={() => navigation.navigate('ConsoleAbsenceEditor', { absence })}
       >
         {(isCurrent || isCoverAbsent) && (

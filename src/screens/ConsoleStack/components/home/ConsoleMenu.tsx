@@ -5,11 +5,11 @@ import { Icon } from '../../../../components/common/Icon';
 import { ListCard } from '../../../../components/common/ListCard';
 import { ListRow } from '../../../../components/common/ListRow';
 import { useFormatter } from '../../../../hooks/useFormatter';
+import { joinDetails } from '../../../../locales/joinDetails';
 import type {
   ConsoleSummary,
   PracticeDetail,
 } from '../../../../services/api/generated/api.schemas';
-import { joinParts } from '../../../../shared/domain/joinParts';
 import { usePracticeToday } from '../../hooks/usePracticeToday';
 import { formatAverage } from '../consoleText';
 
@@ -73,10 +73,10 @@ export function ConsoleMenu({ practice, summary }: ConsoleMenuProps): ReactEleme
         <ListRow
           leading={<Icon name="star-outline" size={22} />}
           title={t('console.feedback.title')}
-          value={joinParts([
+          value={joinDetails(
             average !== null && formatAverage(average, formatter),
             formatCount(feedbackCount),
-          ])}
+          )}
           onPress={() => navigation.navigate('ConsoleFeedback')}
         />
       </ListCard>

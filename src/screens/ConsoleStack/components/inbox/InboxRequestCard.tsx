@@ -11,11 +11,11 @@ import { Touchable } from '../../../../components/common/Touchable';
 import { markGermanTime } from '../../../../components/Providers/describeProvider';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { useNow } from '../../../../hooks/useNow';
+import { joinDetails } from '../../../../locales/joinDetails';
 import { hasErrorCode } from '../../../../services/api/ApiError';
 import { updateRequest } from '../../../../services/api/generated/api';
 import type { RequestResponse } from '../../../../services/api/generated/api.schemas';
 import { getErrorMessage } from '../../../../services/api/getErrorMessage';
-import { joinParts } from '../../../../shared/domain/joinParts';
 import { spacing } from '../../../../styles/tokens';
 import { useConsoleMutation } from '../../hooks/useConsoleMutation';
 import { RequestHeading } from './RequestHeading';
@@ -45,10 +45,10 @@ export function InboxRequestCard({ request }: { request: RequestResponse }): Rea
         <RequestHeading
           request={request}
           title={patientName}
-          details={joinParts([
+          details={joinDetails(
             t(`reception.types.${request.type}`),
             markGermanTime(formatDateTime(request.createdAt, now, 'berlin'), now),
-          ])}
+          )}
         />
         <Column>
           {!!medicationName && (

@@ -11,6 +11,7 @@ import { Illustration } from '../../../../components/common/Illustration';
 import { Row } from '../../../../components/common/Row';
 import { Screen } from '../../../../components/common/Screen';
 import { Text } from '../../../../components/common/Text';
+import { joinDetails } from '../../../../locales/joinDetails';
 import { updateContacts } from '../../../../services/api/generated/api';
 import type { PracticeProfile } from '../../../../services/api/generated/api.schemas';
 import {
@@ -18,7 +19,6 @@ import {
   getContactsValues,
   MAX_CONTACT_COUNT,
 } from '../../../../shared/domain/console/profileSchema';
-import { joinParts } from '../../../../shared/domain/joinParts';
 import { spacing } from '../../../../styles/tokens';
 import { useVersionedForm } from '../../hooks/useVersionedForm';
 import { ConflictSheet } from '../ConflictSheet';
@@ -107,7 +107,7 @@ export function ContactsEditor({ profile }: { profile: PracticeProfile }): React
         renderChanges={({ savedProfile }) => (
           <Text selectable weight="semibold">
             {savedProfile.contacts
-              .map(({ name, role, phone }) => joinParts([name, role, phone]))
+              .map(({ name, role, phone }) => joinDetails(name, role, phone))
               .join('\n') || t('console.contacts.empty.title')}
           </Text>
         )}

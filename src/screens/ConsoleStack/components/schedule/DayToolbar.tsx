@@ -4,8 +4,8 @@ import { Button } from '../../../../components/common/Button';
 import { Chip } from '../../../../components/common/Chip';
 import { ChipGroup } from '../../../../components/common/ChipGroup';
 import { Row } from '../../../../components/common/Row';
+import { joinDetails } from '../../../../locales/joinDetails';
 import type { ScheduleSlot } from '../../../../services/api/generated/api.schemas';
-import { joinParts } from '../../../../shared/domain/joinParts';
 
 interface DayToolbarProps {
   slots: ScheduleSlot[];
@@ -50,7 +50,7 @@ export function DayToolbar({
         <Chip
           role="checkbox"
           container="screen"
-          label={joinParts([t('console.schedule.bookedOnly'), String(bookedCount)])}
+          label={joinDetails(t('console.schedule.bookedOnly'), String(bookedCount))}
           isSelected={isBookedOnly}
           onPress={() => onBookedOnlyChange(!isBookedOnly)}
         />

@@ -8,8 +8,8 @@ import { Touchable } from '../../../../components/common/Touchable';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { useIsNarrow } from '../../../../hooks/useIsNarrow';
 import { useNow } from '../../../../hooks/useNow';
+import { joinDetails } from '../../../../locales/joinDetails';
 import type { ScheduleSlot } from '../../../../services/api/generated/api.schemas';
-import { joinParts } from '../../../../shared/domain/joinParts';
 import { createThemedStyles } from '../../../../styles/ThemeContext';
 import { radius, spacing } from '../../../../styles/tokens';
 
@@ -45,7 +45,7 @@ export function SlotRow({ slot, isClosed, onPress }: SlotRowProps): ReactElement
             {booking?.patientName ?? freeText}
           </Text>
           <Text variant="caption" color="textMuted">
-            {joinParts([slot.label, t('reception.booking.minutes', { minutes: slot.minutes })])}
+            {joinDetails(slot.label, t('reception.booking.minutes', { minutes: slot.minutes }))}
           </Text>
         </Column>
       </View>

@@ -8,9 +8,9 @@ import { markGermanTime } from '../../../../components/Providers/describeProvide
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { useNow } from '../../../../hooks/useNow';
 import { capitalize } from '../../../../locales/formatter';
+import { joinDetails } from '../../../../locales/joinDetails';
 import { cancelBooking, deleteSlot } from '../../../../services/api/generated/api';
 import type { ScheduleSlot } from '../../../../services/api/generated/api.schemas';
-import { joinParts } from '../../../../shared/domain/joinParts';
 import { useConsoleMutation } from '../../hooks/useConsoleMutation';
 import { usePracticeId } from '../../hooks/usePracticeId';
 import { PatientDetails } from '../PatientDetails';
@@ -47,7 +47,7 @@ export function SlotSheet({ slot, onClose }: SlotSheetProps): ReactElement {
       onClose={onClose}
     >
       <Text color="textMuted">
-        {joinParts([slot.label, t('reception.booking.minutes', { minutes: slot.minutes })])}
+        {joinDetails(slot.label, t('reception.booking.minutes', { minutes: slot.minutes }))}
       </Text>
       {slot.booking && <PatientDetails patient={slot.booking} />}
       {hasChanged && (
