@@ -3,7 +3,7 @@ import moment from 'moment-timezone/moment-timezone';
 import { CALENDAR_DATE_FORMAT, type CalendarDate, type TimeOfDay } from './calendarDate';
 import packedZone from './generated/berlinTimeZone.json';
 
-const TIME_ZONE = 'Europe/Berlin';
+export const TIME_ZONE = 'Europe/Berlin';
 
 // The package's full data is about 700 kB of bytecode, so only this zone is loaded.
 moment.tz.add(packedZone);

@@ -46,3 +46,18 @@ test.each([
 ])('"%s" "%s" is invalid', (date, time) => {
   expect(parseCells(date, time)).toBeNull();
 });
+
+test('Europe/Berlin is German time on a phone in another zone', () => {
+  setTimeZone('America/New_York');
+
+  expect(parseCells('2026-07-14', '19:05', 'Europe/Berlin')).toEqual(
+    new Date('2026-07-14T19:05:00+02:00'),
+  );
+});
+
+test('another named zone is refused instead of read as local time', () => {
+  expect(parseTimestamp({ date: '2026-07-14', time: '19:05', timeZone: 'Europe/London' })).toEqual({
+    dayFirst: null,
+    monthFirst: null,
+  });
+});

@@ -1,3 +1,4 @@
+import { getBerlinInstant, TIME_ZONE } from '../berlinTime';
 import { foldText } from './columns';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
@@ -16,6 +17,7 @@ type DateParts = [year: number, month: number, day: number];
 interface Time {
   seconds: number;
   utcOffsetMinutes?: number;
+  isBerlinTime?: boolean;
 }
 
 const DAY_SECONDS = 24 * 60 * 60;
@@ -119,6 +121,10 @@ function createInstant([year, month, day]: DateParts, time: Time): Date | null {
   if (time.utcOffsetMinutes !== undefined) {
     return new Date(utcMidnight.getTime() + (time.seconds - time.utcOffsetMinutes * 60) * 1000);
   }
+  if (time.isBerlinTime) {
+    const wallClockTime = new Date(utcMidnight.getTime() + time.seconds * 1000).toISOString();
+    return getBerlinInstant(wallClockTime.slice(0, 10), wallClockTime.slice(11, 19));
+  }
   return new Date(year, month - 1, day, 0, 0, time.seconds);
 }
 
@@ -158,6 +164,11 @@ export function parseTimestamp(cells: TimestampCells): TimestampCandidates {
     return { dayFirst: null, monthFirst: null };
   }
   time.utcOffsetMinutes ??= parseUtcOffset(cells.timeZone);
+  time.isBerlinTime = cells.timeZone === TIME_ZONE;
+  // The app has the rules of no other named zone, and local time would be a guess.
+  if (time.utcOffsetMinutes === undefined && cells.timeZone !== '' && !time.isBerlinTime) {
+    return { dayFirst: null, monthFirst: null };
+  }
   const instants = listDateParts(dateText).map(parts => createInstant(parts, time));
   return { dayFirst: instants[0] ?? null, monthFirst: instants.at(-1) ?? null };
 }

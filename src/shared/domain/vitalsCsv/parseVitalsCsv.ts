@@ -85,7 +85,8 @@ function hasShiftedCells({ cells, columns }: TableRow): boolean {
 }
 
 function getTimestampText(row: TableRow): string {
-  return [...new Set([getDateCell(row), findCell(row, 'time')?.text ?? ''])].join(' ').trim();
+  const texts = [getDateCell(row), findCell(row, 'time')?.text, findCell(row, 'timeZone')?.text];
+  return [...new Set(texts)].filter(Boolean).join(' ');
 }
 
 function validateReading(
