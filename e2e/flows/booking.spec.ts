@@ -168,9 +168,9 @@ test('deleting a booked appointment offers to cancel the booking', async ({ phon
 });
 
 test('deleting the diary offers to cancel its bookings', async ({ phone }) => {
-  await createSlots(practice, ['2027-01-25T09:00+01:00']);
+  await createSlots(practice, ['2027-01-26T09:00+01:00']);
   const patient = await launchAtPractice(phone, practice);
-  await selectSlot(phone, 'Mon 25 Jan', '09:00');
+  await selectSlot(phone, 'Tue 26 Jan', '09:00');
   await confirmBooking(phone);
   await phone.restartApp();
   await phone.openTab('More');
