@@ -3,6 +3,7 @@ import random
 from datetime import date, timedelta
 
 import pytest
+from sqlalchemy import event
 
 from sprechzeit.practices.enums import OpenState
 from sprechzeit.practices.schedule import get_open_status, to_instant
@@ -116,6 +117,21 @@ def test_town_lists_only_its_own_practices(create_practice, list_open_names, tow
     create_practice(name="Dr. Busch", town="Kölleda", postal_code="99625")
 
     assert list_open_names(town=town) == ["Dr. Adler"]
+
+
+def test_town_list_looks_up_the_hours_by_practice(app, list_open_names):
+    engine = app.state.database.engine
+    if engine.dialect.name != "sqlite":
+        pytest.skip("checks a query plan of SQLite")
+    calls = []
+    event.listen(engine, "before_cursor_execute", lambda *arguments: calls.append(arguments[2:4]))
+
+    list_open_names(town="Köln")
+
+    statement, parameters = next(call for call in calls if "open_blocks" in call[0])
+    with engine.connect() as connection:
+        plan = connection.exec_driver_sql(f"EXPLAIN QUERY PLAN {statement}", parameters).all()
+    assert "ix_open_blocks_practice_key_time_block" in str(plan)
 
 
 def test_first_word_matches_a_longer_town_name(create_practice, list_open_names):

@@ -26,7 +26,6 @@ NO_HOLIDAY_STATE = "--"
 
 # The statements hold no list parameter, for which SQLAlchemy would rewrite the SQL on each call.
 OPEN_CONDITIONS = (
-    OpenBlock.time_block == bindparam("time_block"),
     OpenBlock.weekday_mask.bitwise_and(bindparam("weekday_bit")) != 0,
     OpenBlock.opens <= bindparam("minute"),
     OpenBlock.closes > bindparam("minute"),
@@ -54,6 +53,7 @@ BANDS = FIRST_BAND.union_all(
 SELECT_NEAREST = (
     select(OpenBlock.practice_key, SQUARED_CHORD_LENGTH)
     .where(
+        OpenBlock.time_block == bindparam("time_block"),
         OpenBlock.z_band.in_(select(BANDS)),
         OpenBlock.y.between(bindparam("min_y"), bindparam("max_y")),
         bindparam("squared_radius") >= SQUARED_CHORD_LENGTH,
@@ -62,7 +62,12 @@ SELECT_NEAREST = (
     .order_by(SQUARED_CHORD_LENGTH, OpenBlock.practice_key)
     .limit(bindparam("row_count"))
 )
-IS_OPEN = exists().where(OpenBlock.practice_key == Practice.key, *OPEN_CONDITIONS)
+IS_OPEN = exists().where(
+    OpenBlock.practice_key == Practice.key,
+    # With "=", SQLite prefers the primary key and reads the whole hour for each practice.
+    OpenBlock.time_block.between(bindparam("time_block"), bindparam("time_block")),
+    *OPEN_CONDITIONS,
+)
 
 
 def get_time_block(weekday_index: int, minute: int) -> int:
