@@ -17,6 +17,8 @@ interface DayStripProps {
   onChange: (date: CalendarDate) => void;
   /** For staff, who also open days that cannot be booked. */
   allowsAnyDay?: boolean;
+  /** False while the free slots of `days` have not been loaded. */
+  areCountsKnown?: boolean;
 }
 
 export function DayStrip({
@@ -24,6 +26,7 @@ export function DayStrip({
   value,
   onChange,
   allowsAnyDay = false,
+  areCountsKnown = true,
 }: DayStripProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
@@ -73,6 +76,7 @@ export function DayStrip({
               day={day}
               isSelected={day.date === value}
               isFull={!allowsAnyDay && day.freeCount === 0}
+              isCountKnown={areCountsKnown}
               onPress={() => onChange(day.date)}
             />
           ))}

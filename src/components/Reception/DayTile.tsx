@@ -12,17 +12,25 @@ interface DayTileProps {
   day: SlotDay;
   isSelected: boolean;
   isFull: boolean;
+  isCountKnown: boolean;
   onPress: () => void;
 }
 
-export function DayTile({ day, isSelected, isFull, onPress }: DayTileProps): ReactElement {
+export function DayTile({
+  day,
+  isSelected,
+  isFull,
+  isCountKnown,
+  onPress,
+}: DayTileProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const styles = useStyles();
   const isNarrow = useIsNarrow();
-  const availability = isFull
+  const countText = isFull
     ? t('reception.booking.full')
     : t('reception.booking.freeCount', { count: day.freeCount });
+  const availability = isCountKnown ? countText : '–';
   const color = isSelected ? 'onPrimary' : 'text';
   return (
     <Touchable

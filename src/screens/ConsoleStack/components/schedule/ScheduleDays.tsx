@@ -36,6 +36,7 @@ export function ScheduleDays({ date, onChange }: ScheduleDaysProps): ReactElemen
       value={date}
       onChange={onChange}
       allowsAnyDay
+      areCountsKnown={days !== undefined}
     />
   );
 }
