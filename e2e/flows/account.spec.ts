@@ -2,6 +2,7 @@ import {
   createEmailAddress,
   createStaffedPractice,
   readSignInCode,
+  requestSignInCode,
   signIn,
   submitSignInForm,
   type StaffedPractice,
@@ -24,13 +25,10 @@ test.beforeAll(async () => {
   practice = await createStaffedPractice();
 });
 
-async function requestCode(phone: Phone, email: string): Promise<void> {
+async function openSignIn(phone: Phone): Promise<void> {
   await phone.launchApp();
   await phone.openTab('More');
   await phone.pressButton('Sign in');
-  await phone.getField('E-mail address').fill(email);
-  await phone.pressButton('Send code');
-  await phone.getField('Code').waitFor();
 }
 
 test('sending a request asks for sign-in and then sends the draft', async ({ phone }) => {
@@ -70,14 +68,15 @@ test('leaving sign-in after the session has ended keeps the draft', async ({ pho
 
   await patient.callApi('DELETE', '/auth/session');
   await phone.getText('Your session has ended').waitFor();
-  await phone.pressButton(/^Back$/);
+  await phone.goBack();
 
   await expect(phone.getField('Message')).toHaveValue(DRAFT);
 });
 
 test('a resent code replaces the first one', async ({ phone }) => {
   const email = createEmailAddress();
-  await requestCode(phone, email);
+  await openSignIn(phone);
+  await requestSignInCode(phone, email);
   const firstCode = await readSignInCode(email);
 
   await phone.setTime('2027-01-11T11:00:00+01:00');
@@ -111,7 +110,7 @@ test('after an offline sign-out the next account sees none of the cached request
   await phone.openTab('More');
   await phone.pressButton('My requests');
   await phone.getText(DRAFT).waitFor();
-  await phone.pressButton(/^Back$/);
+  await phone.goBack();
   await phone.updateDevice({ isConnected: false });
 
   await phone.pressButton(patient.user.email);

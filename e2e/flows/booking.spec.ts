@@ -1,10 +1,4 @@
-import type { BookingPage, BookingResponse } from '../../src/services/api/generated/api.schemas';
-import {
-  createStaffedPractice,
-  signIn,
-  type StaffedPractice,
-  type TestAccount,
-} from '../support/accounts';
+import { createStaffedPractice, signIn, type StaffedPractice } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
 import { flushStorage, openPractice } from '../support/providers';
@@ -13,6 +7,7 @@ import {
   bookFirstSlot,
   createSlots,
   launchAtPractice,
+  listBookings,
   selectSlot,
 } from '../support/reception';
 
@@ -38,10 +33,6 @@ async function openAppointmentList(phone: Phone): Promise<void> {
   await returnToTabs(phone);
   await phone.openTab('Diary');
   await phone.pressButton(/^Appointments/);
-}
-
-async function listBookings(patient: TestAccount): Promise<BookingResponse[]> {
-  return (await patient.callApi<BookingPage>('GET', '/me/bookings')).items;
 }
 
 test(

@@ -1,13 +1,11 @@
 import type { FormPage } from '../../src/services/api/generated/api.schemas';
-import { readFileSync } from 'node:fs';
 import { createStaffedPractice } from '../support/accounts';
-import { openConsole, submitForm } from '../support/console';
+import { openConsole } from '../support/console';
 import { expect, test } from '../support/fixtures';
+import { submitForm } from '../support/forms';
 import type { Phone } from '../support/Phone';
 import { openPractice } from '../support/providers';
-import { uploadForm } from '../support/reception';
-
-const PDF = readFileSync('server/dev/forms/flu-vaccination.pdf');
+import { SAMPLE_PDF, uploadForm } from '../support/reception';
 
 async function openSavedForm(phone: Phone) {
   const practice = await createStaffedPractice();
@@ -31,8 +29,8 @@ test("an uploaded form appears in the patient's open list, and goes when it is d
   await phone.pressButton(/^Forms/);
 
   await phone.pressButton('Add form');
-  await phone.pickFile('Choose PDF', 'Medical_history.pdf', PDF);
-  await submitForm(phone, /^Upload$/);
+  await phone.pickFile('Choose PDF', 'Medical_history.pdf', SAMPLE_PDF);
+  await submitForm(phone, {}, /^Upload$/);
   await expect(secondPhone.getText('Medical history')).toBeVisible();
 
   await phone.pressButton('Medical history');
@@ -43,7 +41,7 @@ test("an uploaded form appears in the patient's open list, and goes when it is d
 
 test("a form's title and file are replaced together", async ({ phone }) => {
   const listForms = await openSavedForm(phone);
-  const longerPdf = Buffer.concat([PDF, Buffer.from('\n\n')]);
+  const longerPdf = Buffer.concat([SAMPLE_PDF, Buffer.from('\n\n')]);
 
   await phone.getField('Title').fill('Consent 2027');
   await phone.pickFile('Replace PDF', 'consent.pdf', longerPdf);
@@ -54,7 +52,7 @@ test("a form's title and file are replaced together", async ({ phone }) => {
 
 for (const [content, message] of [
   [Buffer.from('A letter saved as text'), 'This file is not a PDF.'],
-  [Buffer.concat([PDF], 10 * 1024 * 1024 + 1), 'This file is larger than 10 MB.'],
+  [Buffer.concat([SAMPLE_PDF], 10 * 1024 * 1024 + 1), 'This file is larger than 10 MB.'],
 ] as const) {
   test(`a refused file keeps the input and saves nothing: ${message}`, async ({ phone }) => {
     const listForms = await openSavedForm(phone);
@@ -66,6 +64,6 @@ for (const [content, message] of [
 
     await expect(phone.getText(message)).toBeVisible();
     await expect(phone.getField('Title')).toHaveValue('Consent 2027');
-    expect(await listForms()).toMatchObject([{ title: 'Consent', fileSize: PDF.length }]);
+    expect(await listForms()).toMatchObject([{ title: 'Consent', fileSize: SAMPLE_PDF.length }]);
   });
 }

@@ -1,6 +1,7 @@
 import { createAccount, createStaffedPractice, signIn } from '../support/accounts';
-import { countTaps, openConsole, submitForm } from '../support/console';
+import { countTaps, openConsole } from '../support/console';
 import { expect, test } from '../support/fixtures';
+import { submitForm } from '../support/forms';
 import type { Phone } from '../support/Phone';
 import { blockSocket, sendRequest } from '../support/reception';
 
@@ -64,8 +65,7 @@ test('a declined request carries the typed reply', async ({ phone }) => {
   await phone.selectOption(PRESET);
   await phone.selectOption('Decline');
   await expect(phone.getField('Reply')).toHaveValue('');
-  await phone.getField('Reply').fill('Please come in first.');
-  await submitForm(phone, 'Decline request');
+  await submitForm(phone, { Reply: 'Please come in first.' }, 'Decline request');
 
   expect(await patient.callApi('GET', path)).toMatchObject({
     status: 'declined',
@@ -75,7 +75,7 @@ test('a declined request carries the typed reply', async ({ phone }) => {
 
 test('an accepted request is marked as done from the list', async ({ phone }) => {
   const { patient, path } = await openRequest(phone);
-  await submitForm(phone, 'Accept request');
+  await submitForm(phone, {}, 'Accept request');
 
   await phone.selectOption('Accepted');
   await phone.pressButton('Mark as done: Anna Weber');

@@ -1,14 +1,14 @@
-import type { BookingPage } from '../../src/services/api/generated/api.schemas';
 import {
   createAccount,
   createStaffedPractice,
   signIn,
   type TestAccount,
 } from '../support/accounts';
-import { fillDates, openConsole, pickTime, submitForm } from '../support/console';
+import { fillDates, openConsole } from '../support/console';
 import { expect, test } from '../support/fixtures';
+import { pickTime, submitForm } from '../support/forms';
 import { openPractice } from '../support/providers';
-import { bookFirstSlot, createSlots } from '../support/reception';
+import { bookFirstSlot, createAbsence, createSlots, listBookings } from '../support/reception';
 
 async function createBookedPractice(start = '2027-01-11T16:00+01:00') {
   const [practice, patient] = await Promise.all([createStaffedPractice(), createAccount()]);
@@ -18,8 +18,8 @@ async function createBookedPractice(start = '2027-01-11T16:00+01:00') {
 }
 
 async function readStatusesByName(patient: TestAccount) {
-  const { items } = await patient.callApi<BookingPage>('GET', '/me/bookings');
-  return Object.fromEntries(items.map(booking => [booking.patientName, booking.status]));
+  const bookings = await listBookings(patient);
+  return Object.fromEntries(bookings.map(booking => [booking.patientName, booking.status]));
 }
 
 test("one form creates four weeks of slots, which appear on the patient's booking screen", async ({
@@ -27,11 +27,7 @@ test("one form creates four weeks of slots, which appear on the patient's bookin
   secondPhone,
 }) => {
   const practice = await createStaffedPractice();
-  await practice.staff.callApi('POST', `/practices/${practice.id}/absences`, {
-    from: '2027-01-25',
-    to: '2027-01-25',
-    reason: 'other',
-  });
+  await createAbsence(practice, '2027-01-25', '2027-01-25');
   await createSlots(practice, ['2027-02-01T08:00+01:00']);
   await openConsole(phone, practice.staff);
   await secondPhone.launchApp();
@@ -71,8 +67,7 @@ test('a single slot may overlap a slot of another doctor only', async ({ phone }
   await phone.pressButton('Add slot');
   await expect(phone.getText('This overlaps another slot of the same doctor.')).toBeVisible();
 
-  await phone.getField('Doctor').fill('Dr. Sand');
-  await submitForm(phone, 'Add slot');
+  await submitForm(phone, { Doctor: 'Dr. Sand' }, 'Add slot');
   await expect(phone.getButton(/16:10.*Dr. Sand/)).toBeVisible();
 });
 
@@ -82,7 +77,7 @@ test('staff cancel a booking and then delete its slot', async ({ phone }) => {
   await phone.pressButton('1 Booking today');
 
   await phone.pressButton('Anna Weber');
-  await submitForm(phone, 'Cancel booking');
+  await submitForm(phone, {}, 'Cancel booking');
   expect(await readStatusesByName(patient)).toEqual({ 'Anna Weber': 'cancelled' });
 
   await phone.pressButton(/16:00.*Free/);

@@ -1,11 +1,7 @@
-import {
-  createAccount,
-  createStaffedPractice,
-  signIn,
-  submitSignInForm,
-} from '../support/accounts';
-import { addColleague, openConsole, submitForm } from '../support/console';
+import { createAccount, createStaffedPractice, signIn } from '../support/accounts';
+import { addColleague, openConsole } from '../support/console';
 import { expect, test } from '../support/fixtures';
+import { submitForm } from '../support/forms';
 import type { Phone } from '../support/Phone';
 import { sendRequest } from '../support/reception';
 
@@ -17,8 +13,7 @@ async function inviteFromConsole(phone: Phone, colleaguePhone: Phone) {
   const { user } = await signIn(colleaguePhone);
   await phone.pressButton(/^Team/);
   await phone.pressButton('Invite a colleague');
-  await phone.getField('E-mail address').fill(user.email);
-  await submitForm(phone, 'Send invitation');
+  await submitForm(phone, { 'E-mail address': user.email }, 'Send invitation');
   await phone.getText('Open invitations').waitFor();
   return user.email;
 }
@@ -59,36 +54,4 @@ test('a removed colleague loses the open inbox at once', async ({ phone, secondP
   await secondPhone.pressButton('Leave the console');
   await expect(secondPhone.getButton('My requests')).toBeVisible();
   await expect(secondPhone.getButton('Practice console')).toBeHidden();
-});
-
-test('feedback is listed with its average', async ({ phone }) => {
-  const practice = await createStaffedPractice();
-  for (const [stars, text] of [
-    [5, 'Very kind'],
-    [2, 'Long wait'],
-  ]) {
-    await (
-      await createAccount()
-    ).callApi('POST', '/feedback', { practiceId: practice.id, stars, text });
-  }
-  await openConsole(phone, practice.staff);
-
-  await phone.pressButton(/^Feedback/);
-
-  await expect(phone.getText('Very kind')).toBeVisible();
-  await expect(phone.page.getByRole('img', { name: '3.5 out of 5 stars' })).toBeVisible();
-});
-
-test('a draft survives an expired session', async ({ phone }) => {
-  const { staff } = await createStaffedPractice();
-  await openConsole(phone, staff);
-  await phone.pressButton(/^News/);
-  await phone.pressButton('Write news');
-  await phone.getField('Headline').fill('Flu vaccine');
-
-  await staff.callApi('DELETE', '/auth/session');
-  await submitSignInForm(phone, staff.user.email);
-  await phone.pressButton('No news alerts');
-
-  await expect(phone.getField('Headline')).toHaveValue('Flu vaccine');
 });

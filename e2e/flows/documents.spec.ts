@@ -1,6 +1,5 @@
 import { PROFILE_IDS } from '../../dev/sampleDiary/sampleContext';
-import { openSampleDiary } from '../support/daily';
-import { openSection } from '../support/diary';
+import { openSampleDiary, openSection } from '../support/diary';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
 

@@ -1,12 +1,9 @@
 import { createStaffedPractice, signIn } from '../support/accounts';
-import {
-  createLowStockMedication,
-  listReminders,
-  openSampleDiary,
-  tapReminder,
-} from '../support/daily';
+import { openSampleDiary } from '../support/diary';
 import { expect, test } from '../support/fixtures';
+import { createLowStockMedication, listReminders, tapReminder } from '../support/medications';
 import type { Phone } from '../support/Phone';
+import { createAbsence } from '../support/reception';
 
 function getDoseCheckbox(phone: Phone, name: string) {
   return phone.page.getByRole('checkbox', { name: `Taken: ${name}` });
@@ -74,7 +71,7 @@ test('a low stock becomes a sent prescription request in three taps', async ({ p
         { type: 'prescription', medicationName: 'Metformin 1000 mg', patientName: 'Oma Inge' },
       ],
     });
-  await phone.pressButton(/^Back$/);
+  await phone.goBack();
   await expect(phone.getText('Prescription requested: today')).toBeVisible();
 });
 
@@ -94,8 +91,7 @@ test('a medication without stock or prescriber leads to a request', async ({ pho
 
 test('a refill warns ahead of an absence of the prescriber', async ({ phone }) => {
   const practice = await createStaffedPractice();
-  const absence = { from: '2027-01-15', to: '2027-02-26', reason: 'holiday' };
-  await practice.staff.callApi('POST', `/practices/${practice.id}/absences`, absence);
+  await createAbsence(practice, '2027-01-15', '2027-02-26');
 
   await openSampleDiary(phone, { practiceNames: [practice.name] });
 

@@ -1,3 +1,4 @@
+import { FAMILY_DOCTOR } from '../support/demoPractices';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
 
@@ -61,7 +62,7 @@ test(
     await phone.page.getByRole('searchbox').fill('koeln');
     await phone.page.getByRole('searchbox').press('Enter');
 
-    await expect(phone.getText('Hausarztpraxis am Stadtpark')).toBeVisible();
+    await expect(phone.getText(FAMILY_DOCTOR)).toBeVisible();
     await expect(phone.getText(/Kinderarztpraxis Sonnenhof|Physio Rheinufer|am Kanal/)).toHaveCount(
       0,
     );
@@ -77,7 +78,7 @@ test('a suggested town covers all of its postal codes', async ({ phone }) => {
   await phone.pressButton(/Köln.*North Rhine-Westphalia/);
 
   await expect(phone.getText('Praxis Nord')).toBeVisible();
-  await expect(phone.getText('Hausarztpraxis am Stadtpark')).toBeVisible();
+  await expect(phone.getText(FAMILY_DOCTOR)).toBeVisible();
 });
 
 test('opening the tab does not ask for the location', async ({ phone }) => {
@@ -129,12 +130,12 @@ test('a practice leaves the list when it closes, also offline', async ({ phone }
   await phone.launchApp();
   await phone.openTab('Emergency');
   await phone.pressButton('Near me');
-  await expect(phone.getText('Hausarztpraxis am Stadtpark')).toBeVisible();
+  await expect(phone.getText(FAMILY_DOCTOR)).toBeVisible();
   await phone.updateDevice({ isConnected: false });
 
   await phone.setTime('2027-01-11T12:01:00+01:00');
 
-  await expect(phone.getText('Hausarztpraxis am Stadtpark')).toBeHidden();
+  await expect(phone.getText(FAMILY_DOCTOR)).toBeHidden();
   await expect(phone.getText('Praxis Nord')).toBeVisible();
 });
 

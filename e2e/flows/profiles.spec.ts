@@ -1,12 +1,7 @@
 import { PROFILE_IDS } from '../../dev/sampleDiary/sampleContext';
-import {
-  createBookedAppointment,
-  goBack,
-  openDiary,
-  openSection,
-  submitForm,
-} from '../support/diary';
+import { createBookedAppointment, openDiary, openSampleDiary, openSection } from '../support/diary';
 import { expect, test } from '../support/fixtures';
+import { submitForm } from '../support/forms';
 import { Phone } from '../support/Phone';
 
 function readDiaryText(phone: Phone) {
@@ -22,7 +17,7 @@ test('deleting a profile deletes its records', { tag: '@acceptance-9' }, async (
   await openSection(phone, 'Treatment notes');
   await phone.pressButton('Add note');
   await submitForm(phone, { Note: 'Chickenpox' });
-  await goBack(phone);
+  await phone.goBack();
   expect(await readDiaryText(phone)).toContain('Chickenpox');
 
   await phone.pressButton('Profile and emergency details');
@@ -46,7 +41,7 @@ test('the only profile cannot be deleted', { tag: '@acceptance-9' }, async ({ ph
 });
 
 test('deleting a profile offers to cancel its upcoming bookings', async ({ phone }) => {
-  await openDiary(phone, { withSampleData: true });
+  await openSampleDiary(phone);
   const appointment = createBookedAppointment({ profileId: PROFILE_IDS.leo, bookingId: 'booking' });
   await phone.saveRecords({ appointments: [appointment] });
   await phone.selectOption('Leo');

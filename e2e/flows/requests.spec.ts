@@ -11,6 +11,7 @@ import {
 } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import {
+  createAbsence,
   fillPrescriptionRequest,
   launchAtPractice,
   sendRequest,
@@ -131,12 +132,7 @@ test('a withdrawn request moves to the past requests', async ({ phone }) => {
 
 test('during an absence the draft can go to the covering practice', async ({ phone }) => {
   const absentPractice = await createStaffedPractice();
-  await absentPractice.staff.callApi('POST', `/practices/${absentPractice.id}/absences`, {
-    from: '2027-01-11',
-    to: '2027-01-15',
-    reason: 'holiday',
-    coverPracticeId: practice.id,
-  });
+  await createAbsence(absentPractice, '2027-01-11', '2027-01-15', { coverPracticeId: practice.id });
   const patient = await launchAtPractice(phone, absentPractice);
   await fillPrescriptionRequest(phone, MESSAGE);
   await expect(phone.getText('back on Mon 18 Jan')).toBeVisible();

@@ -1,27 +1,17 @@
 import { PROFILE_IDS } from '../../dev/sampleDiary/sampleContext';
 import { enlargeText } from '../support/captureScreen';
-import {
-  createPressureHistory,
-  fillFields,
-  goBack,
-  openDiary,
-  openSection,
-  submitForm,
-} from '../support/diary';
+import { openDiary, openSampleDiary, openSection } from '../support/diary';
 import { START_TIME } from '../support/environment';
 import { expect, test } from '../support/fixtures';
+import { fillFields, pickTime, submitForm } from '../support/forms';
 import type { Phone } from '../support/Phone';
+import { createPressureHistory } from '../support/vitals';
 
 async function openReadingForm(phone: Phone, type: string) {
   await openDiary(phone);
   await openSection(phone, 'Vitals');
   await phone.selectOption(type);
   await phone.pressButton(`Add ${type}`);
-}
-
-async function pickMeasurementTime(phone: Phone, time: string) {
-  await phone.pressButton(/^Measured/);
-  await phone.pickDate(time);
 }
 
 test('300/90 is blocked with the allowed range', { tag: '@acceptance-7' }, async ({ phone }) => {
@@ -34,7 +24,7 @@ test('300/90 is blocked with the allowed range', { tag: '@acceptance-7' }, async
     'Systolic must be between 50 and 260 mmHg.',
   );
   await expect(phone.getField('Systolic')).toHaveValue('300');
-  await goBack(phone);
+  await phone.goBack();
   await phone.pressButton(/^Discard$/);
   await expect(phone.getText('No readings yet')).toBeVisible();
 });
@@ -53,7 +43,7 @@ test('correcting the systolic value clears the error about the diastolic', async
 test('a reading dated later today is refused', async ({ phone }) => {
   await openReadingForm(phone, 'Weight');
   await fillFields(phone, { Weight: '93,5' });
-  await pickMeasurementTime(phone, '2027-01-11T18:00');
+  await pickTime(phone, /^Measured/, '2027-01-11T18:00');
 
   await phone.pressButton(/^Save$/);
 
@@ -66,7 +56,7 @@ test('editing the time of a glucose reading keeps its value and unit', async ({ 
   await submitForm(phone, { Glucose: '5,6' });
 
   await phone.pressButton('Entered as 5.6 mmol/L');
-  await pickMeasurementTime(phone, '2027-01-10T07:15');
+  await pickTime(phone, /^Measured/, '2027-01-10T07:15');
   await submitForm(phone);
 
   await expect(phone.getButton('Entered as 5.6 mmol/L')).toContainText('Yesterday, 07:15');
@@ -74,7 +64,7 @@ test('editing the time of a glucose reading keeps its value and unit', async ({ 
 
 test('the picker opens at the time of the edited reading', async ({ phone }) => {
   await openReadingForm(phone, 'Pulse');
-  await pickMeasurementTime(phone, '2027-01-03T07:15');
+  await pickTime(phone, /^Measured/, '2027-01-03T07:15');
   await submitForm(phone, { Pulse: '64' });
 
   await phone.pressButton('Sun 3 Jan, 07:15');
@@ -102,7 +92,7 @@ test('180/110 stays whole at 200% text size and 320 pt', async ({ phone }) => {
 });
 
 test('touching the chart shows the nearest reading', async ({ phone }) => {
-  await openDiary(phone, { withSampleData: true });
+  await openSampleDiary(phone);
   await openSection(phone, 'Vitals');
 
   await phone.page.getByTestId('chart-plot').click({ position: { x: 10, y: 80 } });
@@ -113,7 +103,7 @@ test('touching the chart shows the nearest reading', async ({ phone }) => {
 });
 
 test('20,000 readings are all in the chart and only some in the list', async ({ phone }) => {
-  await openDiary(phone, { withSampleData: true });
+  await openSampleDiary(phone);
   await phone.saveRecords({ readings: createPressureHistory(PROFILE_IDS.leo, 20_000) });
   await phone.selectOption('Leo');
   await openSection(phone, 'Vitals');
@@ -125,7 +115,7 @@ test('20,000 readings are all in the chart and only some in the list', async ({ 
 });
 
 test('Vitals opens on the type of the latest reading, with its chip in view', async ({ phone }) => {
-  await openDiary(phone, { withSampleData: true });
+  await openSampleDiary(phone);
   await phone.saveRecords({
     readings: [
       { profileId: PROFILE_IDS.anna, type: 'temp', unit: '°C', value1: 37.4, takenAt: START_TIME },

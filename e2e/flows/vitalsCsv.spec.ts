@@ -1,6 +1,6 @@
-import { createPulseLines, openSampleDiary, openVitalsTransfer, pickCsv } from '../support/daily';
-import { openDiary } from '../support/diary';
+import { openDiary, openSampleDiary } from '../support/diary';
 import { expect, test } from '../support/fixtures';
+import { createPulseLines, openVitalsTransfer, pickCsv } from '../support/vitals';
 
 const LINES = ['Datum;Zeit;Sys;Dia', '08.01.2027;07:30;133;81', '09.01.2027;07:30;312;81'];
 

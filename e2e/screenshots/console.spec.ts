@@ -8,9 +8,9 @@ import {
   editProfile,
   fillDates,
   openConsole,
-  pickTime,
 } from '../support/console';
 import { expect, test } from '../support/fixtures';
+import { pickTime } from '../support/forms';
 import type { Phone } from '../support/Phone';
 import {
   bookFirstSlot,

@@ -1,15 +1,10 @@
 import { createStaffedPractice } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
-import {
-  createLowStockMedication,
-  createPulseLines,
-  openSampleDiary,
-  openVitalsTransfer,
-  pickCsv,
-} from '../support/daily';
-import { goBack, openDiary, openSection } from '../support/diary';
+import { openDiary, openSampleDiary, openSection } from '../support/diary';
 import { START_TIME } from '../support/environment';
 import { test } from '../support/fixtures';
+import { createLowStockMedication } from '../support/medications';
+import { createPulseLines, openVitalsTransfer, pickCsv } from '../support/vitals';
 
 test('doses and reminders', async ({ phone }) => {
   await openSampleDiary(phone, { notificationPermission: 'blocked' });
@@ -29,7 +24,7 @@ test('doses and reminders', async ({ phone }) => {
   await phone.pressButton(/^Save$/);
   await captureScreen(phone, 'daily-stock-error');
   await phone.pressButton(/^Close$/);
-  await goBack(phone);
+  await phone.goBack();
 
   await openSection(phone, 'Medications');
   await phone.pressButton(/^Salbutamol/);
@@ -76,8 +71,8 @@ test('documents', async ({ phone }) => {
   await phone.selectOption('English');
   await phone.getButton(/^Share$/).waitFor();
   await captureScreen(phone, 'daily-summary-preview');
-  await goBack(phone);
-  await goBack(phone);
+  await phone.goBack();
+  await phone.goBack();
 
   await phone.openTab('Emergency');
   await phone.pressButton('Emergency card');
@@ -100,7 +95,7 @@ test('import and export', async ({ phone }) => {
   await openDiary(phone);
   await openSection(phone, 'Doctor’s summary');
   await captureScreen(phone, 'daily-summary-empty');
-  await goBack(phone);
+  await phone.goBack();
   await openVitalsTransfer(phone);
   await captureScreen(phone, 'daily-transfer-empty');
 

@@ -1,13 +1,8 @@
 import { PROFILE_IDS } from '../../dev/sampleDiary/sampleContext';
 import { captureScreen } from '../support/captureScreen';
-import {
-  createBookedAppointment,
-  fillFields,
-  goBack,
-  openDiary,
-  openSection,
-} from '../support/diary';
+import { createBookedAppointment, openDiary, openSampleDiary, openSection } from '../support/diary';
 import { test } from '../support/fixtures';
+import { fillFields } from '../support/forms';
 
 test('an empty diary', async ({ phone }) => {
   await openDiary(phone);
@@ -23,8 +18,8 @@ test('an empty diary', async ({ phone }) => {
     await captureScreen(phone, `diary-${name}-list-empty`);
     await phone.pressButton(addLabel);
     await captureScreen(phone, `diary-${name}-form-new`);
-    await goBack(phone);
-    await goBack(phone);
+    await phone.goBack();
+    await phone.goBack();
   }
 
   await phone.pressButton('Set up your profile');
@@ -41,16 +36,16 @@ test('the Diary tab and profiles', async ({ phone }) => {
   await captureScreen(phone, 'diary-profile');
   await phone.pressButton('Edit profile');
   await captureScreen(phone, 'diary-profile-form');
-  await goBack(phone);
+  await phone.goBack();
   await phone.pressButton(/^Tom Weber/);
   await captureScreen(phone, 'diary-contact-form');
-  await goBack(phone);
+  await phone.goBack();
   await phone.pressButton('Delete profile');
   await captureScreen(phone, 'diary-profile-delete');
 });
 
 test('appointments', async ({ phone }) => {
-  await openDiary(phone, { withSampleData: true });
+  await openSampleDiary(phone);
   await phone.saveRecords({
     appointments: [
       createBookedAppointment({ id: 'booked', bookingId: 'booked', reminderMinutesBefore: 1440 }),
@@ -66,15 +61,15 @@ test('appointments', async ({ phone }) => {
 
   await phone.pressButton('Blood pressure check');
   await captureScreen(phone, 'diary-appointment');
-  await goBack(phone);
+  await phone.goBack();
   await phone.pressButton('Vaccination advice');
   await captureScreen(phone, 'diary-appointment-cancelled');
-  await goBack(phone);
+  await phone.goBack();
   await phone.pressButton('Online booking');
   await captureScreen(phone, 'diary-appointment-booked');
   await phone.pressButton('Edit appointment');
   await captureScreen(phone, 'diary-appointment-form-booked');
-  await goBack(phone);
+  await phone.goBack();
   await phone.page.evaluate(() =>
     window.preview.changeDiary({ delete: { appointments: ['booked'] } }),
   );
@@ -82,7 +77,7 @@ test('appointments', async ({ phone }) => {
 });
 
 test('medications', async ({ phone }) => {
-  await openDiary(phone, { withSampleData: true });
+  await openSampleDiary(phone);
   const medication = { profileId: PROFILE_IDS.anna, startDate: '2026-11-02' };
   await phone.saveRecords({
     providers: [{ id: 'doctor', name: 'Praxis Dr. Brandt', kind: 'doctor', sortOrder: 0 }],
@@ -110,7 +105,7 @@ test('medications', async ({ phone }) => {
 });
 
 test('vaccinations', async ({ phone }) => {
-  await openDiary(phone, { withSampleData: true });
+  await openSampleDiary(phone);
   await openSection(phone, 'Vaccinations');
   await captureScreen(phone, 'diary-vaccination-list');
 
@@ -118,12 +113,12 @@ test('vaccinations', async ({ phone }) => {
   await fillFields(phone, { 'Next due': '01.01.2020' });
   await phone.pressButton(/^Save$/);
   await captureScreen(phone, 'diary-vaccination-form-invalid');
-  await goBack(phone);
+  await phone.goBack();
   await captureScreen(phone, 'diary-form-discard');
 });
 
 test('treatment notes', async ({ phone }) => {
-  await openDiary(phone, { withSampleData: true });
+  await openSampleDiary(phone);
   await openSection(phone, 'Treatment notes');
   await captureScreen(phone, 'diary-note-list');
 

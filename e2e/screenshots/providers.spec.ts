@@ -1,4 +1,5 @@
 import { captureScreen } from '../support/captureScreen';
+import { FAMILY_DOCTOR, PAEDIATRICIAN } from '../support/demoPractices';
 import { test } from '../support/fixtures';
 import { createPractice, runCommand } from '../support/operator';
 import type { Phone } from '../support/Phone';
@@ -10,9 +11,6 @@ import {
   searchDirectory,
 } from '../support/providers';
 import { SERVER_ERROR } from '../support/serverError';
-
-const FAMILY_DOCTOR = 'Hausarztpraxis am Stadtpark';
-const PAEDIATRICIAN = 'Kinderarztpraxis Sonnenhof';
 
 async function captureWhenVisible(
   phone: Phone,

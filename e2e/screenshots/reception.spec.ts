@@ -5,6 +5,7 @@ import {
   signIn,
 } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
+import { FAMILY_DOCTOR } from '../support/demoPractices';
 import { test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
 import { openPractice, savePractices } from '../support/providers';
@@ -19,7 +20,6 @@ import {
 } from '../support/reception';
 import { SERVER_ERROR } from '../support/serverError';
 
-const FAMILY_DOCTOR = 'Hausarztpraxis am Stadtpark';
 const PDF_RENDER_DELAY_MS = 5000;
 
 async function captureWhenVisible(phone: Phone, text: string, name: string): Promise<void> {

@@ -1,13 +1,12 @@
 import { createEmailAddress, createStaffedPractice, signIn } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
 import { openConsole } from '../support/console';
+import { FAMILY_DOCTOR } from '../support/demoPractices';
 import { test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
 import { getProviderRow, openPractice, searchDirectory } from '../support/providers';
 import { blockSocket } from '../support/reception';
 import { SERVER_ERROR } from '../support/serverError';
-
-const FAMILY_DOCTOR = 'Hausarztpraxis am Stadtpark';
 
 /** Keeps the requests to `url` pending while `openScreen` runs, then fails them. */
 async function captureLoadingAndError(

@@ -1,13 +1,9 @@
 import { PROFILE_IDS } from '../../dev/sampleDiary/sampleContext';
 import { captureScreen } from '../support/captureScreen';
-import {
-  createPressureHistory,
-  fillFields,
-  openDiary,
-  openSection,
-  submitForm,
-} from '../support/diary';
+import { openDiary, openSampleDiary, openSection } from '../support/diary';
 import { test } from '../support/fixtures';
+import { fillFields, submitForm } from '../support/forms';
+import { createPressureHistory } from '../support/vitals';
 
 test('charts with 0, 1 and 2 readings', async ({ phone }) => {
   await openDiary(phone);
@@ -29,7 +25,7 @@ test('charts with 0, 1 and 2 readings', async ({ phone }) => {
 });
 
 test('charts of the five types', async ({ phone }) => {
-  await openDiary(phone, { withSampleData: true });
+  await openSampleDiary(phone);
   await openSection(phone, 'Vitals');
   await captureScreen(phone, 'vitals-pressure', { withTablet: true });
   await phone.page.getByTestId('chart-plot').click({ position: { x: 60, y: 60 } });
@@ -65,7 +61,7 @@ test('charts of the five types', async ({ phone }) => {
 });
 
 test('charts with 20,000 readings', async ({ phone }) => {
-  await openDiary(phone, { withSampleData: true });
+  await openSampleDiary(phone);
   await phone.saveRecords({ readings: createPressureHistory(PROFILE_IDS.leo, 20_000) });
   await phone.selectOption('Leo');
   await openSection(phone, 'Vitals');
@@ -78,7 +74,7 @@ test('charts with 20,000 readings', async ({ phone }) => {
 });
 
 test('readings that cannot be read', async ({ phone }) => {
-  await openDiary(phone, { withSampleData: true });
+  await openSampleDiary(phone);
   await phone.page.evaluate(async () => {
     const request = indexedDB.open('diary');
     await new Promise(resolve => (request.onsuccess = resolve));

@@ -108,6 +108,10 @@ export class Phone {
     await this.page.getByRole('radio', { name, exact: true }).last().click();
   }
 
+  async goBack(): Promise<void> {
+    await this.pressButton(/^Back$/);
+  }
+
   async openTab(name: string): Promise<void> {
     await this.page.getByRole('tab', { name }).click();
   }

@@ -75,10 +75,15 @@ export async function signIn(phone: Phone, account?: TestAccount): Promise<TestA
   return signedInAccount;
 }
 
-/** Fills in the open sign-in screen. A first sign-in then asks whether to send news. */
-export async function submitSignInForm(phone: Phone, email: string): Promise<void> {
+/** Submits the first step of the open sign-in screen. */
+export async function requestSignInCode(phone: Phone, email: string): Promise<void> {
   await phone.getField('E-mail address').fill(email);
   await phone.pressButton('Send code');
   await phone.getField('Code').waitFor();
+}
+
+/** Fills in the open sign-in screen. A first sign-in then asks whether to send news. */
+export async function submitSignInForm(phone: Phone, email: string): Promise<void> {
+  await requestSignInCode(phone, email);
   await phone.getField('Code').fill(await readSignInCode(email));
 }

@@ -1,4 +1,5 @@
 import { expect } from './fixtures';
+import { getSwitch } from './forms';
 import type { Phone } from './Phone';
 
 export async function openAppLockSettings(phone: Phone): Promise<void> {
@@ -9,7 +10,7 @@ export async function openAppLockSettings(phone: Phone): Promise<void> {
 /** Ends on the app lock's settings screen, with the setting saved. */
 export async function turnOnAppLock(phone: Phone): Promise<void> {
   await openAppLockSettings(phone);
-  const lockSwitch = phone.page.getByRole('switch', { name: 'Lock the app' });
+  const lockSwitch = getSwitch(phone, 'Lock the app');
   await lockSwitch.click();
   await expect(lockSwitch).toBeChecked();
   await expect(lockSwitch).toBeEnabled();

@@ -1,7 +1,14 @@
-import type { Locator } from '@playwright/test';
 import type { PracticeProfile } from '../../src/services/api/generated/api.schemas';
-import { createAccount, signIn, type StaffedPractice, type TestAccount } from './accounts';
+import {
+  createAccount,
+  createStaffedPractice,
+  signIn,
+  type StaffedPractice,
+  type TestAccount,
+} from './accounts';
+import { fillFields } from './forms';
 import type { LaunchOptions, Phone } from './Phone';
+import { openPractice } from './providers';
 
 /** Launches the app as `account` and opens the console's home from the More tab. */
 export async function openConsole(
@@ -16,38 +23,36 @@ export async function openConsole(
   await phone.getButton('Preview as a patient').waitFor();
 }
 
-/** Presses a form's primary button and waits until the form has closed. */
-export async function submitForm(
+/** Creates a practice and opens the screen behind `menuTitle` in its console. */
+export async function openConsoleScreen(
   phone: Phone,
-  buttonName: string | RegExp = /^Save$/,
+  menuTitle: string | RegExp,
+): Promise<StaffedPractice> {
+  const practice = await createStaffedPractice();
+  await openConsole(phone, practice.staff);
+  await phone.pressButton(menuTitle);
+  return practice;
+}
+
+/** Opens the console of `practice` on `staffPhone` and its detail screen on `patientPhone`. */
+export async function openConsoleAndDetail(
+  staffPhone: Phone,
+  patientPhone: Phone,
+  practice: StaffedPractice,
 ): Promise<void> {
-  const button = await phone.getButton(buttonName).elementHandle();
-  await button?.click();
-  await button?.waitForElementState('hidden');
+  await openConsole(staffPhone, practice.staff);
+  await patientPhone.launchApp();
+  await openPractice(patientPhone, practice.name);
 }
 
 export async function fillDates(phone: Phone, from: string, to: string): Promise<void> {
-  await phone.getField('First day').fill(from);
-  await phone.getField('Last day').fill(to);
+  await fillFields(phone, { 'First day': from, 'Last day': to });
 }
 
 export async function chooseCover(phone: Phone, name: string): Promise<void> {
   await phone.pressButton('Choose from the directory');
   await phone.page.getByRole('searchbox').fill(name);
   await phone.page.getByRole('dialog').getByText(name).click();
-}
-
-export async function pickTime(
-  phone: Phone,
-  buttonName: string | RegExp,
-  time: string,
-): Promise<void> {
-  await phone.pressButton(buttonName);
-  await phone.pickDate(time);
-}
-
-export function getSwitch(phone: Phone, name: string): Locator {
-  return phone.page.getByRole('switch', { name, exact: true });
 }
 
 /** Counts every tap on the phone from now on. */

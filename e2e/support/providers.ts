@@ -23,7 +23,7 @@ export async function savePractices(phone: Phone, names: string[]): Promise<void
     await phone.pressButton(`Save ${name}`);
     await phone.getButton(`Remove ${name}`).waitFor();
   }
-  await phone.pressButton(/^Back$/);
+  await phone.goBack();
   await phone.getText('Last updated').waitFor();
 }
 
@@ -41,4 +41,8 @@ export async function flushStorage(phone: Phone): Promise<void> {
     const store = await window.preview.loadStore();
     await store.dispatch((_dispatch, _getState, context) => context.flushPersistedSlices());
   });
+}
+
+export function getCallButtons(phone: Phone): Locator {
+  return phone.page.getByRole('button', { name: /^Call / });
 }

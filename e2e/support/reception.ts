@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
+import { readFileSync } from 'node:fs';
 import type {
+  AbsenceInput,
+  BookingPage,
   BookingResponse,
   RequestCreate,
   RequestResponse,
@@ -12,6 +14,8 @@ import type { TestPractice } from './operator';
 import type { LaunchOptions, Phone } from './Phone';
 import { openPractice } from './providers';
 
+export const SAMPLE_PDF = readFileSync('server/dev/forms/flu-vaccination.pdf');
+
 /** `starts` are instants such as `2027-01-14T09:30+01:00`. */
 export async function createSlots(
   { id, staff }: StaffedPractice,
@@ -20,6 +24,20 @@ export async function createSlots(
 ): Promise<void> {
   const slots = starts.map(start => ({ start, minutes: 15, label }));
   await staff.callApi('POST', `/practices/${id}/slots`, { slots });
+}
+
+export async function createAbsence(
+  { id, staff }: StaffedPractice,
+  from: string,
+  to: string,
+  fields: Partial<AbsenceInput> = {},
+): Promise<void> {
+  await staff.callApi('POST', `/practices/${id}/absences`, {
+    from,
+    to,
+    reason: 'holiday',
+    ...fields,
+  });
 }
 
 export async function publishNews({ id, staff }: StaffedPractice, title: string): Promise<void> {
@@ -34,7 +52,7 @@ export async function uploadForm(
   const body = new FormData();
   body.set('title', title);
   body.set('description', description);
-  body.set('file', new Blob([await readFile('server/dev/forms/flu-vaccination.pdf')]), 'form.pdf');
+  body.set('file', new Blob([SAMPLE_PDF]), 'form.pdf');
   await staff.callApi('POST', `/practices/${id}/forms`, body);
 }
 
@@ -61,6 +79,10 @@ export async function bookFirstSlot(
 ): Promise<BookingResponse> {
   const { items } = await patient.callApi<SlotPage>('GET', `/practices/${practice.id}/slots`);
   return patient.callApi('POST', `/slots/${items[0]?.id}/book`, { id: randomUUID(), patientName });
+}
+
+export async function listBookings(patient: TestAccount): Promise<BookingResponse[]> {
+  return (await patient.callApi<BookingPage>('GET', '/me/bookings')).items;
 }
 
 /** Starts the app with the sample family, signed in, on the detail screen of `practice`. */

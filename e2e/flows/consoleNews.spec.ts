@@ -1,0 +1,68 @@
+import { createStaffedPractice, signIn, submitSignInForm } from '../support/accounts';
+import { openConsole, openConsoleAndDetail } from '../support/console';
+import { expect, test } from '../support/fixtures';
+import { submitForm } from '../support/forms';
+import { getProviderRow, savePractices } from '../support/providers';
+import { publishNews } from '../support/reception';
+
+test(
+  'published news alerts a subscribed patient and tops the feed',
+  { tag: '@acceptance-4' },
+  async ({ phone, secondPhone }) => {
+    const practice = await createStaffedPractice();
+    await publishNews(practice, 'News: older');
+    await secondPhone.launchApp({ notificationPermission: 'granted' });
+    await savePractices(secondPhone, [practice.name]);
+    const patient = await signIn(secondPhone);
+    await patient.callApi('PUT', `/me/subscriptions/${practice.id}`);
+    await getProviderRow(secondPhone, practice.name).click();
+    await openConsole(phone, practice.staff);
+
+    await phone.pressButton(/^News/);
+    await phone.pressButton('Write news');
+    await submitForm(
+      phone,
+      { Headline: 'News: flu vaccine', Text: 'Walk in on any morning.' },
+      'Publish',
+    );
+
+    await expect(secondPhone.getText(/^News: /).first()).toHaveText('News: flu vaccine');
+    await expect
+      .poll(() => secondPhone.getEvents())
+      .toContainEqual({
+        type: 'notification',
+        notification: expect.objectContaining({ title: 'News from your practice' }),
+      });
+  },
+);
+
+test('edited and deleted news reach the open patient screen', async ({ phone, secondPhone }) => {
+  const practice = await createStaffedPractice();
+  await openConsoleAndDetail(phone, secondPhone, practice);
+  await publishNews(practice, 'Flu vacine');
+  await phone.pressButton(/^News/);
+
+  await phone.pressButton('Flu vacine');
+  await submitForm(phone, { Headline: 'Flu vaccine' });
+  await expect(secondPhone.getText('Flu vaccine')).toBeVisible();
+
+  await phone.pressButton('Flu vaccine');
+  await phone.pressButton('Delete news');
+  await phone.pressButton(/^Delete$/);
+  await expect(secondPhone.getText('Flu vaccine')).toBeHidden();
+  await expect(phone.getText('No news yet')).toBeVisible();
+});
+
+test('a draft survives an expired session', async ({ phone }) => {
+  const { staff } = await createStaffedPractice();
+  await openConsole(phone, staff);
+  await phone.pressButton(/^News/);
+  await phone.pressButton('Write news');
+  await phone.getField('Headline').fill('Flu vaccine');
+
+  await staff.callApi('DELETE', '/auth/session');
+  await submitSignInForm(phone, staff.user.email);
+  await phone.pressButton('No news alerts');
+
+  await expect(phone.getField('Headline')).toHaveValue('Flu vaccine');
+});
