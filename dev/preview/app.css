@@ -25,6 +25,10 @@ body,
 #root {
   display: flex;
 }
+/* A multi-line input grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
 * {
   scrollbar-width: none;
 }

@@ -8,6 +8,8 @@ export const CONTROL_HEIGHT = 48;
 /** Keeps lines readable at tablet width. */
 export const MAX_CONTENT_WIDTH = 720;
 
+export const MAX_FONT_SCALE = 2;
+
 export const fontFamilies = {
   regular: 'Cairo-Regular',
   semibold: 'Cairo-SemiBold',

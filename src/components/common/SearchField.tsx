@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useTheme } from '../../styles/ThemeContext';
-import { spacing } from '../../styles/tokens';
+import { MAX_FONT_SCALE, spacing } from '../../styles/tokens';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { useInputStyles } from './inputStyles';
@@ -18,6 +19,7 @@ const MAX_QUERY_LENGTH = 100;
 export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const inputStyles = useInputStyles();
+  const isNarrow = useIsNarrow();
   const { colors, colorScheme } = useTheme();
   return (
     <View style={[inputStyles.box, styles.box]}>
@@ -25,13 +27,13 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactEl
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={isNarrow ? t('common.search') : label}
         placeholderTextColor={colors.textMuted}
         keyboardAppearance={colorScheme}
         returnKeyType="search"
         autoCorrect={false}
         maxLength={MAX_QUERY_LENGTH}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...inputProps}
         style={inputStyles.input}
       />

@@ -1,8 +1,16 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { hyphenateCompounds, keepNumbersWhole } from '../../locales/lineBreaks';
 import { useTheme } from '../../styles/ThemeContext';
 import type { ColorName } from '../../styles/themes';
-import { fontFamilies, typography, type FontWeight, type TextVariant } from '../../styles/tokens';
+import {
+  fontFamilies,
+  MAX_FONT_SCALE,
+  typography,
+  type FontWeight,
+  type TextVariant,
+} from '../../styles/tokens';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -17,13 +25,17 @@ export function Text({
   weight,
   align,
   style,
+  children,
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrow();
+  // Selectable text stays as it is, because a copy would contain the added characters.
+  const needsLineBreaks = isNarrow && !props.selectable && typeof children === 'string';
   return (
     <NativeText
       android_hyphenationFrequency="normal"
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[
         typography[variant],
@@ -31,6 +43,8 @@ export function Text({
         weight && { fontFamily: fontFamilies[weight] },
         style,
       ]}
-    />
+    >
+      {needsLineBreaks ? hyphenateCompounds(keepNumbersWhole(children)) : children}
+    </NativeText>
   );
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
 import { useTheme } from '../../styles/ThemeContext';
+import { MAX_FONT_SCALE } from '../../styles/tokens';
 import { Field, type FieldProps } from './Field';
 import { useInputStyles } from './inputStyles';
 import { Text } from './Text';
@@ -17,6 +18,9 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
   isInvalid?: boolean;
 }
 
+/** About four lines. The input grows with longer text. */
+const MULTILINE_MIN_HEIGHT = 104;
+
 export function TextField({
   label,
   isOptional,
@@ -31,6 +35,8 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const styles = useInputStyles();
   const { colors, colorScheme } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const minHeight = MULTILINE_MIN_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE);
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = inputProps.value?.length ?? 0;
   return (
@@ -45,14 +51,18 @@ export function TextField({
           submitBehavior={inputProps.returnKeyType === 'next' ? 'submit' : undefined}
           placeholderTextColor={colors.textMuted}
           keyboardAppearance={colorScheme}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...inputProps}
           onFocus={() => setIsFocused(true)}
           onBlur={event => {
             setIsFocused(false);
             inputProps.onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline, isLarge && styles.large]}
+          style={[
+            styles.input,
+            inputProps.multiline && [styles.multiline, { minHeight }],
+            isLarge && styles.large,
+          ]}
         />
         {!!unit && (
           <Text variant="secondary" color="textMuted" style={styles.unit}>

@@ -26,7 +26,7 @@ export const useInputStyles = createThemedStyles(({ colors }) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: 104, textAlignVertical: 'top' },
+  multiline: { textAlignVertical: 'top' },
   large: { fontFamily: fontFamilies.bold, fontSize: 26, lineHeight: 40 },
   unit: { flexShrink: 0, paddingRight: spacing.md },
 }));

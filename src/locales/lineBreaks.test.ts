@@ -1,0 +1,37 @@
+import { de } from './de';
+import { hyphenateCompounds, keepNumbersWhole } from './lineBreaks';
+
+test.each([
+  ['Ihre Gesundheitskarte', 'Ihre Gesundheits-karte'],
+  ['Schweigepflichtentbindung', 'Schweigepflicht-entbindung'],
+  ['Hausarztpraxis', 'Hausarzt-praxis'],
+  ['Gemeinschaftspraxis', 'Gemeinschafts-praxis'],
+  ['kostenpflichtig', 'kostenpflichtig'],
+  ['empfang@hausarztpraxis.example', 'empfang@hausarztpraxis.example'],
+])('hyphenates "%s" as "%s"', (text, expected) => {
+  expect(hyphenateCompounds(text).replaceAll('\u00ad', '-')).toBe(expected);
+});
+
+test.each([
+  ['Tom · +49 171 3920012', 'Tom · +49_171_3920012'],
+  ['Salbutamol 100 µg', 'Salbutamol 100_µg'],
+  ['3 gebuchte Termine', '3 gebuchte Termine'],
+])('joins the numbers of "%s" as "%s"', (text, expected) => {
+  expect(keepNumbersWhole(text).replaceAll('\u00a0', '_')).toBe(expected);
+});
+
+test('texts that are sent, stored or shared have no soft hyphen', () => {
+  const { console: staffConsole, daily, diary, providers, reception } = de;
+  const texts = [
+    staffConsole.request.presets,
+    daily.document,
+    daily.reminders,
+    diary.medications.title,
+    diary.vaccinations,
+    providers.kinds,
+    reception.alerts,
+    reception.booking,
+  ];
+
+  expect(JSON.stringify(texts)).not.toContain('\u00ad');
+});
