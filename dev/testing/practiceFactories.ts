@@ -52,6 +52,7 @@ export function buildAbsence(fields: Partial<AbsenceResponse> = {}): AbsenceResp
     coverPracticeId: null,
     coverText: null,
     cover: null,
+    version: 1,
     ...fields,
   };
 }
@@ -63,6 +64,7 @@ export function buildNewsItem(fields: Partial<NewsItemResponse> = {}): NewsItemR
     title: 'New phone hours',
     body: 'Call us from 07:30.',
     publishedAt: '2027-01-10T09:00:00Z',
+    version: 1,
     ...fields,
   };
 }

@@ -1,8 +1,12 @@
+from uuid import uuid4
+
 import pytest
 
 from sprechzeit.forms.files import MAX_FILE_BYTES
 from sprechzeit.forms.service import MAX_FORMS_PER_PRACTICE
 from tests.factories import PDF_CONTENT, get_error, list_items
+
+REVISED_CONTENT = PDF_CONTENT + b"%revised"
 
 
 @pytest.fixture
@@ -12,10 +16,21 @@ def path(practice):
 
 @pytest.fixture
 def upload_form(staff_client, path):
-    def upload(content=PDF_CONTENT, file_name="form.pdf"):
-        return staff_client.post(path, data={"title": "Form"}, files={"file": (file_name, content)})
+    def upload(content=PDF_CONTENT, file_name="form.pdf", **fields):
+        files = {"file": (file_name, content)}
+        return staff_client.post(path, data={"title": "Form"} | fields, files=files)
 
     return upload
+
+
+@pytest.fixture
+def edit_form(staff_client, path):
+    def edit(form, content=None, **fields):
+        data = {"title": form["title"], "version": form["version"]} | fields
+        files = {"file": ("form.pdf", content)} if content else None
+        return staff_client.put(f"{path}/{form['id']}", data=data, files=files)
+
+    return edit
 
 
 def list_stored_contents(settings):
@@ -74,29 +89,69 @@ def test_form_beyond_the_limit_leaves_no_file(upload_form, settings):
     assert len(list_stored_contents(settings)) == MAX_FORMS_PER_PRACTICE
 
 
-def test_editing_changes_title_and_description(create_form, staff_client, path):
+def test_repeated_upload_returns_the_first_result(upload_form):
+    form_id = str(uuid4())
+
+    first, second = (upload_form(id=form_id) for _ in range(2))
+
+    assert second.json() == first.json()
+
+
+def test_repeated_upload_stores_one_file(upload_form, settings):
+    upload_form(id=upload_form().json()["id"])
+
+    assert list_stored_contents(settings) == [PDF_CONTENT]
+
+
+@pytest.mark.parametrize("values", [{"title": "Another title"}, {"content": REVISED_CONTENT}])
+def test_same_id_with_another_upload_is_refused(upload_form, values):
+    response = upload_form(id=upload_form().json()["id"], **values)
+
+    assert get_error(response) == (409, "id_conflict")
+
+
+def test_file_that_is_lost_on_disk_is_not_found(client, create_form, settings):
+    form = create_form()
+    (settings.uploads_directory / form["fileName"]).unlink()
+
+    assert get_error(client.get(form["fileUrl"])) == (404, "not_found")
+
+
+def test_editing_changes_title_and_description(create_form, edit_form, staff_client, path):
     values = {"title": "Consent", "description": "Please sign."}
 
-    staff_client.put(f"{path}/{create_form()['id']}", json=values)
+    edit_form(create_form(), **values)
 
     [form] = list_items(staff_client, path)
     assert {name: form[name] for name in values} == values
 
 
-def test_replacing_removes_the_previous_file(create_form, staff_client, settings):
-    content = PDF_CONTENT + b"%revised"
+def test_editing_without_a_file_keeps_the_file(create_form, edit_form, settings):
+    edit_form(create_form(), title="Consent").raise_for_status()
 
-    staff_client.put(create_form()["fileUrl"], files={"file": ("form.pdf", content)})
-
-    assert list_stored_contents(settings) == [content]
+    assert list_stored_contents(settings) == [PDF_CONTENT]
 
 
-def test_refused_replacement_keeps_the_previous_file(create_form, staff_client):
-    file_url = create_form()["fileUrl"]
+def test_replacing_removes_the_previous_file(create_form, edit_form, settings):
+    edit_form(create_form(), REVISED_CONTENT)
 
-    staff_client.put(file_url, files={"file": ("form.pdf", b"text")})
+    assert list_stored_contents(settings) == [REVISED_CONTENT]
 
-    assert staff_client.get(file_url).content == PDF_CONTENT
+
+def test_refused_replacement_keeps_the_previous_file(create_form, edit_form, settings):
+    edit_form(create_form(), b"text")
+
+    assert list_stored_contents(settings) == [PDF_CONTENT]
+
+
+def test_edit_of_an_outdated_version_is_refused(create_form, edit_form, settings):
+    form = create_form()
+    edit_form(form, REVISED_CONTENT)
+
+    response = edit_form(form, PDF_CONTENT)
+
+    assert get_error(response) == (409, "version_conflict")
+    assert list_stored_contents(settings) == [REVISED_CONTENT]
 
 
 def test_deleting_removes_the_file(create_form, staff_client, settings, path):

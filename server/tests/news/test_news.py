@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from tests.factories import get_error, list_alert_kinds, list_items
@@ -50,12 +52,59 @@ def test_creating_does_not_alert_a_former_subscriber(
     assert list_alert_kinds(subscriber_client) == []
 
 
+def test_repeated_call_returns_the_first_result(staff_client, path):
+    body = NEWS | {"id": str(uuid4())}
+
+    first, second = (staff_client.post(path, json=body) for _ in range(2))
+
+    assert second.json() == first.json()
+
+
+def test_repeated_call_alerts_once(subscriber_client, staff_client, path):
+    body = NEWS | {"id": str(uuid4())}
+
+    for _ in range(2):
+        staff_client.post(path, json=body)
+
+    assert list_alert_kinds(subscriber_client) == ["news"]
+
+
+def test_same_id_with_another_text_is_refused(staff_client, path):
+    item = staff_client.post(path, json=NEWS).json()
+
+    response = staff_client.post(path, json=item | {"title": "Another title"})
+
+    assert get_error(response) == (409, "id_conflict")
+
+
+def test_same_id_at_another_practice_is_refused(
+    staff_client, create_practice, create_user, create_client, path
+):
+    item = staff_client.post(path, json=NEWS).json()
+    other_staff = create_user(create_practice())
+
+    response = create_client(other_staff).post(
+        f"/practices/{other_staff.practice_id}/news", json=item
+    )
+
+    assert get_error(response) == (409, "id_conflict")
+
+
 def test_editing_changes_the_item(staff_client, path):
     item = staff_client.post(path, json=NEWS).json()
 
     staff_client.put(f"{path}/{item['id']}", json=NEWS | {"title": "Corrected"})
 
-    assert list_items(staff_client, path) == [item | {"title": "Corrected"}]
+    assert list_items(staff_client, path) == [item | {"title": "Corrected", "version": 2}]
+
+
+def test_edit_of_an_outdated_version_is_refused(staff_client, path):
+    item = staff_client.post(path, json=NEWS).json()
+    staff_client.put(f"{path}/{item['id']}", json=item | {"title": "First"})
+
+    response = staff_client.put(f"{path}/{item['id']}", json=item | {"title": "Second"})
+
+    assert get_error(response) == (409, "version_conflict")
 
 
 def test_editing_corrects_the_title_of_a_pending_alert(subscriber_client, staff_client, path):

@@ -82,6 +82,15 @@ def test_absence_can_be_extended_over_its_own_dates(staff_client, url, list_abse
     assert [absence["to"] for absence in list_absences()] == [str(get_date(6))]
 
 
+def test_edit_of_an_outdated_version_is_refused(staff_client, url):
+    absence = staff_client.post(url, json=build_body(0, 3)).json()
+    staff_client.put(f"{url}/{absence['id']}", json=absence | {"reason": "illness"})
+
+    response = staff_client.put(f"{url}/{absence['id']}", json=absence | {"reason": "other"})
+
+    assert response.json()["code"] == "version_conflict"
+
+
 def test_deleted_absence_leaves_the_detail(staff_client, url, list_absences):
     absence = staff_client.post(url, json=build_body(0, 3)).json()
 

@@ -6,10 +6,14 @@ import { Field } from '../../components/common/Field';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
-import { useZodForm } from '../../hooks/useZodForm';
 import type { ScreenProps } from '../../routes/rootStack';
-import { createAbsence, deleteAbsence, updateAbsence } from '../../services/api/generated/api';
-import type { AbsenceInput, AbsenceResponse } from '../../services/api/generated/api.schemas';
+import {
+  createAbsence,
+  deleteAbsence,
+  getPractice,
+  updateAbsence,
+} from '../../services/api/generated/api';
+import type { AbsenceResponse, AbsenceUpdate } from '../../services/api/generated/api.schemas';
 import type { CalendarDate } from '../../shared/domain/calendarDate';
 import {
   ABSENCE_REASONS,
@@ -17,17 +21,18 @@ import {
   type AbsenceValues,
 } from '../../shared/domain/console/absenceSchema';
 import { createDateRangeSchema } from '../../shared/domain/console/dateRange';
+import { AbsenceChanges } from './components/absences/AbsenceChanges';
 import { CoverCard } from './components/absences/CoverCard';
 import { BookingList } from './components/BookingList';
 import { ConfirmDeleteButton } from './components/ConfirmDeleteButton';
+import { ConflictSheet } from './components/ConflictSheet';
 import { DateRangeFields } from './components/DateRangeFields';
-import { SubmitFooter } from './components/SubmitFooter';
+import { VersionedFormFooter } from './components/VersionedFormFooter';
 import { useBookingCancellationOffer } from './hooks/useBookingCancellationOffer';
-import { useConsoleMutation } from './hooks/useConsoleMutation';
-import { useLeaveWithToast } from './hooks/useLeaveWithToast';
 import { usePracticeId } from './hooks/usePracticeId';
 import { usePracticeToday } from './hooks/usePracticeToday';
 import { useUpcomingBookings } from './hooks/useUpcomingBookings';
+import { useVersionedForm } from './hooks/useVersionedForm';
 
 function getAbsenceValues(
   absence: AbsenceResponse | undefined,
@@ -50,47 +55,38 @@ export function AbsenceEditorScreen({
   const practiceId = usePracticeId();
   const today = usePracticeToday();
   const absence = route.params?.absence;
-  const form = useZodForm(createAbsenceSchema(practiceId, today), getAbsenceValues(absence, today));
-  const { control, formState } = form;
-  const leaveWithToast = useLeaveWithToast(formState.isDirty);
+  const offerCancellation = useBookingCancellationOffer();
+
+  async function saveAbsence({ version, ...input }: AbsenceUpdate): Promise<string> {
+    const savedAbsence = await (absence
+      ? updateAbsence(practiceId, absence.id, { ...input, version })
+      : createAbsence(practiceId, input));
+    // If cancelling fails, the next attempt updates this absence instead of adding another.
+    navigation.setParams({ absence: savedAbsence });
+    const count = await offerCancellation(savedAbsence);
+    return count > 0
+      ? t('console.absences.savedAndCancelled', { count })
+      : t('console.absences.saved');
+  }
+
+  const editor = useVersionedForm({
+    item: absence,
+    fetchItem: async () =>
+      (await getPractice(practiceId)).absences.find(({ id }) => id === absence?.id),
+    schema: createAbsenceSchema(practiceId, today),
+    getValues: item => getAbsenceValues(item, today),
+    save: saveAbsence,
+  });
+  const { form, leaveWithToast } = editor;
+  const { control } = form;
   const [from, to] = useWatch({ control, name: ['from', 'to'] });
   const range = createDateRangeSchema(today).safeParse({ from, to }).data ?? null;
   const bookingQuery = useUpcomingBookings(range);
-  const offerCancellation = useBookingCancellationOffer();
-
-  const mutation = useConsoleMutation({
-    mutationFn: async (input: AbsenceInput) => {
-      const savedAbsence = await (absence
-        ? updateAbsence(practiceId, absence.id, input)
-        : createAbsence(practiceId, input));
-      // If cancelling fails, the next attempt updates this absence instead of adding another.
-      navigation.setParams({ absence: savedAbsence });
-      return offerCancellation(savedAbsence);
-    },
-  });
-
-  const submitForm = form.handleSubmit(input =>
-    mutation.mutate(input, {
-      onSuccess: count =>
-        leaveWithToast(
-          count > 0
-            ? t('console.absences.savedAndCancelled', { count })
-            : t('console.absences.saved'),
-        ),
-    }),
-  );
 
   return (
     <Screen
       title={t(absence ? 'console.absences.edit' : 'console.absences.new')}
-      footer={
-        <SubmitFooter
-          label={t('common.save')}
-          mutation={mutation}
-          hasFieldErrors={Object.keys(formState.errors).length > 0}
-          onPress={submitForm}
-        />
-      }
+      footer={<VersionedFormFooter editor={editor} />}
     >
       <Card>
         <Controller
@@ -128,6 +124,10 @@ export function AbsenceEditorScreen({
           onDeleted={leaveWithToast}
         />
       )}
+      <ConflictSheet
+        editor={editor}
+        renderChanges={conflict => <AbsenceChanges conflict={conflict} />}
+      />
     </Screen>
   );
 }

@@ -6,37 +6,28 @@ import { Footnote } from '../../components/common/Footnote';
 import { FormTextField } from '../../components/common/FormTextField';
 import { ProgressBar } from '../../components/common/ProgressBar';
 import { Screen } from '../../components/common/Screen';
-import { useZodForm } from '../../hooks/useZodForm';
 import type { ScreenProps } from '../../routes/rootStack';
 import { deleteForm } from '../../services/api/generated/api';
 import type { PickedFile } from '../../services/device/Files';
-import {
-  CONTENT_LIMITS,
-  formEditSchema,
-  formUploadSchema,
-} from '../../shared/domain/console/contentSchemas';
+import { CONTENT_LIMITS, getPickedFile } from '../../shared/domain/console/contentSchemas';
 import { ConfirmDeleteButton } from './components/ConfirmDeleteButton';
+import { ConflictSheet } from './components/ConflictSheet';
 import { FileCard } from './components/forms/FileCard';
+import { FormChanges } from './components/forms/FormChanges';
 import { SubmitFooter } from './components/SubmitFooter';
-import { useFormUpload } from './hooks/useFormUpload';
-import { useLeaveWithToast } from './hooks/useLeaveWithToast';
+import { useFormEditor } from './hooks/useFormEditor';
 import { usePracticeId } from './hooks/usePracticeId';
 
 export function FormEditorScreen({ route }: ScreenProps<'ConsoleFormEditor'>): ReactElement {
   const { t } = useTranslation();
   const practiceId = usePracticeId();
   const savedForm = route.params?.form;
-  const form = useZodForm(savedForm ? formEditSchema : formUploadSchema, {
-    title: savedForm?.title ?? '',
-    description: savedForm?.description ?? '',
-    file: null,
-  });
+  const { editor, progress } = useFormEditor(savedForm);
+  const { form, mutation, submitForm, leaveWithToast } = editor;
   const { field: fileField, fieldState: fileState } = useController({
     control: form.control,
     name: 'file',
   });
-  const leaveWithToast = useLeaveWithToast(form.formState.isDirty);
-  const { mutation, progress } = useFormUpload(savedForm?.id);
 
   function selectFile(file: PickedFile): void {
     mutation.reset();
@@ -48,10 +39,6 @@ export function FormEditorScreen({ route }: ScreenProps<'ConsoleFormEditor'>): R
       });
     }
   }
-
-  const submitForm = form.handleSubmit(input =>
-    mutation.mutate(input, { onSuccess: () => leaveWithToast(t('console.forms.saved')) }),
-  );
 
   return (
     <Screen
@@ -76,7 +63,7 @@ export function FormEditorScreen({ route }: ScreenProps<'ConsoleFormEditor'>): R
     >
       <FileCard
         savedForm={savedForm}
-        pickedFile={fileField.value}
+        pickedFile={getPickedFile(fileField.value)}
         error={fileState.error?.message}
         disabled={mutation.isPending}
         onPick={selectFile}
@@ -100,6 +87,10 @@ export function FormEditorScreen({ route }: ScreenProps<'ConsoleFormEditor'>): R
           onDeleted={leaveWithToast}
         />
       )}
+      <ConflictSheet
+        editor={editor}
+        renderChanges={conflict => <FormChanges conflict={conflict} />}
+      />
     </Screen>
   );
 }

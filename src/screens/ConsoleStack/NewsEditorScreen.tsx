@@ -4,32 +4,38 @@ import { Card } from '../../components/common/Card';
 import { FormTextField } from '../../components/common/FormTextField';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
-import { useZodForm } from '../../hooks/useZodForm';
 import type { ScreenProps } from '../../routes/rootStack';
-import { createNews, deleteNews, updateNews } from '../../services/api/generated/api';
-import type { NewsItemInput } from '../../services/api/generated/api.schemas';
+import { createNews, deleteNews, listNews, updateNews } from '../../services/api/generated/api';
+import { fetchAllPages } from '../../services/api/pagination';
 import { CONTENT_LIMITS, newsSchema } from '../../shared/domain/console/contentSchemas';
 import { ConfirmDeleteButton } from './components/ConfirmDeleteButton';
+import { ConflictSheet } from './components/ConflictSheet';
+import { FieldChanges } from './components/FieldChanges';
 import { SubmitFooter } from './components/SubmitFooter';
-import { useConsoleMutation } from './hooks/useConsoleMutation';
-import { useLeaveWithToast } from './hooks/useLeaveWithToast';
+import { useItemSave } from './hooks/useItemSave';
 import { usePracticeId } from './hooks/usePracticeId';
+import { useVersionedForm } from './hooks/useVersionedForm';
 
 export function NewsEditorScreen({ route }: ScreenProps<'ConsoleNewsEditor'>): ReactElement {
   const { t } = useTranslation();
   const practiceId = usePracticeId();
   const item = route.params?.item;
-  const form = useZodForm(newsSchema, { title: item?.title ?? '', body: item?.body ?? '' });
-  const leaveWithToast = useLeaveWithToast(form.formState.isDirty);
-  const mutation = useConsoleMutation({
-    mutationFn: (input: NewsItemInput) =>
-      item ? updateNews(practiceId, item.id, input) : createNews(practiceId, input),
+  const { itemId, saveItem } = useItemSave(item?.id);
+  const editor = useVersionedForm({
+    item,
+    fetchItem: async () =>
+      (await fetchAllPages(page => listNews(practiceId, page))).find(({ id }) => id === itemId),
+    schema: newsSchema,
+    getValues: news => ({ title: news?.title ?? '', body: news?.body ?? '' }),
+    save: async ({ version, ...texts }) => {
+      await saveItem({
+        create: () => createNews(practiceId, { ...texts, id: itemId }),
+        update: () => updateNews(practiceId, itemId, { ...texts, version }),
+      });
+      return t(item ? 'console.saved' : 'console.news.published');
+    },
   });
-  const submitForm = form.handleSubmit(input =>
-    mutation.mutate(input, {
-      onSuccess: () => leaveWithToast(t(item ? 'console.saved' : 'console.news.published')),
-    }),
-  );
+  const { form, mutation, submitForm, leaveWithToast } = editor;
   return (
     <Screen
       title={t(item ? 'console.news.edit' : 'console.news.add')}
@@ -71,6 +77,18 @@ export function NewsEditorScreen({ route }: ScreenProps<'ConsoleNewsEditor'>): R
           onDeleted={leaveWithToast}
         />
       )}
+      <ConflictSheet
+        editor={editor}
+        renderChanges={conflict => (
+          <FieldChanges
+            conflict={conflict}
+            describeField={(field, values) => [
+              t(field === 'title' ? 'console.news.headline' : 'console.news.body'),
+              values[field],
+            ]}
+          />
+        )}
+      />
     </Screen>
   );
 }

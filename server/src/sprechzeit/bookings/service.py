@@ -24,8 +24,9 @@ from sprechzeit.bookings.schemas import (
 from sprechzeit.clock import get_now
 from sprechzeit.error_codes import ErrorCode
 from sprechzeit.errors import ConflictError
+from sprechzeit.idempotency import insert_record, require_same_values
 from sprechzeit.pagination import PageRequest, fetch_page, load_page
-from sprechzeit.patients.service import RECORD_RETENTION, insert_record, require_same_values
+from sprechzeit.patients.models import RECORD_RETENTION
 from sprechzeit.practices.models import Practice
 from sprechzeit.practices.service import load_schedule, lock_practice
 from sprechzeit.realtime.events import EventPublisher

@@ -22,6 +22,7 @@ class Form(Base):
     file_name: Mapped[str]
     file_size: Mapped[int]
     updated_at: Mapped[datetime] = mapped_column(default=get_now, onupdate=get_now)
+    version: Mapped[int] = mapped_column(default=1)
 
     @property
     def file_url(self) -> str:

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Form, UploadFile
+from fastapi import APIRouter, Form
 from fastapi.responses import FileResponse
 
 from sprechzeit.auth.dependencies import BearerCredentials, StaffPracticeId
@@ -38,15 +38,18 @@ def create_form(
     return service.create_form(session, events, settings.uploads_directory, practice_id, body)
 
 
-@router.put("/{form_id}")
+@router.put("/{form_id}", max_body_size=MAX_UPLOAD_BODY_BYTES)
 def update_form(
     practice_id: StaffPracticeId,
     form_id: UUID,
-    body: FormUpdate,
+    body: Annotated[FormUpdate, Form(media_type="multipart/form-data")],
     session: DatabaseSession,
+    settings: AppSettings,
     events: Events,
 ) -> FormResponse:
-    return service.update_form(session, events, practice_id, form_id, body)
+    return service.update_form(
+        session, events, settings.uploads_directory, practice_id, form_id, body
+    )
 
 
 @router.delete("/{form_id}", status_code=204)
@@ -75,17 +78,3 @@ def get_form_file(
 ) -> FileResponse:
     token = credentials.credentials if credentials else None
     return service.get_form_file(session, settings.uploads_directory, practice_id, form_id, token)
-
-
-@router.put("/{form_id}/file", max_body_size=MAX_UPLOAD_BODY_BYTES)
-def replace_form_file(
-    practice_id: StaffPracticeId,
-    form_id: UUID,
-    file: UploadFile,
-    session: DatabaseSession,
-    settings: AppSettings,
-    events: Events,
-) -> FormResponse:
-    return service.replace_form_file(
-        session, events, settings.uploads_directory, practice_id, form_id, file
-    )

@@ -1,7 +1,9 @@
+import filecmp
+import logging
+from contextlib import nullcontext
 from pathlib import Path
 from uuid import UUID
 
-from fastapi import UploadFile
 from fastapi.responses import FileResponse
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
@@ -13,11 +15,15 @@ from sprechzeit.features import FeatureDisabledError
 from sprechzeit.forms.files import get_download_name, store_pdf
 from sprechzeit.forms.models import Form
 from sprechzeit.forms.schemas import FormPage, FormResponse, FormUpdate, FormUpload
+from sprechzeit.idempotency import IdConflictError, insert_record, require_same_values
 from sprechzeit.pagination import PageRequest, load_page
 from sprechzeit.practices.service import get_practice, lock_practice
 from sprechzeit.realtime.events import EventPublisher
+from sprechzeit.versions import get_next_version
 
 MAX_FORMS_PER_PRACTICE = 50
+
+logger = logging.getLogger(__name__)
 
 
 def get_form(session: Session, practice_id: UUID, form_id: UUID) -> Form:
@@ -30,6 +36,14 @@ def get_form(session: Session, practice_id: UUID, form_id: UUID) -> Form:
 def lock_form(session: Session, practice_id: UUID, form_id: UUID) -> Form:
     lock_practice(session, practice_id)
     return get_form(session, practice_id, form_id)
+
+
+def get_file_path(uploads_directory: Path, form: Form) -> Path:
+    path = uploads_directory / form.file_name
+    if not path.is_file():
+        logger.error("The file %s is missing from the uploads directory", form.file_name)
+        raise NotFoundError(ErrorCode.NOT_FOUND, f"the file of the form {form.id} is missing")
+    return path
 
 
 def count_forms(session: Session, practice_id: UUID) -> int:
@@ -52,7 +66,7 @@ def get_form_file(
             raise FeatureDisabledError(practice, "forms")
     form = get_form(session, practice_id, form_id)
     return FileResponse(
-        uploads_directory / form.file_name,
+        get_file_path(uploads_directory, form),
         media_type="application/pdf",
         filename=get_download_name(form.title),
         headers={"X-Content-Type-Options": "nosniff"},
@@ -66,50 +80,48 @@ def create_form(
     practice_id: UUID,
     body: FormUpload,
 ) -> FormResponse:
+    values = {**body.model_dump(by_alias=False, exclude={"file"}), "practice_id": practice_id}
     with store_pdf(uploads_directory, body.file) as path:
         lock_practice(session, practice_id)
+        if existing_form := session.get(Form, body.id):
+            require_same_values(existing_form, values)
+            if not filecmp.cmp(
+                path, get_file_path(uploads_directory, existing_form), shallow=False
+            ):
+                raise IdConflictError(body.id)
+            path.unlink()
+            return FormResponse.model_validate(existing_form)
+
         if count_forms(session, practice_id) >= MAX_FORMS_PER_PRACTICE:
             raise ConflictError(
                 ErrorCode.FORM_LIMIT_REACHED,
                 f"a practice has at most {MAX_FORMS_PER_PRACTICE} forms",
             )
-        form = Form(
-            practice_id=practice_id,
-            title=body.title,
-            description=body.description,
-            file_name=path.name,
-            file_size=path.stat().st_size,
-        )
-        session.add(form)
+        form = Form(**values, file_name=path.name, file_size=path.stat().st_size)
+        insert_record(session, form)
         session.commit()
     events.publish_practice_update(practice_id)
     return FormResponse.model_validate(form)
 
 
 def update_form(
-    session: Session, events: EventPublisher, practice_id: UUID, form_id: UUID, body: FormUpdate
-) -> FormResponse:
-    form = lock_form(session, practice_id, form_id)
-    form.title, form.description = body.title, body.description
-    session.commit()
-    events.publish_practice_update(practice_id)
-    return FormResponse.model_validate(form)
-
-
-def replace_form_file(
     session: Session,
     events: EventPublisher,
     uploads_directory: Path,
     practice_id: UUID,
     form_id: UUID,
-    upload: UploadFile,
+    body: FormUpdate,
 ) -> FormResponse:
-    with store_pdf(uploads_directory, upload) as path:
+    with store_pdf(uploads_directory, body.file) if body.file else nullcontext() as path:
         form = lock_form(session, practice_id, form_id)
         previous_path = uploads_directory / form.file_name
-        form.file_name, form.file_size = path.name, path.stat().st_size
+        form.version = get_next_version(form.version, body.version)
+        form.title, form.description = body.title, body.description
+        if path:
+            form.file_name, form.file_size = path.name, path.stat().st_size
         session.commit()
-    previous_path.unlink(missing_ok=True)
+    if path:
+        previous_path.unlink(missing_ok=True)
     events.publish_practice_update(practice_id)
     return FormResponse.model_validate(form)
 

@@ -18,3 +18,4 @@ class NewsItem(Base):
     title: Mapped[str]
     body: Mapped[str]
     published_at: Mapped[datetime] = mapped_column(default=get_now)
+    version: Mapped[int] = mapped_column(default=1)

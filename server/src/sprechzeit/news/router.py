@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from sprechzeit.auth.dependencies import StaffPracticeId
 from sprechzeit.database import DatabaseSession
 from sprechzeit.news import service
-from sprechzeit.news.schemas import NewsItemInput, NewsItemResponse, NewsPage
+from sprechzeit.news.schemas import NewsItemCreate, NewsItemResponse, NewsItemUpdate, NewsPage
 from sprechzeit.pagination import Pagination
 from sprechzeit.realtime.events import Events
 
@@ -19,7 +19,7 @@ def list_news(practice_id: UUID, page: Pagination, session: DatabaseSession) -> 
 
 @router.post("", status_code=201)
 def create_news(
-    practice_id: StaffPracticeId, body: NewsItemInput, session: DatabaseSession, events: Events
+    practice_id: StaffPracticeId, body: NewsItemCreate, session: DatabaseSession, events: Events
 ) -> NewsItemResponse:
     """Publishes the item and alerts the subscribers."""
     return service.create_news(session, events, practice_id, body)
@@ -29,7 +29,7 @@ def create_news(
 def update_news(
     practice_id: StaffPracticeId,
     news_id: UUID,
-    body: NewsItemInput,
+    body: NewsItemUpdate,
     session: DatabaseSession,
     events: Events,
 ) -> NewsItemResponse:

@@ -1,10 +1,12 @@
 from datetime import datetime
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import Field
 
+from sprechzeit.idempotency import ClientId
 from sprechzeit.pagination import Page
 from sprechzeit.schemas import RequestSchema, Schema
+from sprechzeit.versions import OptionalVersion
 
 
 class NewsItemResponse(Schema):
@@ -13,12 +15,21 @@ class NewsItemResponse(Schema):
     title: str
     body: str
     published_at: datetime
+    version: int
 
 
 class NewsPage(Page[NewsItemResponse]):
     pass
 
 
-class NewsItemInput(RequestSchema):
+class NewsItemFields(RequestSchema):
     title: str = Field(min_length=1, max_length=120)
     body: str = Field(min_length=1, max_length=4000)
+
+
+class NewsItemCreate(NewsItemFields):
+    id: ClientId = Field(default_factory=uuid4)
+
+
+class NewsItemUpdate(NewsItemFields):
+    version: OptionalVersion = None

@@ -7,11 +7,13 @@ from sprechzeit.alerts.models import Alert, AlertKind, Subscription
 from sprechzeit.alerts.outbox import add_alerts, delete_subject_alerts
 from sprechzeit.error_codes import ErrorCode
 from sprechzeit.errors import NotFoundError
+from sprechzeit.idempotency import insert_record, require_same_values
 from sprechzeit.news.models import NewsItem
-from sprechzeit.news.schemas import NewsItemInput, NewsItemResponse, NewsPage
+from sprechzeit.news.schemas import NewsItemCreate, NewsItemResponse, NewsItemUpdate, NewsPage
 from sprechzeit.pagination import PageRequest, load_page
 from sprechzeit.practices.service import get_practice, lock_practice
 from sprechzeit.realtime.events import EventPublisher
+from sprechzeit.versions import get_next_version
 
 
 def list_news(session: Session, practice_id: UUID, page: PageRequest) -> NewsPage:
@@ -25,11 +27,16 @@ def list_news(session: Session, practice_id: UUID, page: PageRequest) -> NewsPag
 
 
 def create_news(
-    session: Session, events: EventPublisher, practice_id: UUID, body: NewsItemInput
+    session: Session, events: EventPublisher, practice_id: UUID, body: NewsItemCreate
 ) -> NewsItemResponse:
-    item = NewsItem(practice_id=practice_id, title=body.title, body=body.body)
-    session.add(item)
-    session.flush()
+    values = {**body.model_dump(by_alias=False), "practice_id": practice_id}
+    lock_practice(session, practice_id)
+    if existing_item := session.get(NewsItem, body.id):
+        require_same_values(existing_item, values)
+        return NewsItemResponse.model_validate(existing_item)
+
+    item = NewsItem(**values)
+    insert_record(session, item)
     add_alerts(
         session,
         session.scalars(select(Subscription.user_id).filter_by(practice_id=practice_id)),
@@ -53,9 +60,10 @@ def lock_news_item(session: Session, practice_id: UUID, news_id: UUID) -> NewsIt
 
 
 def update_news(
-    session: Session, events: EventPublisher, practice_id: UUID, news_id: UUID, body: NewsItemInput
+    session: Session, events: EventPublisher, practice_id: UUID, news_id: UUID, body: NewsItemUpdate
 ) -> NewsItemResponse:
     item = lock_news_item(session, practice_id, news_id)
+    item.version = get_next_version(item.version, body.version)
     item.title, item.body = body.title, body.body
     session.execute(update(Alert).filter_by(subject_id=news_id).values(detail=body.title))
     session.commit()

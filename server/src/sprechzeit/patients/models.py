@@ -1,4 +1,4 @@
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, select
@@ -8,6 +8,8 @@ from sprechzeit.auth.models import User
 from sprechzeit.clock import get_now
 from sprechzeit.database import Base
 from sprechzeit.practices.models import Practice
+
+RECORD_RETENTION = timedelta(days=365)
 
 
 class PatientRecord(Base):

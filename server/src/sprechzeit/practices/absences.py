@@ -10,8 +10,9 @@ from sprechzeit.practices.detail import load_cover
 from sprechzeit.practices.models import Absence, Practice
 from sprechzeit.practices.schemas import AbsenceResponse
 from sprechzeit.practices.service import list_affected_practice_ids, lock_practice
-from sprechzeit.practices.staff_schemas import AbsenceInput
+from sprechzeit.practices.staff_schemas import AbsenceInput, AbsenceUpdate
 from sprechzeit.realtime.events import EventPublisher
+from sprechzeit.versions import get_next_version
 
 MAX_UPCOMING_ABSENCES = 50
 
@@ -63,9 +64,8 @@ def save_absence(session: Session, absence: Absence, body: AbsenceInput) -> Abse
     session.add(absence)
     cover = load_cover(session.connection(), cover_id, get_today()) if cover_id else None
     session.commit()
-    return AbsenceResponse.model_validate(
-        body.model_dump() | {"id": absence.id, "coverText": absence.cover_text, "cover": cover}
-    )
+    saved_values = {"id": absence.id, "coverText": absence.cover_text, "version": absence.version}
+    return AbsenceResponse.model_validate(body.model_dump() | saved_values | {"cover": cover})
 
 
 def publish_absence_change(session: Session, events: EventPublisher, practice: Practice) -> None:
@@ -87,10 +87,12 @@ def update_absence(
     events: EventPublisher,
     practice_id: UUID,
     absence_id: UUID,
-    body: AbsenceInput,
+    body: AbsenceUpdate,
 ) -> AbsenceResponse:
     practice = lock_practice(session, practice_id)
-    response = save_absence(session, get_absence(session, practice, absence_id), body)
+    absence = get_absence(session, practice, absence_id)
+    absence.version = get_next_version(absence.version, body.version)
+    response = save_absence(session, absence, body)
     publish_absence_change(session, events, practice)
     return response
 

@@ -76,6 +76,7 @@ class Absence(Base):
         ForeignKey(Practice.key, ondelete="SET NULL"), index=True
     )
     cover_text: Mapped[str | None]
+    version: Mapped[int] = mapped_column(default=1)
 
     cover_practice: Mapped[Practice | None] = relationship(foreign_keys=cover_practice_key)
 

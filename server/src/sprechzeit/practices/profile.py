@@ -6,8 +6,6 @@ from sqlalchemy import delete
 from sqlalchemy.orm import Session
 
 from sprechzeit.clock import get_now
-from sprechzeit.error_codes import ErrorCode
-from sprechzeit.errors import ConflictError
 from sprechzeit.practices.detail import get_waiting_status, load_contacts, load_practice_fields
 from sprechzeit.practices.enums import WaitingLevel
 from sprechzeit.practices.hours import to_weekly_hours
@@ -22,6 +20,7 @@ from sprechzeit.practices.staff_schemas import (
     PracticeUpdate,
 )
 from sprechzeit.realtime.events import EventPublisher
+from sprechzeit.versions import get_next_version
 
 
 def load_profile(session: Session, practice_id: UUID) -> PracticeProfile:
@@ -38,13 +37,6 @@ def commit_edit(session: Session, events: EventPublisher, practice: Practice) ->
     events.publish_practice_update(*list_affected_practice_ids(session, practice))
     session.commit()
     return profile
-
-
-def get_next_version(current_version: int, base_version: int) -> int:
-    if base_version != current_version:
-        message = f"version must be the current version {current_version}, got {base_version}"
-        raise ConflictError(ErrorCode.VERSION_CONFLICT, message)
-    return current_version + 1
 
 
 def get_location(practice: Practice) -> tuple[object, ...]:

@@ -114,6 +114,7 @@ class AbsenceResponse(AbsenceDates):
     cover_practice_id: UUID | None
     cover_text: str | None
     cover: CoverPractice | None
+    version: int
 
 
 class ContactPersonResponse(Schema):

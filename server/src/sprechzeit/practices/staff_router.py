@@ -8,6 +8,7 @@ from sprechzeit.practices import absences, profile
 from sprechzeit.practices.schemas import AbsenceResponse, WaitingStatusResponse
 from sprechzeit.practices.staff_schemas import (
     AbsenceInput,
+    AbsenceUpdate,
     ContactsUpdate,
     HoursUpdate,
     PracticeProfile,
@@ -66,7 +67,7 @@ def create_absence(
 def update_absence(
     practice_id: StaffPracticeId,
     absence_id: UUID,
-    body: AbsenceInput,
+    body: AbsenceUpdate,
     session: DatabaseSession,
     events: Events,
 ) -> AbsenceResponse:

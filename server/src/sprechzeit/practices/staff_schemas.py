@@ -14,10 +14,9 @@ from sprechzeit.practices.schemas import (
     WaitingStatusResponse,
 )
 from sprechzeit.schemas import CalendarDate, PhoneNumber, RequestSchema
+from sprechzeit.versions import OptionalVersion, Version
 
 MAX_CONTACT_PERSONS = 30
-
-Version = Annotated[int, Field(description="The version that the edit is based on")]
 
 
 class PracticeFields(RequestSchema):
@@ -69,6 +68,10 @@ class AbsenceInput(RequestSchema):
     reason: AbsenceReason
     cover_practice_id: UUID | None = None
     cover_text: Annotated[str, Field(max_length=200)] | None = None
+
+
+class AbsenceUpdate(AbsenceInput):
+    version: OptionalVersion = None
 
 
 class WaitingStatusUpdate(RequestSchema):

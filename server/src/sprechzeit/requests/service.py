@@ -12,8 +12,9 @@ from sprechzeit.clock import get_now
 from sprechzeit.error_codes import ErrorCode
 from sprechzeit.errors import ConflictError, ForbiddenError, NotFoundError
 from sprechzeit.features import require_staffed_feature
+from sprechzeit.idempotency import insert_record, require_same_values
 from sprechzeit.pagination import PageRequest, load_page
-from sprechzeit.patients.service import RECORD_RETENTION, insert_record, require_same_values
+from sprechzeit.patients.models import RECORD_RETENTION
 from sprechzeit.practices.service import lock_practice
 from sprechzeit.realtime.events import EventPublisher
 from sprechzeit.requests.models import PatientRequest, RequestStatus, RequestType

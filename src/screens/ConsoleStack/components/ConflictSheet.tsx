@@ -7,16 +7,16 @@ import { Notice } from '../../../components/common/Notice';
 import { Text } from '../../../components/common/Text';
 import type { EditConflict, VersionedForm } from '../hooks/useVersionedForm';
 
-interface ConflictSheetProps<Values extends FieldValues, Update> {
-  editor: VersionedForm<Values, Update>;
+interface ConflictSheetProps<Values extends FieldValues, Update, Item> {
+  editor: VersionedForm<Values, Update, Item>;
   /** Shows what the colleague saved. */
-  renderChanges: (conflict: EditConflict<Values>) => ReactNode;
+  renderChanges: (conflict: EditConflict<Values, Item>) => ReactNode;
 }
 
-export function ConflictSheet<Values extends FieldValues, Update>({
+export function ConflictSheet<Values extends FieldValues, Update, Item>({
   editor: { conflict, closeConflict, discardDraft, submitForm },
   renderChanges,
-}: ConflictSheetProps<Values, Update>): ReactElement | null {
+}: ConflictSheetProps<Values, Update, Item>): ReactElement | null {
   const { t } = useTranslation();
   if (conflict === null) {
     return null;

@@ -19,14 +19,18 @@ const fileSchema = z
     params: createIssueParams('errors.codes.file_too_large'),
   });
 
-/** A null `file` keeps the form's current one. */
-export const formEditSchema = z.object({
+/** `file` is a picked file, or the name of the one on the server. */
+export const formUploadSchema = z.object({
   title: createRequiredTextSchema(CONTENT_LIMITS.title),
   description: createOptionalTextSchema(CONTENT_LIMITS.description),
-  file: fileSchema.nullable(),
+  file: z
+    .union([fileSchema, z.string()])
+    .nullable()
+    .refine(file => file !== null, { params: createIssueParams('console.forms.fileRequired') }),
 });
 
-export const formUploadSchema = formEditSchema.refine(({ file }) => file !== null, {
-  path: ['file'],
-  params: createIssueParams('console.forms.fileRequired'),
-});
+export type FormValues = z.input<typeof formUploadSchema>;
+
+export function getPickedFile(file: FormValues['file']): z.input<typeof fileSchema> | null {
+  return typeof file === 'string' ? null : file;
+}

@@ -1,7 +1,7 @@
 export interface MergeResult<Values> {
   /** The draft's changes on top of the colleague's. */
   values: Values;
-  /** The fields that the colleague changed. */
+  /** The fields that the colleague changed, apart from those with the draft's value. */
   changedFields: (keyof Values)[];
   /** The fields that both changed to different values; `values` has the draft's. */
   conflictingFields: (keyof Values)[];
@@ -19,12 +19,12 @@ export function mergeEdits<Values extends object>(
 ): MergeResult<Values> {
   const fields = Object.keys(base) as (keyof Values)[];
   const editedFields = fields.filter(field => !isEqual(base[field], draft[field]));
-  const changedFields = fields.filter(field => !isEqual(base[field], saved[field]));
+  const changedFields = fields.filter(
+    field => !isEqual(base[field], saved[field]) && !isEqual(draft[field], saved[field]),
+  );
   return {
     values: { ...saved, ...Object.fromEntries(editedFields.map(field => [field, draft[field]])) },
     changedFields,
-    conflictingFields: changedFields.filter(
-      field => editedFields.includes(field) && !isEqual(draft[field], saved[field]),
-    ),
+    conflictingFields: changedFields.filter(field => editedFields.includes(field)),
   };
 }

@@ -68,6 +68,7 @@ function expandCover(cover: CoverPractice): PracticeDetail {
       coverPracticeId: null,
       coverText: null,
       cover: null,
+      version: 1,
     })),
     services: '',
     notes: '',

@@ -15,7 +15,7 @@ import {
   hourRangesSchema,
   joinOvernightRows,
 } from '../../../../shared/domain/practice/weeklyHours';
-import { useVersionedForm } from '../../hooks/useVersionedForm';
+import { useProfileForm } from '../../hooks/useProfileForm';
 import { ConflictSheet } from '../ConflictSheet';
 import { VersionedFormFooter } from '../VersionedFormFooter';
 import { HolidayCard } from './HolidayCard';
@@ -31,7 +31,7 @@ function getHoursValues({
 
 export function HoursEditor({ profile }: { profile: PracticeProfile }): ReactElement {
   const { t } = useTranslation();
-  const editor = useVersionedForm({
+  const editor = useProfileForm({
     profile,
     versionField: 'hoursVersion',
     schema: hoursSchema,
@@ -60,13 +60,13 @@ export function HoursEditor({ profile }: { profile: PracticeProfile }): ReactEle
       />
       <ConflictSheet
         editor={editor}
-        renderChanges={({ savedProfile, changedFields }) => (
+        renderChanges={({ savedItem, changedFields }) => (
           <>
-            {changedFields.includes('hours') && <HoursTable schedule={savedProfile} />}
+            {changedFields.includes('hours') && <HoursTable schedule={savedItem} />}
             {changedFields.includes('openOnPublicHolidays') && (
               <Text weight="semibold">
                 {t(
-                  savedProfile.openOnPublicHolidays
+                  savedItem.openOnPublicHolidays
                     ? 'console.hours.openOnHolidays'
                     : 'console.hours.closedOnHolidays',
                 )}

@@ -20,13 +20,13 @@ import {
   MAX_CONTACT_COUNT,
 } from '../../../../shared/domain/console/profileSchema';
 import { spacing } from '../../../../styles/tokens';
-import { useVersionedForm } from '../../hooks/useVersionedForm';
+import { useProfileForm } from '../../hooks/useProfileForm';
 import { ConflictSheet } from '../ConflictSheet';
 import { VersionedFormFooter } from '../VersionedFormFooter';
 
 export function ContactsEditor({ profile }: { profile: PracticeProfile }): ReactElement {
   const { t } = useTranslation();
-  const editor = useVersionedForm({
+  const editor = useProfileForm({
     profile,
     versionField: 'profileVersion',
     schema: contactsSchema,
@@ -104,9 +104,9 @@ export function ContactsEditor({ profile }: { profile: PracticeProfile }): React
       )}
       <ConflictSheet
         editor={editor}
-        renderChanges={({ savedProfile }) => (
+        renderChanges={({ savedItem }) => (
           <Text selectable weight="semibold">
-            {savedProfile.contacts
+            {savedItem.contacts
               .map(({ name, role, phone }) => joinDetails(name, role, phone))
               .join('\n') || t('console.contacts.empty.title')}
           </Text>

@@ -16,7 +16,7 @@ import {
   PRACTICE_FEATURES,
   practiceProfileSchema,
 } from '../../../../shared/domain/console/profileSchema';
-import { useVersionedForm } from '../../hooks/useVersionedForm';
+import { useProfileForm } from '../../hooks/useProfileForm';
 import { ConflictSheet } from '../ConflictSheet';
 import { VersionedFormFooter } from '../VersionedFormFooter';
 import { AddressCard } from './AddressCard';
@@ -26,7 +26,7 @@ import { SpecialtyField } from './SpecialtyField';
 
 export function ProfileEditor({ profile }: { profile: PracticeProfile }): ReactElement {
   const { t } = useTranslation();
-  const editor = useVersionedForm({
+  const editor = useProfileForm({
     profile,
     versionField: 'profileVersion',
     schema: practiceProfileSchema,
