@@ -10,7 +10,6 @@ import { StoreProvider } from './components/App/StoreProvider';
 import { ThemeProvider } from './components/App/ThemeProvider';
 import { AppLockProvider } from './components/AppLock/AppLockProvider';
 import { ConfirmProvider } from './components/common/ConfirmProvider';
-import { ToastHost } from './components/common/ToastHost';
 import { AppNavigator } from './routes/AppNavigator';
 import { ConsoleUpdates } from './screens/ConsoleStack/components/ConsoleUpdates';
 import { createQueryClient } from './services/api/queryClient';
@@ -59,7 +58,6 @@ function AppContent(): ReactElement {
           </DiaryGate>
         </ConfirmProvider>
       </AppLockProvider>
-      <ToastHost />
     </ThemeProvider>
   );
 }

@@ -11,6 +11,8 @@ import { expect, test } from '../support/fixtures';
 import type { LaunchOptions, Phone } from '../support/Phone';
 import { getProviderRow, savePractices } from '../support/providers';
 import {
+  bookFirstSlot,
+  createSlots,
   listAlertNotifications,
   publishNews,
   sendRequest,
@@ -43,6 +45,16 @@ async function launchSubscribed(phone: Phone, options?: LaunchOptions): Promise<
   await phone.pressButton('Yes, alert me');
   await expect.poll(() => listSubscribedIds(patient)).toEqual([practice.id]);
   return patient;
+}
+
+/** Starts the app as the staff of a new practice, and waits until it can receive alerts. */
+async function launchAsStaff(phone: Phone): Promise<StaffedPractice> {
+  const ownPractice = await createStaffedPractice();
+  await phone.launchApp({ notificationPermission: 'granted' });
+  const registration = phone.page.waitForResponse(/\/me\/alerts\?/);
+  await signIn(phone, ownPractice.staff);
+  await registration;
+  return ownPractice;
 }
 
 async function openSavedPractice(phone: Phone): Promise<void> {
@@ -118,4 +130,24 @@ test('the alert for an accepted prescription names nothing, and a tap opens it',
   await expect(phone.getText(reply)).toBeVisible();
   const notifications = JSON.stringify(await listAlertNotifications(phone));
   expect(notifications).not.toMatch(new RegExp(`Ramipril|Anna|${practice.name}`));
+});
+
+test('a tap on the alert for a new request opens it in the console', async ({ phone }) => {
+  const ownPractice = await launchAsStaff(phone);
+  await sendRequest(await createAccount(), ownPractice, { text: 'I need it by Friday.' });
+
+  await tapLatestNotification(phone);
+
+  await expect(phone.getText('I need it by Friday.')).toBeVisible();
+  await expect(phone.getButton('Accept')).toBeVisible();
+});
+
+test('a tap on the alert for a new booking opens its day in the console', async ({ phone }) => {
+  const ownPractice = await launchAsStaff(phone);
+  await createSlots(ownPractice, ['2027-01-21T09:30+01:00']);
+  await bookFirstSlot(await createAccount(), ownPractice, 'Jonas Keller');
+
+  await tapLatestNotification(phone);
+
+  await expect(phone.getButton(/09:30.*Jonas Keller/)).toBeVisible();
 });

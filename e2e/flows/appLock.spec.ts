@@ -1,4 +1,5 @@
 import { leaveApp, turnOnAppLock } from '../support/appLock';
+import { tapReminder } from '../support/daily';
 import { expect, test } from '../support/fixtures';
 
 const LOCK_TITLE = 'The app is locked';
@@ -75,6 +76,22 @@ test('a form keeps its text through the lock and a visit to the emergency help',
   await phone.pressButton('Unlock');
 
   await expect(phone.getField('Note')).toHaveValue('Knee is better');
+});
+
+test('a reminder that is tapped while locked shows its item only after unlocking', async ({
+  phone,
+}) => {
+  await phone.updateDevice({ notificationPermission: 'granted' });
+  await phone.loadSampleData();
+  await leaveApp(phone, 120);
+
+  await tapReminder(phone, 'appointment');
+
+  const heading = phone.page.getByRole('heading', { name: /^Appointment ·/ });
+  await phone.page.getByText(/^Appointment ·/).waitFor({ state: 'attached' });
+  await expect(heading).toBeHidden();
+  await phone.pressButton('Unlock');
+  await expect(heading).toBeVisible();
 });
 
 test('the emergency card is readable while locked', async ({ phone }) => {

@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useDevice } from '../../services/device/DeviceContext';
 import { createThemedStyles } from '../../styles/ThemeContext';
@@ -8,6 +8,7 @@ import { MAX_CONTENT_WIDTH, spacing } from '../../styles/tokens';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Illustration } from '../common/Illustration';
+import { ToastHost } from '../common/ToastHost';
 import { EmergencyCallButtons } from '../Emergency/EmergencyCallButtons';
 
 interface FailureScreenProps {
@@ -31,17 +32,20 @@ export function FailureScreen({
   useEffect(() => void device.hideSplashScreen(), [device]);
   return (
     <SafeAreaView style={styles.screen}>
-      <ScrollView contentContainerStyle={styles.content}>
-        <EmergencyCallButtons />
-        <EmptyState
-          illustration={<Illustration icon="warning" tone="warning" />}
-          title={title}
-          message={message}
-        >
-          <Button label={t('common.retry')} icon="refresh" onPress={onRetry} />
-          {children}
-        </EmptyState>
-      </ScrollView>
+      <View style={styles.screen}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <EmergencyCallButtons />
+          <EmptyState
+            illustration={<Illustration icon="warning" tone="warning" />}
+            title={title}
+            message={message}
+          >
+            <Button label={t('common.retry')} icon="refresh" onPress={onRetry} />
+            {children}
+          </EmptyState>
+        </ScrollView>
+        <ToastHost />
+      </View>
     </SafeAreaView>
   );
 }

@@ -1,9 +1,9 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { AppState, Keyboard, type AppStateStatus } from 'react-native';
-import Toast from 'react-native-toast-message';
 import { coverApp, uncoverApp } from '../../shared/redux/appLock/appLockThunks';
 import { selectLockStatus } from '../../shared/redux/appLock/selectors';
 import { useAppDispatch, useAppSelector } from '../../shared/redux/hooks';
+import { hideToast } from '../common/toast';
 import { LockStatusContext } from './LockStatusContext';
 
 export function AppLockProvider({ children }: { children: ReactNode }): ReactElement {
@@ -28,7 +28,7 @@ export function AppLockProvider({ children }: { children: ReactNode }): ReactEle
   useEffect(() => {
     if (lockStatus === 'locked') {
       Keyboard.dismiss();
-      Toast.hide();
+      hideToast();
     }
   }, [lockStatus]);
 

@@ -1,14 +1,18 @@
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 import { createThemedStyles } from '../../styles/ThemeContext';
 import { MAX_CONTENT_WIDTH, radius, spacing } from '../../styles/tokens';
 import { LockStatusContext } from '../AppLock/LockStatusContext';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';
+import { resumeToast } from './toast';
+import { toastConfig } from './ToastMessage';
 
 interface BottomSheetProps {
   title: string;
@@ -18,16 +22,20 @@ interface BottomSheetProps {
 
 /**
  * Open while it is mounted. iOS presents one modal at a time, so close it before opening another.
- * The app lock unmounts `children`, so their state belongs in the component that renders the sheet.
+ * It hides, and unmounts `children`, while the app is locked or another screen is in front, so their
+ * state belongs in the component that renders the sheet.
  */
 export function BottomSheet({ title, onClose, children }: BottomSheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const lockStatus = useContext(LockStatusContext);
+  const isScreenFocused = useIsScreenFocused();
+  // A toast that the sheet still shows when it closes moves to the screen.
+  useEffect(() => resumeToast, []);
   return (
     <Modal
-      visible={lockStatus !== 'locked'}
+      visible={isScreenFocused && lockStatus !== 'locked'}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -63,6 +71,7 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps): Rea
             {children}
           </ScrollView>
         </Animated.View>
+        <Toast config={toastConfig} position="top" topOffset={insets.top + spacing.sm} />
       </KeyboardAvoidingView>
     </Modal>
   );

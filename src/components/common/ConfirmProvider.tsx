@@ -2,12 +2,15 @@ import {
   createContext,
   useCallback,
   useContext,
+  useEffect,
+  useEffectEvent,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { navigationRef } from '../../routes/rootStack';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { Text } from './Text';
@@ -48,6 +51,10 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
     // it dismisses another.
     setTimeout(() => setQueue(pending => pending.filter(other => other !== current)), 0);
   }
+
+  // A tapped notification or an expired session leaves the screen that asked.
+  const cancelConfirmation = useEffectEvent(() => submitAnswer(false));
+  useEffect(() => current && navigationRef.addListener('state', cancelConfirmation), [current]);
 
   return (
     <ConfirmContext value={confirm}>

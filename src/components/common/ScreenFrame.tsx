@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../styles/ThemeContext';
 import { MAX_CONTENT_WIDTH, spacing } from '../../styles/tokens';
 import { ScreenHeader } from './ScreenHeader';
+import { ToastHost } from './ToastHost';
 
 export interface ScreenFrameProps {
   title: string;
@@ -34,7 +35,10 @@ export function ScreenFrame({
       {/* Android draws edge to edge and does not resize the window, so both platforms pad. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <ScreenHeader title={title} isTab={isTab} actions={headerActions} />
-        <View style={styles.screen}>{children}</View>
+        <View style={styles.screen}>
+          {children}
+          <ToastHost />
+        </View>
         {!!footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>

@@ -1,77 +1,22 @@
-import type { ReactElement } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfigParams } from 'react-native-toast-message';
-import { createThemedStyles } from '../../styles/ThemeContext';
-import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, radius, spacing } from '../../styles/tokens';
-import { Icon } from './Icon';
-import { Row } from './Row';
-import { Text } from './Text';
-import type { ToastAction } from './toast';
-import { Touchable } from './Touchable';
+import { useEffect, type ReactElement } from 'react';
+import Toast from 'react-native-toast-message';
+import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
+import { spacing } from '../../styles/tokens';
+import { resumeToast } from './toast';
+import { toastConfig } from './ToastMessage';
 
-type ToastProps = ToastConfigParams<{ action?: ToastAction }>;
-
-/** Clears a tab bar or a footer button. */
-const BOTTOM_OFFSET = 84;
-
-function ToastMessage({
-  type,
-  text1,
-  props: { action },
-  isVisible,
-  hide,
-}: ToastProps): ReactElement | null {
-  const styles = useStyles();
-  if (!isVisible) {
-    return null;
-  }
-  const isError = type === 'error';
-  const color = isError ? 'onEmergency' : 'surface';
-  return (
-    <Row role="status" style={[styles.toast, isError && styles.error]}>
-      <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} color={color} />
-      <Row wrap justify="space-between" style={styles.content}>
-        <Text variant="label" color={color}>
-          {text1}
-        </Text>
-        {action && (
-          <Touchable
-            style={styles.action}
-            onPress={() => {
-              hide();
-              action.onPress();
-            }}
-          >
-            <Text weight="bold" color={color} style={styles.actionLabel}>
-              {action.label}
-            </Text>
-          </Touchable>
-        )}
-      </Row>
-    </Row>
-  );
+/**
+ * Shows toasts at the bottom of its parent view while its screen is in front. Placed in a screen's
+ * content area, it clears the footer, the tab bar and the keyboard at any text size.
+ */
+export function ToastHost(): ReactElement | null {
+  const isFocused = useIsScreenFocused();
+  useEffect(() => {
+    if (isFocused) {
+      resumeToast();
+    }
+  }, [isFocused]);
+  return isFocused ? (
+    <Toast config={toastConfig} position="bottom" bottomOffset={spacing.md} avoidKeyboard={false} />
+  ) : null;
 }
-
-const renderToast = (props: ToastProps): ReactElement => <ToastMessage {...props} />;
-const config = { success: renderToast, error: renderToast };
-
-export function ToastHost(): ReactElement {
-  const insets = useSafeAreaInsets();
-  return <Toast config={config} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />;
-}
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  toast: {
-    width: '92%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    minHeight: 52,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-    borderRadius: radius.card,
-    backgroundColor: colors.text,
-  },
-  error: { backgroundColor: colors.emergency },
-  content: { flex: 1 },
-  action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', marginVertical: -spacing.xs },
-  actionLabel: { textDecorationLine: 'underline' },
-}));

@@ -1,4 +1,4 @@
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 export interface ToastAction {
@@ -6,17 +6,42 @@ export interface ToastAction {
   onPress: () => void;
 }
 
+interface ActiveToast {
+  type: 'success' | 'error';
+  message: string;
+  action: ToastAction | undefined;
+  expiresAtMs: number;
+}
+
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 8000;
 
-function presentToast(type: 'success' | 'error', message: string, action?: ToastAction): void {
-  const isImportant = type === 'error' || action !== undefined;
-  if (isImportant) {
-    // The toast avoids the keyboard on iOS only.
-    Keyboard.dismiss();
+/** Outlives its `ToastHost`, which unmounts with its screen or sheet. */
+let activeToast: ActiveToast | undefined;
+
+/** Shows the active toast, for its remaining time, in the `ToastHost` that mounted last. */
+export function resumeToast(): void {
+  const toast = activeToast;
+  if (toast && toast.expiresAtMs > Date.now()) {
+    Toast.show({
+      type: toast.type,
+      text1: toast.message,
+      props: { action: toast.action },
+      visibilityTime: toast.expiresAtMs - Date.now(),
+      onHide: () => (toast.expiresAtMs = 0),
+    });
   }
-  const visibilityTime = isImportant ? LONG_DURATION_MS : SHORT_DURATION_MS;
-  Toast.show({ type, text1: message, props: { action }, visibilityTime });
+}
+
+export function hideToast(): void {
+  activeToast = undefined;
+  Toast.hide();
+}
+
+function presentToast(type: ActiveToast['type'], message: string, action?: ToastAction): void {
+  const durationMs = type === 'error' || action ? LONG_DURATION_MS : SHORT_DURATION_MS;
+  activeToast = { type, message, action, expiresAtMs: Date.now() + durationMs };
+  resumeToast();
   AccessibilityInfo.announceForAccessibility(message);
 }
 
