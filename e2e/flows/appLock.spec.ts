@@ -1,5 +1,5 @@
 import { leaveApp, turnOnAppLock } from '../support/appLock';
-import { tapReminder } from '../support/daily';
+import { tapReminder } from '../support/medications';
 import { expect, test } from '../support/fixtures';
 
 const LOCK_TITLE = 'The app is locked';

@@ -1,8 +1,9 @@
 import type { Route } from '@playwright/test';
 import { createAccount, createStaffedPractice } from '../support/accounts';
 import { openConsole } from '../support/console';
-import { openSampleDiary, tapReminder } from '../support/daily';
+import { openSampleDiary } from '../support/diary';
 import { expect, test } from '../support/fixtures';
+import { tapReminder } from '../support/medications';
 
 test('a toast stays above the footer of the screen that it lands on', async ({ phone }) => {
   await openConsole(phone, (await createStaffedPractice()).staff);
