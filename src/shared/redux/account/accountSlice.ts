@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { UserRole, type UserResponse } from '../../../services/api/generated/api.schemas';
 import type { RootState } from '../rootReducer';
 
-const MAX_SHOWN_ALERT_COUNT = 200;
+const MAX_STORED_ID_COUNT = 200;
 
 const userSchema = z.object({
   id: z.string(),
@@ -26,6 +26,8 @@ export const accountSchema = z.object({
   /** The token that the current session is registered with for alerts, or null. */
   pushToken: z.string().nullable().default(null),
   shownAlertIds: z.array(z.string()).default([]),
+  /** From alerts. They end reminders in the background, where no diary record is written. */
+  cancelledBookingIds: z.array(z.string()).default([]),
 });
 
 const initialState = accountSchema.parse({});
@@ -65,13 +67,19 @@ export const accountSlice = createSlice({
       state.pushToken = payload;
     },
     alertShown: (state, { payload: alertId }: PayloadAction<string>) => {
-      state.shownAlertIds = [...state.shownAlertIds, alertId].slice(-MAX_SHOWN_ALERT_COUNT);
+      state.shownAlertIds = [...state.shownAlertIds, alertId].slice(-MAX_STORED_ID_COUNT);
+    },
+    bookingCancelled: (state, { payload: bookingId }: PayloadAction<string>) => {
+      state.cancelledBookingIds = [...state.cancelledBookingIds, bookingId].slice(
+        -MAX_STORED_ID_COUNT,
+      );
     },
   },
 });
 
 export const {
   alertShown,
+  bookingCancelled,
   healthDataConsentGiven,
   newsChoiceRemoved,
   newsChoiceSet,

@@ -1,7 +1,8 @@
 import { createTestDevice } from '../../../../dev/testing/createTestDevice';
-import { startStore } from '../../../../dev/testing/diaryStore';
+import { seedDiary, startStore } from '../../../../dev/testing/diaryStore';
 import { createPageReply, dropConnection, mockApi } from '../../../../dev/testing/mockApi';
 import { buildAlert, startSignedInStore } from '../../../../dev/testing/receptionFactories';
+import { buildAppointment } from '../../../../dev/testing/recordFactories';
 import { AlertKind } from '../../../services/api/generated/api.schemas';
 import { runBackgroundTasks } from '../../../services/backgroundTasks';
 import { updateSettings } from '../settingsSlice';
@@ -109,4 +110,17 @@ test('a background run shows a missed alert', async () => {
   await runBackgroundTasks(async () => store, services);
 
   expect(listNotifications()).toMatchObject([{ id: 'test-alert' }]);
+});
+
+test('a cancellation that is collected in the background ends the reminder of its booking', async () => {
+  const alert = buildAlert({ kind: 'booking_cancelled_by_practice', subjectId: 'cancelled' });
+  const { device, services, store } = await setUpDevice([alert]);
+  const appointments = ['cancelled', 'kept'].map(id =>
+    buildAppointment({ id, bookingId: id, source: 'booked', reminderMinutesBefore: 60 }),
+  );
+  await seedDiary(store, { appointments });
+
+  await runBackgroundTasks(async () => store, services);
+
+  expect(device.scheduledNotifications.map(({ data }) => data.recordId)).toEqual(['kept']);
 });

@@ -4,8 +4,9 @@ import type { AlertResponse } from '../../../services/api/generated/api.schemas'
 import { fetchAllPages } from '../../../services/api/pagination';
 import { createId } from '../../domain/createId';
 import { createTaskQueue } from '../../domain/createTaskQueue';
+import { applyReminderSchedule } from '../reminders/reminderThunks';
 import type { AppThunk } from '../store';
-import { alertShown, pushTokenSet, selectUser } from './accountSlice';
+import { alertShown, bookingCancelled, pushTokenSet, selectUser } from './accountSlice';
 
 /** Older missed alerts are acknowledged without a notification. */
 export const MAX_MISSED_NOTIFICATION_COUNT = 10;
@@ -13,9 +14,21 @@ export const MAX_MISSED_NOTIFICATION_COUNT = 10;
 // An alert can arrive through the gateway and through `collectAlerts` at the same time.
 const enqueueAlert = createTaskQueue();
 
+/** Applies what `alert` reports to the reminders, then acknowledges it. */
+function completeAlert({ id, kind, subjectId }: AlertResponse): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { flushPersistedSlices }) => {
+    if (kind === 'booking_cancelled_by_practice') {
+      dispatch(bookingCancelled(subjectId));
+      await dispatch(applyReminderSchedule());
+    }
+    // Either of the two keeps the alert from being shown again.
+    await Promise.all([flushPersistedSlices(), acknowledgeAlert(id)]);
+  };
+}
+
 /** Acknowledges only after the notification is shown, so that a failure loses no alert. */
 export function showAlert(alert: AlertResponse): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services, flushPersistedSlices }) => {
+  return async (dispatch, getState, { services }) => {
     await enqueueAlert(async () => {
       const { account, settings } = getState();
       if (account.user !== null && !account.shownAlertIds.includes(alert.id)) {
@@ -24,8 +37,7 @@ export function showAlert(alert: AlertResponse): AppThunk<Promise<void>> {
         dispatch(alertShown(alert.id));
       }
     });
-    // Either of the two keeps the alert from being shown again.
-    await Promise.all([flushPersistedSlices(), acknowledgeAlert(alert.id)]);
+    await dispatch(completeAlert(alert));
   };
 }
 
@@ -57,7 +69,7 @@ export function collectAlerts(): AppThunk<Promise<void>> {
       await dispatch(showAlert(alert));
     }
     for (const alert of alerts.slice(0, -MAX_MISSED_NOTIFICATION_COUNT)) {
-      await acknowledgeAlert(alert.id);
+      await dispatch(completeAlert(alert));
     }
   };
 }

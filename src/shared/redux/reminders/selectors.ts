@@ -12,11 +12,21 @@ export const selectReminderSources = createSelector(
     (state: RootState) => selectRecords(state, 'appointments'),
     (state: RootState) => selectRecords(state, 'vaccinations'),
     selectRefills,
+    (state: RootState) => state.account.cancelledBookingIds,
   ],
-  (medications, marks, appointments, vaccinations, refills): ReminderSources => ({
+  (
+    medications,
+    marks,
+    appointments,
+    vaccinations,
+    refills,
+    cancelledBookingIds,
+  ): ReminderSources => ({
     medications,
     markedDoseIds: new Set(marks.keys()),
-    appointments,
+    appointments: appointments.filter(
+      ({ bookingId }) => bookingId === null || !cancelledBookingIds.includes(bookingId),
+    ),
     vaccinations: listPendingVaccinations(vaccinations),
     refills,
   }),
