@@ -6,7 +6,7 @@ import { createMemoryStorage } from './createMemoryStorage';
 
 export const TEST_TIME = '2027-01-11T10:24:00+01:00';
 
-interface TestDevice {
+export interface TestDevice {
   device: SimulatedDevice;
   services: DeviceServices;
   /** The content of the temporary files by URI. */

@@ -5,6 +5,7 @@ import { changeDiary } from '../../src/shared/redux/diary/recordThunks';
 import { selectProfiles, selectRecords } from '../../src/shared/redux/diary/selectors';
 import { waitForHistory } from '../../src/shared/redux/diary/storageThunks';
 import { createStoreLoader, type AppStore } from '../../src/shared/redux/store';
+import { createTestDevice, type TestDevice } from './createTestDevice';
 import { buildProfile, TEST_PROFILE_ID } from './recordFactories';
 
 /** Starts the app's store on `services` and waits until the whole diary is loaded. */
@@ -22,6 +23,22 @@ export async function seedDiary(store: AppStore, records: DiaryChange['save'] = 
       delete: { profiles: selectProfiles(store.getState()).map(profile => profile.id) },
     }),
   );
+}
+
+/** Starts the app's store on a new test device and seeds its diary. */
+export async function setUpDiary(
+  records?: DiaryChange['save'],
+  overrides?: Partial<DeviceServices>,
+): Promise<TestDevice & { store: AppStore }> {
+  const testDevice = createTestDevice(overrides);
+  const store = await startStore(testDevice.services);
+  await seedDiary(store, records);
+  return { ...testDevice, store };
+}
+
+/** Waits until the persisted slices are in the storage, which a restart then reads. */
+export function flushSlices(store: AppStore): Promise<void> {
+  return store.dispatch((_dispatch, _getState, context) => context.flushPersistedSlices());
 }
 
 /** Returns every collection sorted by id, for comparisons. */

@@ -2,12 +2,12 @@ import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 import { apiClient } from '../../src/services/api/apiClient';
 import type { ErrorCode } from '../../src/services/api/generated/api.schemas';
 
-export interface MockReply {
+interface MockReply {
   status: number;
   data?: unknown;
 }
 
-export interface RecordedCall {
+interface RecordedCall {
   /** Such as `GET /me`. */
   route: string;
   config: InternalAxiosRequestConfig;

@@ -4,7 +4,7 @@ import type { AppStore, StoreLoader } from '../shared/redux/store';
 import type { DeviceServices } from './device/DeviceServices';
 
 /** Runs without the interface, for at most about 25 seconds, and writes no diary records. */
-export type BackgroundTask = (store: AppStore, services: DeviceServices) => Promise<unknown>;
+type BackgroundTask = (store: AppStore, services: DeviceServices) => Promise<unknown>;
 
 const BACKGROUND_TASKS: Record<string, BackgroundTask> = {
   collectAlerts: store => store.dispatch(collectAlerts()),

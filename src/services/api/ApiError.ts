@@ -2,7 +2,7 @@ import { AxiosError } from 'axios';
 import type { ErrorCode, ErrorResponse } from './generated/api.schemas';
 
 /** `rejected` is a 4xx in the server's error format; `server` is any other failed response. */
-export type ApiErrorKind = 'connection' | 'timeout' | 'server' | 'rejected';
+type ApiErrorKind = 'connection' | 'timeout' | 'server' | 'rejected';
 
 export class ApiError extends Error {
   constructor(

@@ -6,7 +6,7 @@ jest.mock('socket.io-client', () => ({ io: jest.fn() }));
 
 const serverUrl = 'http://127.0.0.1:1';
 
-/** Records what the app sends, and lets a test play the server. */
+/** Records what the app sends, and lets a test emit the server's events. */
 function createSocket() {
   const events = new EventEmitter();
   const socket = {
@@ -23,7 +23,7 @@ function createSocket() {
     },
     connect: jest.fn(),
     disconnect: jest.fn(),
-    simulate: (name, state, ...values) => {
+    simulateEvent: (name, state, ...values) => {
       Object.assign(socket, state);
       events.emit(name, ...values);
     },
@@ -60,16 +60,25 @@ test('a path in the server address prefixes the socket path', () => {
   expect(io).toHaveBeenCalledWith(serverUrl, expect.objectContaining({ path: '/api/socket.io' }));
 });
 
-test('every connect rejoins the rooms and tells the listeners', () => {
+test('every connect rejoins the rooms', () => {
+  connection.joinPracticeRoom('a');
+  connection.setTarget({ serverUrl, token: null });
+
+  socket.simulateEvent('connect', { connected: true });
+  socket.simulateEvent('connect', { connected: true });
+
+  expect(socket.sentMessages).toEqual(Array(2).fill(['practice:join', ['a']]));
+});
+
+test('every connect notifies the listeners', () => {
   const listener = jest.fn();
   connection.subscribe('connect', listener);
   connection.joinPracticeRoom('a');
   connection.setTarget({ serverUrl, token: null });
 
-  socket.simulate('connect', { connected: true });
-  socket.simulate('connect', { connected: true });
+  socket.simulateEvent('connect', { connected: true });
+  socket.simulateEvent('connect', { connected: true });
 
-  expect(socket.sentMessages).toEqual(Array(2).fill(['practice:join', ['a']]));
   expect(listener).toHaveBeenCalledTimes(2);
 });
 
@@ -91,7 +100,7 @@ test('a refused token is reported as the end of the session', () => {
   connection.subscribe('session:end', listener);
   connection.setTarget({ serverUrl, token: 'token' });
 
-  socket.simulate('connect_error', { active: false }, new Error('unauthorized'));
+  socket.simulateEvent('connect_error', { active: false }, new Error('unauthorized'));
 
   expect(listener).toHaveBeenCalledTimes(1);
 });
@@ -99,7 +108,7 @@ test('a refused token is reported as the end of the session', () => {
 test('a disconnect by the server is retried', () => {
   connection.setTarget({ serverUrl, token: 'token' });
 
-  socket.simulate('disconnect', { active: false });
+  socket.simulateEvent('disconnect', { active: false });
   jest.runAllTimers();
 
   expect(socket.connect).toHaveBeenCalledTimes(1);
@@ -107,7 +116,7 @@ test('a disconnect by the server is retried', () => {
 
 test('removing the target closes the socket and cancels a retry', () => {
   connection.setTarget({ serverUrl, token: 'token' });
-  socket.simulate('disconnect', { active: false });
+  socket.simulateEvent('disconnect', { active: false });
 
   connection.setTarget(null);
   jest.runAllTimers();

@@ -2,7 +2,7 @@ import { generateIcsCalendar } from 'ts-ics';
 import type { Appointment } from './diary/appointment';
 import { getAppointmentEnd } from './diary/appointmentStatus';
 
-export interface AppointmentVenue {
+interface AppointmentVenue {
   name: string;
   address: string;
 }

@@ -17,7 +17,7 @@ interface SliceOptions<State> {
 
 export type PersistedSlices = { [Name in keyof RootState]?: SliceOptions<RootState[Name]> };
 
-export interface SlicePersistence {
+interface SlicePersistence {
   readState(): Promise<Partial<RootState>>;
   /** Writes each slice under its own key whenever it changes. */
   watchStore(store: Store<RootState>): void;

@@ -1,3 +1,4 @@
+import { listInvalidFields } from '../../../../dev/testing/listInvalidFields';
 import { buildReading } from '../../../../dev/testing/recordFactories';
 import { createFormatter } from '../../../locales/formatter';
 import { convertReadingToFormValues, createReadingFormSchema } from './readingForm';
@@ -5,10 +6,6 @@ import { convertReadingToFormValues, createReadingFormSchema } from './readingFo
 const schema = createReadingFormSchema(new Date('2027-01-11T10:00:00+01:00'));
 const takenAt = '2027-01-11T08:00:00.000Z';
 const weight = { type: 'weight', unit: 'kg', value1: '70', value2: '', takenAt };
-
-function listInvalidFields(values) {
-  return schema.safeParse(values).error.issues.map(issue => issue.path[0]);
-}
 
 test.each([
   ['93,5', 93.5],
@@ -31,13 +28,15 @@ test.each([
 });
 
 test('refuses a reading dated later today', () => {
-  expect(listInvalidFields({ ...weight, takenAt: '2027-01-11T17:00:00Z' })).toEqual(['takenAt']);
+  expect(listInvalidFields(schema, { ...weight, takenAt: '2027-01-11T17:00:00Z' })).toEqual([
+    'takenAt',
+  ]);
 });
 
 test('refuses an empty value', () => {
-  expect(listInvalidFields({ ...weight, value1: '' })).toEqual(['value1']);
+  expect(listInvalidFields(schema, { ...weight, value1: '' })).toEqual(['value1']);
 });
 
 test('refuses a blood pressure without its diastolic value', () => {
-  expect(listInvalidFields({ ...weight, type: 'bp', unit: 'mmHg' })).toEqual(['value2']);
+  expect(listInvalidFields(schema, { ...weight, type: 'bp', unit: 'mmHg' })).toEqual(['value2']);
 });

@@ -3,7 +3,7 @@ import type { CollectionName } from '../diary/collections';
 
 export const MAX_BACKUP_MEGABYTES = 100;
 
-export interface InvalidRecord {
+interface InvalidRecord {
   collection: CollectionName;
   /** 1 for the collection's first record. */
   position: number;
@@ -12,7 +12,7 @@ export interface InvalidRecord {
   field: string;
 }
 
-export type BackupProblem =
+type BackupProblem =
   | { reason: 'tooLarge' | 'unreadable' | 'truncated' | 'damaged' | 'foreign' | 'newer' }
   | { reason: 'invalidRecord'; record: InvalidRecord };
 

@@ -31,7 +31,7 @@ test('reads a backup that an editor saved with a byte order mark and CRLF', asyn
 test('reports a backup that is cut at any position as truncated', async () => {
   const prefixes = Array.from(compactText, (_, length) => compactText.slice(0, length));
 
-  const problems = await Promise.all(prefixes.slice(0, -1).map(getProblem));
+  const problems = await Promise.all(prefixes.map(getProblem));
 
   expect(new Set(problems.map(problem => problem.reason))).toEqual(new Set(['truncated']));
 });

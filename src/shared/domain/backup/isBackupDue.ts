@@ -3,7 +3,7 @@ import { DAY_MS } from '../durations';
 const FIRST_BACKUP_RECORD_COUNT = 10;
 const MAX_CHANGE_AGE_MS = 30 * DAY_MS;
 
-export interface BackupStatus {
+interface BackupStatus {
   recordCount: number;
   lastBackupAt: string | null;
   /** The time of the oldest change that is in no backup file. */

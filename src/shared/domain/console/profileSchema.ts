@@ -96,7 +96,7 @@ export const contactsSchema = z.object({
   ),
 });
 
-export type ContactsValues = z.input<typeof contactsSchema>;
+type ContactsValues = z.input<typeof contactsSchema>;
 
 export function getContactsValues({ contacts }: PracticeProfile): ContactsValues {
   return {

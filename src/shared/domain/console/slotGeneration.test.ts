@@ -121,8 +121,9 @@ test("slots are in German time whatever the device's time zone", () => {
 
 test('generation stops on the day that exceeds the limit', () => {
   const series = buildSeries('2027-01-12', '2031-01-12', { minutes: 5 });
+  const dailySlotCount = (24 * 60) / series.minutes;
 
   const { slots } = generateSlots(buildSchedule('00:00', '24:00'), series, NOW);
 
-  expect(slots).toHaveLength(Math.ceil(MAX_SLOT_COUNT / 288) * 288);
+  expect(slots).toHaveLength(Math.ceil(MAX_SLOT_COUNT / dailySlotCount) * dailySlotCount);
 });

@@ -43,7 +43,7 @@ const endBeforeStartIssue = {
   params: createIssueParams('errors.codes.end_before_start'),
 };
 
-export interface SlotSeriesValues extends DateRange {
+interface SlotSeriesValues extends DateRange {
   weekdays: number[];
   times: TimeWindow;
   minutes: number;
@@ -59,7 +59,7 @@ export function createSlotSeriesSchema(
     .transform(({ times, ...series }) => ({ ...series, ...times }));
 }
 
-export interface SingleSlotValues {
+interface SingleSlotValues {
   date: CalendarDate;
   time: TimeOfDay;
   minutes: number;
@@ -77,7 +77,7 @@ export function createSingleSlotSchema(
     }));
 }
 
-export interface SlotRangeValues extends DateRange {
+interface SlotRangeValues extends DateRange {
   times: TimeWindow;
   /** Null stands for every label, and an empty string for the slots without one. */
   label: string | null;

@@ -2,7 +2,7 @@ import type { CalendarDate } from '../calendarDate';
 import { isMedicationCurrent, type Medication } from './medication';
 
 const STATUS_ORDER = ['active', 'planned', 'paused', 'ended'] as const;
-export type MedicationStatus = (typeof STATUS_ORDER)[number];
+type MedicationStatus = (typeof STATUS_ORDER)[number];
 
 export function getMedicationStatus(medication: Medication, today: CalendarDate): MedicationStatus {
   if (isMedicationCurrent(medication, today)) {

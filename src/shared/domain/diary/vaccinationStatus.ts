@@ -4,8 +4,8 @@ import type { Vaccination } from './vaccination';
 
 const DUE_SOON_DAY_COUNT = 90;
 
-export type DueStatus = 'overdue' | 'dueSoon' | 'dueLater';
-export type PendingVaccination = Vaccination & { nextDue: CalendarDate };
+type DueStatus = 'overdue' | 'dueSoon' | 'dueLater';
+type PendingVaccination = Vaccination & { nextDue: CalendarDate };
 
 function getSeriesKey({ profileId, vaccine }: Vaccination): string {
   return `${profileId}/${vaccine.toLowerCase()}`;

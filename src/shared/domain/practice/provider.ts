@@ -15,7 +15,7 @@ import {
 } from './openStatus';
 import type { CachedPractice } from './practiceCache';
 
-export type Address = Pick<SavedProvider, 'street' | 'postalCode' | 'town'>;
+type Address = Pick<SavedProvider, 'street' | 'postalCode' | 'town'>;
 
 export interface ContactDetails
   extends

@@ -69,7 +69,7 @@ test.each([
   ['a whole day', [buildRange(1, '00:00', '24:00')], true],
   ['identical ranges', [buildRange(1, '08:00', '12:00'), buildRange(1, '08:00', '12:00')], false],
   ['equal opening and closing times', [buildRange(1, '08:00', '08:00')], false],
-])('validity of %s', (_name, ranges, expected) => {
+])('%s (%j) is valid: %s', (_name, ranges, expected) => {
   expect(hourRangesSchema.safeParse(ranges).success).toBe(expected);
 });
 

@@ -1,7 +1,7 @@
 import type { Appointment } from '../diary/appointment';
 import { getAppointmentEnd } from '../diary/appointmentStatus';
 
-export type BookedAppointment = Appointment & { bookingId: string };
+type BookedAppointment = Appointment & { bookingId: string };
 
 export function hasActiveBooking(appointment: Appointment): appointment is BookedAppointment {
   return appointment.bookingId !== null && appointment.cancelledBy === null;

@@ -1,3 +1,4 @@
+import { listInvalidFields } from '../../../../dev/testing/listInvalidFields';
 import { buildProfile } from '../../../../dev/testing/recordFactories';
 import { createBookingSchema, createPatientInput, findInitialProfile } from './patient';
 import { createRequestSchema, getRequestContent, isRecentlyAnswered } from './request';
@@ -13,10 +14,6 @@ function buildInput(fields = {}) {
     text: '',
     ...fields,
   };
-}
-
-function listInvalidFields(schema, input) {
-  return schema.safeParse(input).error?.issues.map(issue => issue.path[0]) ?? [];
 }
 
 test.each([

@@ -5,7 +5,7 @@ import type { CalendarDate } from '../calendarDate';
 const DAY_PERIODS = ['morning', 'afternoon', 'evening'] as const;
 export type DayPeriod = (typeof DAY_PERIODS)[number];
 
-export interface SlotGroup {
+interface SlotGroup {
   period: DayPeriod;
   slots: SlotResponse[];
 }

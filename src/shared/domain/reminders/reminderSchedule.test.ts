@@ -125,7 +125,7 @@ describe.each([
   'Asia/Kathmandu',
   'Pacific/Kiritimati',
 ])('properties in %s', timeZone => {
-  const dateAt = dayOffset => addDays('2027-01-01', dayOffset);
+  const getDateAtOffset = dayOffset => addDays('2027-01-01', dayOffset);
   const medicationArbitrary = fc.record({
     doseTimes: fc.subarray(['00:00', '00:30', '02:00', '02:30', '03:30', '20:00', '23:59'], {
       minLength: 1,
@@ -141,8 +141,8 @@ describe.each([
       const medications = plans.map(({ startOffset, dayCount, ...fields }) =>
         buildRemindedMedication({
           ...fields,
-          startDate: dateAt(dayOffset + startOffset),
-          endDate: dayCount === null ? null : dateAt(dayOffset + startOffset + dayCount),
+          startDate: getDateAtOffset(dayOffset + startOffset),
+          endDate: dayCount === null ? null : getDateAtOffset(dayOffset + startOffset + dayCount),
         }),
       );
       return { medications, now: new Date(Date.UTC(2027, 0, 1, 0, halfHourCount * 30)) };

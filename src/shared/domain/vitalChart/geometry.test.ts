@@ -38,10 +38,13 @@ test('centres a single reading on the value axis', () => {
   expect(createGeometry([[5, 70]]).series[0].markers).toEqual([{ x: 150, y: 50 }]);
 });
 
-test('draws blood pressure as two series on round ticks', () => {
-  const { series, valueTicks } = createGeometry([[1, 147, 82]], 'mmHg');
+test('draws blood pressure as two series', () => {
+  expect(createGeometry([[1, 147, 82]], 'mmHg').series).toHaveLength(2);
+});
 
-  expect(series).toHaveLength(2);
+test('the value axis has round ticks', () => {
+  const { valueTicks } = createGeometry([[1, 147, 82]], 'mmHg');
+
   expect(valueTicks.map(({ value }) => value)).toEqual([80, 100, 120, 140, 160]);
 });
 

@@ -1,5 +1,5 @@
 import { createTestDevice } from '../../../../dev/testing/createTestDevice';
-import { startStore } from '../../../../dev/testing/diaryStore';
+import { startStore, flushSlices } from '../../../../dev/testing/diaryStore';
 import { createErrorReply, createPageReply, mockApi } from '../../../../dev/testing/mockApi';
 import {
   buildBooking,
@@ -12,8 +12,6 @@ import { selectRecords } from '../diary/selectors';
 import { alertShown, healthDataConsentGiven, selectUser } from './accountSlice';
 import { deleteAccount } from './deleteAccount';
 import { expireSession, signOut, startSession } from './sessionThunks';
-
-const flushSlices = (_dispatch, _getState, context) => context.flushPersistedSlices();
 
 test('a call to a public route carries the bearer token too', async () => {
   const calls = mockApi();
@@ -28,7 +26,7 @@ test('the token is stored in the keychain only', async () => {
   const { services } = createTestDevice();
   const store = await startSignedInStore(services);
 
-  await store.dispatch(flushSlices);
+  await flushSlices(store);
 
   const stored = await services.appStorage.getMany(await services.appStorage.getAllKeys());
   expect(JSON.stringify(stored)).not.toContain('token-of-anna');
@@ -37,7 +35,7 @@ test('the token is stored in the keychain only', async () => {
 
 test('a restart without the token expires the session', async () => {
   const { services } = createTestDevice();
-  await (await startSignedInStore(services)).dispatch(flushSlices);
+  await flushSlices(await startSignedInStore(services));
   await services.tokenStore.clearToken();
 
   const store = await startStore(services);
@@ -97,17 +95,26 @@ test('signing out ends the session on the server', async () => {
   ]);
 });
 
-test('signing out offline clears the account and keeps the diary', async () => {
+test('signing out offline clears the token and the stored account', async () => {
   const { device, services } = createTestDevice();
-  const store = await startSignedInStore(services, { appointments: [buildAppointment()] });
+  const store = await startSignedInStore(services);
+  await flushSlices(store);
   device.updateSettings({ isConnected: false });
 
   await store.dispatch(signOut());
 
-  const state = (await startStore(services)).getState();
   expect(await services.tokenStore.getToken()).toBeNull();
-  expect(state.account.user).toBeNull();
-  expect(selectRecords(state, 'appointments')).toHaveLength(1);
+  expect((await startStore(services)).getState().account.user).toBeNull();
+});
+
+test('signing out keeps the diary', async () => {
+  mockApi();
+  const { services } = createTestDevice();
+  const store = await startSignedInStore(services, { appointments: [buildAppointment()] });
+
+  await store.dispatch(signOut());
+
+  expect(selectRecords((await startStore(services)).getState(), 'appointments')).toHaveLength(1);
 });
 
 test('signing out dismisses the displayed alerts', async () => {

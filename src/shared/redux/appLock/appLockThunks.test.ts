@@ -24,7 +24,7 @@ beforeEach(async () => {
 });
 
 describe('with the lock off', () => {
-  test('the app stays unlocked after a long absence', () => {
+  test('the app stays unlocked after an hour in the background', () => {
     leaveApp(3600);
 
     expect(getStatus()).toBe('unlocked');
@@ -71,15 +71,18 @@ describe('with the lock on', () => {
     [5, 290, 'unlocked'],
     [0, 0, 'locked'],
     [5, -3600, 'locked'],
-  ])('a timeout of %i min and an absence of %i s leave it %s', async (minutes, seconds, status) => {
-    await store.dispatch(updateAppLockSettings({ timeoutMinutes: minutes }));
+  ])(
+    'a timeout of %i min and %i s in the background leave it %s',
+    async (minutes, seconds, status) => {
+      await store.dispatch(updateAppLockSettings({ timeoutMinutes: minutes }));
 
-    leaveApp(seconds);
+      leaveApp(seconds);
 
-    expect(getStatus()).toBe(status);
-  });
+      expect(getStatus()).toBe(status);
+    },
+  );
 
-  test('a short absence does not unlock a locked app', async () => {
+  test('a second in the background does not unlock a locked app', async () => {
     await restartApp();
 
     leaveApp(1);
@@ -127,7 +130,7 @@ describe('with the lock on', () => {
     expect(store.getState().appLockSettings.isEnabled).toBe(true);
   });
 
-  test.each([true, false])('a readable card setting of %s is respected', async isReadable => {
+  test.each([true, false])('a locked app shows the emergency card: %s', async isReadable => {
     await store.dispatch(updateAppLockSettings({ isEmergencyCardReadable: isReadable }));
 
     await restartApp();

@@ -1,6 +1,5 @@
 import { createMemoryStorage } from '../../../../dev/testing/createMemoryStorage';
-import { createTestDevice } from '../../../../dev/testing/createTestDevice';
-import { getSortedRecords, seedDiary, startStore } from '../../../../dev/testing/diaryStore';
+import { getSortedRecords, startStore, setUpDiary } from '../../../../dev/testing/diaryStore';
 import { buildNote } from '../../../../dev/testing/recordFactories';
 import fixture from '../../domain/backup/fixtures/backup-v1.json';
 import { settingsSchema } from '../../domain/settings';
@@ -12,28 +11,26 @@ import { saveRecord } from './recordThunks';
 const note = buildNote({ profileId: 'profile-1' });
 const nextYear = new Date('2028-01-11');
 
-async function setUpDiary() {
+async function setUpFixtureDiary() {
   const values = new Map();
-  const testDevice = createTestDevice({ diaryStorage: createMemoryStorage(values) });
-  const store = await startStore(testDevice.services);
-  await seedDiary(store, fixture.records);
-  store.dispatch(updateSettings(fixture.settings));
-  return { ...testDevice, store, values };
+  const diary = await setUpDiary(fixture.records, { diaryStorage: createMemoryStorage(values) });
+  diary.store.dispatch(updateSettings(fixture.settings));
+  return { ...diary, values };
 }
 
-async function offerFile({ files }, text, sizeBytes = text.length) {
+async function stubPickedFile({ files }, text, sizeBytes = text.length) {
   const file = await files.writeText('picked.json', 'application/json', text);
   files.pickFile = async () => ({ ...file, sizeBytes });
 }
 
 test('export, delete and restore give identical records and settings', async () => {
-  const { services, store, fileContents } = await setUpDiary();
+  const { services, store, fileContents } = await setUpFixtureDiary();
   const expected = [getSortedRecords(store), store.getState().settings];
   await store.dispatch(exportBackup('share'));
   const [text] = fileContents.values();
   await store.dispatch(deleteEverything());
   store.dispatch(updateSettings(settingsSchema.parse({})));
-  await offerFile(services, text);
+  await stubPickedFile(services, text);
 
   const { backup } = await store.dispatch(pickBackup());
   await store.dispatch(restoreBackup(backup));
@@ -43,8 +40,8 @@ test('export, delete and restore give identical records and settings', async () 
 });
 
 test('a picked backup is previewed with its counts', async () => {
-  const { services, store } = await setUpDiary();
-  await offerFile(services, JSON.stringify(fixture));
+  const { services, store } = await setUpFixtureDiary();
+  await stubPickedFile(services, JSON.stringify(fixture));
 
   const { counts } = await store.dispatch(pickBackup());
 
@@ -52,9 +49,9 @@ test('a picked backup is previewed with its counts', async () => {
 });
 
 test('an invalid record in the middle of a backup is named and nothing is restored', async () => {
-  const { services, store, values } = await setUpDiary();
+  const { services, store, values } = await setUpFixtureDiary();
   const expected = new Map(values);
-  await offerFile(services, JSON.stringify(fixture).replace('93.5', '935'));
+  await stubPickedFile(services, JSON.stringify(fixture).replace('93.5', '935'));
 
   const error = await store.dispatch(pickBackup()).catch(rejection => rejection);
 
@@ -63,8 +60,8 @@ test('an invalid record in the middle of a backup is named and nothing is restor
 });
 
 test('a file above 100 MB is refused without being read', async () => {
-  const { services, store } = await setUpDiary();
-  await offerFile(services, '', 101 * 1024 * 1024);
+  const { services, store } = await setUpFixtureDiary();
+  await stubPickedFile(services, '', 101 * 1024 * 1024);
   const readText = jest.spyOn(services.files, 'readText');
 
   const error = await store.dispatch(pickBackup()).catch(rejection => rejection);
@@ -74,7 +71,7 @@ test('a file above 100 MB is refused without being read', async () => {
 });
 
 test('a completed export ends the prompt for a backup', async () => {
-  const { store } = await setUpDiary();
+  const { store } = await setUpFixtureDiary();
 
   await store.dispatch(exportBackup('save'));
 
@@ -82,7 +79,7 @@ test('a completed export ends the prompt for a backup', async () => {
 });
 
 test('a cancelled share is not a backup', async () => {
-  const { device, store } = await setUpDiary();
+  const { device, store } = await setUpFixtureDiary();
   device.updateSettings({ promptAnswer: 'decline' });
 
   await store.dispatch(exportBackup('share'));
@@ -91,7 +88,7 @@ test('a cancelled share is not a backup', async () => {
 });
 
 test('a record that is saved while the share sheet is open still needs a backup', async () => {
-  const { services, store } = await setUpDiary();
+  const { services, store } = await setUpFixtureDiary();
   services.sharing.shareFile = () =>
     store.dispatch(saveRecord('notes', note)).then(() => 'completed');
 
@@ -101,7 +98,7 @@ test('a record that is saved while the share sheet is open still needs a backup'
 });
 
 test('a diary with unreadable readings is not exported', async () => {
-  const { services, values } = await setUpDiary();
+  const { services, values } = await setUpFixtureDiary();
   values.set('readings:0', '[');
   const store = await startStore(services);
 
@@ -109,7 +106,7 @@ test('a diary with unreadable readings is not exported', async () => {
 });
 
 test('deleting everything leaves no record in the storage', async () => {
-  const { store, values } = await setUpDiary();
+  const { store, values } = await setUpFixtureDiary();
 
   await store.dispatch(deleteEverything());
 
@@ -117,12 +114,20 @@ test('deleting everything leaves no record in the storage', async () => {
   expect([...values.values()].join()).not.toMatch(/profile-1|provider-1/);
 });
 
-test('deleting everything removes reminders and temporary files', async () => {
-  const { device, store, fileContents } = await setUpDiary();
-  await store.dispatch(exportBackup('share'));
+test('deleting everything removes the reminders', async () => {
+  const { device, store } = await setUpFixtureDiary();
   device.scheduledNotifications = [{ id: 'dose' }];
 
   await store.dispatch(deleteEverything());
 
-  expect([device.scheduledNotifications.length, fileContents.size]).toEqual([0, 0]);
+  expect(device.scheduledNotifications).toEqual([]);
+});
+
+test('deleting everything removes the temporary export files', async () => {
+  const { store, fileContents } = await setUpFixtureDiary();
+  await store.dispatch(exportBackup('share'));
+
+  await store.dispatch(deleteEverything());
+
+  expect(fileContents.size).toBe(0);
 });

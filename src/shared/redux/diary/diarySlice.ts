@@ -8,7 +8,7 @@ import {
 } from './diaryStorage';
 import type { LoadStatus } from './loadStatus';
 
-export interface DiaryState extends StoredDiary {
+interface DiaryState extends StoredDiary {
   status: LoadStatus;
   /** The status of readings and doses. */
   historyStatus: LoadStatus;

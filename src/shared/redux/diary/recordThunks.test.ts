@@ -1,5 +1,5 @@
 import { createTestDevice } from '../../../../dev/testing/createTestDevice';
-import { getSortedRecords, seedDiary, startStore } from '../../../../dev/testing/diaryStore';
+import { getSortedRecords, startStore, setUpDiary } from '../../../../dev/testing/diaryStore';
 import {
   buildDose,
   buildMedication,
@@ -26,13 +26,6 @@ import {
   selectReadings,
   selectRecords,
 } from './selectors';
-
-async function setUpDiary(records) {
-  const { services } = createTestDevice();
-  const store = await startStore(services);
-  await seedDiary(store, records);
-  return { services, store };
-}
 
 test('a saved record gets an id and survives a restart', async () => {
   const { services, store } = await setUpDiary();
@@ -71,7 +64,7 @@ test('one invalid record rejects the whole batch', async () => {
   const { store } = await setUpDiary();
   const readings = [buildReading(), { ...buildReading(), value1: 900 }];
 
-  await expect(store.dispatch(saveRecords('readings', readings))).rejects.toThrow();
+  await expect(store.dispatch(saveRecords('readings', readings))).rejects.toThrow('value1');
 
   expect(getSortedRecords(store).readings).toEqual([]);
 });

@@ -40,6 +40,8 @@ const operations = {
   'a restore': restoreBackup(backupFixture),
 };
 
+const initialDisk = { diary: new Map(), app: new Map() };
+
 function createServices(disk, wrapStorage = storage => storage) {
   return createTestDevice({
     diaryStorage: wrapStorage(createMemoryStorage(disk.diary)),
@@ -88,8 +90,6 @@ async function runWithFault(operation, fault, faultIndex) {
   const outcome = await Promise.race([completion, killed]);
   return { outcome, callCount, content: await readAfterRestart(disk) };
 }
-
-const initialDisk = { diary: new Map(), app: new Map() };
 
 beforeAll(async () => {
   await seedDiary(await startStore(createServices(initialDisk)), initialRecords);

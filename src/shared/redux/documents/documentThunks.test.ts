@@ -1,5 +1,4 @@
-import { createTestDevice } from '../../../../dev/testing/createTestDevice';
-import { seedDiary, startStore } from '../../../../dev/testing/diaryStore';
+import { setUpDiary } from '../../../../dev/testing/diaryStore';
 import {
   buildContact,
   buildMedication,
@@ -15,9 +14,7 @@ const SUMMARY = { kind: 'summary', profileId, monthCount: 3, excludedSections: [
 const EMERGENCY_CARD = { kind: 'emergencyCard', profileId };
 
 async function renderDocument(request, records, language = 'en') {
-  const { services, fileContents } = createTestDevice();
-  const store = await startStore(services);
-  await seedDiary(store, records);
+  const { store, fileContents } = await setUpDiary(records);
   const file = await store.dispatch(createDocument(request, language));
   return fileContents.get(file.uri);
 }
@@ -49,10 +46,14 @@ describe.each([SUMMARY, EMERGENCY_CARD])('$kind', request => {
     expect(html).not.toContain('Ramipril');
   });
 
-  test('the language is independent of the app, and an empty field is not recorded', async () => {
-    const html = await renderDocument(request, {}, 'de');
+  test('the language is independent of the app', async () => {
+    expect(await renderDocument(request, {}, 'de')).toMatch(/Allergien.*Nicht erfasst/s);
+  });
 
-    expect(html).toMatch(/Allergien<\/h\d>\s*(<p>)?\s*<span class="muted">Nicht erfasst/);
+  test('an empty field reads "Not recorded"', async () => {
+    const html = await renderDocument(request, {});
+
+    expect(html).toMatch(/Allergies<\/h\d>\s*(<p>)?\s*<span class="muted">Not recorded/);
   });
 });
 

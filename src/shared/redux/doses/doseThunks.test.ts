@@ -1,5 +1,4 @@
-import { createTestDevice } from '../../../../dev/testing/createTestDevice';
-import { seedDiary, startStore } from '../../../../dev/testing/diaryStore';
+import { setUpDiary } from '../../../../dev/testing/diaryStore';
 import {
   buildMedication,
   buildProfile,
@@ -12,12 +11,6 @@ import { selectTodayDoses } from './selectors';
 const TODAY = '2027-01-11';
 const medication = buildMedication({ doseTimes: ['08:00', '19:00'] });
 
-async function createStore(records = {}) {
-  const store = await startStore(createTestDevice().services);
-  await seedDiary(store, { medications: [medication], ...records });
-  return store;
-}
-
 function markMorningDose(store, status) {
   return store.dispatch(markDoses(selectTodayDoses(store.getState(), TODAY).slice(0, 1), status));
 }
@@ -27,7 +20,7 @@ function listStatuses(store, date = TODAY) {
 }
 
 test.each(['skipped', 'unmarked'])('a taken dose can be changed to %s', async status => {
-  const store = await createStore();
+  const { store } = await setUpDiary({ medications: [medication] });
   await markMorningDose(store, 'taken');
 
   await markMorningDose(store, status);
@@ -36,7 +29,7 @@ test.each(['skipped', 'unmarked'])('a taken dose can be changed to %s', async st
 });
 
 test("a mark does not apply to the next day's dose", async () => {
-  const store = await createStore();
+  const { store } = await setUpDiary({ medications: [medication] });
 
   await markMorningDose(store, 'taken');
 
@@ -44,7 +37,7 @@ test("a mark does not apply to the next day's dose", async () => {
 });
 
 test('a prescription request marks only the named medication of its profile', async () => {
-  const store = await createStore({
+  const { store } = await setUpDiary({
     profiles: [buildProfile({ id: TEST_PROFILE_ID }), buildProfile({ id: 'leo' })],
     medications: [
       medication,

@@ -1,5 +1,4 @@
-import { createTestDevice } from '../../../../dev/testing/createTestDevice';
-import { seedDiary, startStore } from '../../../../dev/testing/diaryStore';
+import { startStore, setUpDiary } from '../../../../dev/testing/diaryStore';
 import {
   buildAppointment,
   buildMedication,
@@ -25,12 +24,10 @@ const RECORDS = {
   vaccinations: [buildVaccination({ nextDue: '2027-01-20' })],
 };
 
-async function createFixture(notificationPermission = 'granted', records = RECORDS) {
-  const { device, services } = createTestDevice();
-  device.updateSettings({ notificationPermission });
-  const store = await startStore(services);
-  await seedDiary(store, records);
-  return { device, services, store };
+async function setUpReminders(notificationPermission = 'granted', records = RECORDS) {
+  const diary = await setUpDiary(records);
+  diary.device.updateSettings({ notificationPermission });
+  return diary;
 }
 
 function listBodiesByKind(device) {
@@ -39,7 +36,7 @@ function listBodiesByKind(device) {
 }
 
 test('by default no reminder names a person, medication, vaccine or practice', async () => {
-  const { device, store } = await createFixture();
+  const { device, store } = await setUpReminders();
 
   await store.dispatch(applyReminderSchedule());
 
@@ -50,7 +47,7 @@ test('by default no reminder names a person, medication, vaccine or practice', a
 });
 
 test('with details on, each reminder names its profile and record', async () => {
-  const { device, store } = await createFixture();
+  const { device, store } = await setUpReminders();
   store.dispatch(updateSettings({ showNotificationDetails: true }));
 
   await store.dispatch(applyReminderSchedule());
@@ -65,7 +62,7 @@ test('with details on, each reminder names its profile and record', async () => 
 
 test('a vaccination that was given again is not reminded', async () => {
   const vaccinations = [...RECORDS.vaccinations, buildVaccination({ date: '2027-01-05' })];
-  const { device, store } = await createFixture('granted', { vaccinations });
+  const { device, store } = await setUpReminders('granted', { vaccinations });
 
   await store.dispatch(applyReminderSchedule());
 
@@ -73,7 +70,7 @@ test('a vaccination that was given again is not reminded', async () => {
 });
 
 test('deleting a profile removes its reminders', async () => {
-  const { device, store } = await createFixture();
+  const { device, store } = await setUpReminders();
   await store.dispatch(applyReminderSchedule());
   await store.dispatch(deleteProfile(TEST_PROFILE_ID));
 
@@ -83,7 +80,7 @@ test('deleting a profile removes its reminders', async () => {
 });
 
 test('pending reminders stay while the diary cannot be read', async () => {
-  const { device, services, store } = await createFixture();
+  const { device, services, store } = await setUpReminders();
   await store.dispatch(applyReminderSchedule());
   const pendingNotifications = device.scheduledNotifications;
   const rejectRead = () => Promise.reject(new Error('Read failed'));
@@ -96,7 +93,7 @@ test('pending reminders stay while the diary cannot be read', async () => {
 });
 
 test('a background run moves the schedule forward', async () => {
-  const { device, services, store } = await createFixture();
+  const { device, services, store } = await setUpReminders();
   device.setTime('2027-02-01T10:00:00+01:00');
 
   await runBackgroundTasks(async () => store, services);
@@ -105,7 +102,7 @@ test('a background run moves the schedule forward', async () => {
 });
 
 test('granting the permission schedules the reminders', async () => {
-  const { device, store } = await createFixture('undetermined');
+  const { device, store } = await setUpReminders('undetermined');
 
   await store.dispatch(requestReminderPermission());
 
@@ -113,7 +110,7 @@ test('granting the permission schedules the reminders', async () => {
 });
 
 test('a user who declined is not prompted again', async () => {
-  const { device, store } = await createFixture('denied');
+  const { device, store } = await setUpReminders('denied');
 
   await store.dispatch(requestReminderPermission());
 

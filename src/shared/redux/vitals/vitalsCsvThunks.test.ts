@@ -1,5 +1,4 @@
-import { createTestDevice } from '../../../../dev/testing/createTestDevice';
-import { seedDiary, startStore } from '../../../../dev/testing/diaryStore';
+import { setUpDiary } from '../../../../dev/testing/diaryStore';
 import {
   buildProfile,
   buildReading,
@@ -11,10 +10,8 @@ import { analyzeVitalsFile, createVitalsFile, importReadings } from './vitalsCsv
 
 const CSV = 'Date,Sys,Dia,Pulse\n2026-05-14 07:30,121,79,64';
 
-async function createFixture(records) {
-  const { services } = createTestDevice();
-  const store = await startStore(services);
-  await seedDiary(store, records);
+async function setUpImport(records) {
+  const { services, store } = await setUpDiary(records);
   const file = { ...(await services.files.writeText('a.csv', 'text/csv', CSV)), sizeBytes: 50 };
   const importFile = async (source, profileId = TEST_PROFILE_ID) => {
     const preview = await store.dispatch(analyzeVitalsFile(source, profileId));
@@ -25,7 +22,7 @@ async function createFixture(records) {
 }
 
 test('importing a file twice adds nothing', async () => {
-  const { store, file, importFile } = await createFixture();
+  const { store, file, importFile } = await setUpImport();
   await importFile(file);
 
   const preview = await importFile(file);
@@ -36,7 +33,7 @@ test('importing a file twice adds nothing', async () => {
 
 test('readings of another profile are not duplicates', async () => {
   const profiles = [buildProfile({ id: TEST_PROFILE_ID }), buildProfile({ id: 'other' })];
-  const { file, importFile } = await createFixture({ profiles });
+  const { file, importFile } = await setUpImport({ profiles });
   await importFile(file);
 
   const preview = await importFile(file, 'other');
@@ -46,7 +43,7 @@ test('readings of another profile are not duplicates', async () => {
 
 test('an export holds nothing new for its own profile', async () => {
   const readings = [buildReading({ takenAt: '2027-01-09T06:40:12.345Z', value1: 70.25 })];
-  const { store, importFile } = await createFixture({ readings });
+  const { store, importFile } = await setUpImport({ readings });
   const file = await store.dispatch(createVitalsFile(TEST_PROFILE_ID, 'de'));
 
   const preview = await importFile({ ...file, sizeBytes: 200 });
@@ -57,9 +54,14 @@ test('an export holds nothing new for its own profile', async () => {
 test.each([
   [MAX_CSV_BYTES + 1, 'tooLarge'],
   [MAX_CSV_BYTES, 'unreadable'],
-])('a missing file of %i bytes is %s', async (sizeBytes, status) => {
-  const { store, file } = await createFixture();
-  const missingFile = { ...file, uri: 'memory://missing', sizeBytes };
+])(
+  'the size limit is checked before reading: a missing file of %i bytes is %s',
+  async (sizeBytes, status) => {
+    const { store, file } = await setUpImport();
+    const missingFile = { ...file, uri: 'memory://missing', sizeBytes };
 
-  expect(await store.dispatch(analyzeVitalsFile(missingFile, TEST_PROFILE_ID))).toEqual({ status });
-});
+    expect(await store.dispatch(analyzeVitalsFile(missingFile, TEST_PROFILE_ID))).toEqual({
+      status,
+    });
+  },
+);
