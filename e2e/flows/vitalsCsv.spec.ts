@@ -36,6 +36,12 @@ test.describe('import', () => {
     await expect(phone.getText(/^4 Mar 2026\s+Latest: 70 kg/)).toBeVisible();
   });
 
+  test('says that readings without a time are saved at midnight', async ({ phone }) => {
+    await pickCsv(phone, ['Date,Weight', '2026-04-03,70']);
+
+    await expect(phone.getText('Readings without a time are saved at 00:00.')).toBeVisible();
+  });
+
   test('explains a file without readings', async ({ phone }) => {
     await pickCsv(phone, ['Date,Weight']);
 

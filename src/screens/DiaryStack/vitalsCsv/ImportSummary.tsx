@@ -28,7 +28,7 @@ export function ImportSummary({ preview, fileName, profileId }: ImportSummaryPro
   const { t } = useTranslation();
   const formatter = useFormatter();
   const profile = useAppSelector(state => selectRecord(state, 'profiles', profileId));
-  const { readings, duplicateCount, ignoredHeaders } = preview;
+  const { readings, duplicateCount, ignoredHeaders, hasReadingsWithoutTime } = preview;
   const summaries = useMemo(() => summarizeByType(readings), [readings]);
   const profileName = getProfileName(profile ?? { name: '' }, t);
 
@@ -70,6 +70,9 @@ export function ImportSummary({ preview, fileName, profileId }: ImportSummaryPro
       )}
       {duplicateCount > 0 && (
         <Notice tone="info" message={t('daily.import.duplicates', { count: duplicateCount })} />
+      )}
+      {hasReadingsWithoutTime && readings.length > 0 && (
+        <Notice tone="warning" message={t('daily.import.noTime')} />
       )}
       {ignoredHeaders.length > 0 && (
         <Notice

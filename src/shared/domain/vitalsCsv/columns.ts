@@ -18,7 +18,7 @@ export interface Column {
   field: ColumnField | undefined;
   /** The unit that the header states, folded; empty if it states none. */
   unit: string;
-  /** True for a date or time column whose header says that it is in UTC. */
+  /** True if the header ends in UTC. */
   isUtc: boolean;
 }
 
@@ -95,7 +95,7 @@ export function recognizeColumn(header: string, index: number): Column {
   const isUnitOnly = name === '' && label.length > 1;
   // The brackets of "Blood pressure (systolic)" belong to the name.
   const field = isUnitOnly ? UNIT_FIELDS.get(unit) : (findField(label) ?? findField(name));
-  const isUtc = (field === 'date' || field === 'time') && /(^|[^a-z])utc[)\]]?$/.test(label);
+  const isUtc = /(^|[^a-z])utc[)\]]?$/.test(label);
   return { index, header, field, unit, isUtc };
 }
 

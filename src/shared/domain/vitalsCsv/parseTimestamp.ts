@@ -3,7 +3,7 @@ import { foldText } from './columns';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
-export interface TimestampCells {
+interface TimestampCells {
   date: string;
   time: string;
   timeZone: string;
@@ -135,6 +135,16 @@ function splitDateAndTime(text: string): [date: string, time: string] {
   }
   const date = text.slice(0, index).replace(/(?:[\s,-]|\bat|\bum)+$/, '');
   return [date, text.slice(index).replace(/^[\sT,]/, '')];
+}
+
+/** `19.05` is not accepted here, because it may be a decimal number. */
+export function isClockTime(text: string): boolean {
+  return /:|uhr/i.test(text) && parseTime(text) !== null;
+}
+
+/** True if the date cell `text` states a time of day, as a Unix time and a serial's fraction do. */
+export function includesTime(text: string): boolean {
+  return TIME_START.test(text) || /^(\d{10}|\d{5}[.,]\d)/.test(text);
 }
 
 /** Spreadsheets store a date as a day count and a time as a fraction of a day. */

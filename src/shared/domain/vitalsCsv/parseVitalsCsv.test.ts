@@ -176,6 +176,50 @@ describe('date order', () => {
   });
 });
 
+describe('time of day', () => {
+  test.each([
+    ['Date;Gemessen um;Pulse', '14.05.2026;07:30;64'],
+    ['Date;;Pulse', '14.05.2026;7:30 AM;64'],
+    ['Date;Wann;Pulse', '14.05.2026 00:00:00;7.30 Uhr;64'],
+    ['Date;Hour;Duration;Pulse', '14.05.2026;07:30;00:45;64'],
+    ['Date;Hour (UTC);Pulse', '14.05.2026;05:30;64'],
+    ['Date;Alarm;Pulse', '14.05.2026 07:30;06:00;64'],
+    ['Date;Time;Alarm;Pulse', '14.05.2026;07:30;06:00;64'],
+  ])('the columns %s with %s give 07:30', async (...lines) => {
+    const result = await parseLines(lines);
+
+    expect(listReadings(result)).toEqual(['2026-05-14 07:30 64 bpm']);
+    expect(result.hasReadingsWithoutTime).toBe(false);
+  });
+
+  test.each([
+    ['Date;Pulse', '14.05.2026;64'],
+    ['Date;Time;Pulse', '14.05.2026;;64'],
+    ['Date;BMI;Pulse', '14.05.2026;21.45;64'],
+    ['Date;Sleep;Pulse', '14.05.2026;07:30;64'],
+    ['Date;From;To;Pulse', '14.05.2026;07:30;07:45;64'],
+  ])('the columns %s with %s are reported as having no time', async (...lines) => {
+    const result = await parseLines(lines);
+
+    expect(listReadings(result)).toEqual(['2026-05-14 00:00 64 bpm']);
+    expect(result.hasReadingsWithoutTime).toBe(true);
+  });
+
+  test('a column that is recognised by its times is not named as ignored', async () => {
+    const result = await parseLines(['Date;Hour;Pulse', '14.05.2026;07:30;64']);
+
+    expect(result.ignoredHeaders).toEqual([]);
+  });
+
+  test('an unreadable cell of such a column rejects its row only', async () => {
+    const rows = ['07:30', '7:3o', '08:30'].map(time => `14.05.2026;${time};64`);
+
+    const result = await parseLines(['Date;Hour;Pulse', ...rows]);
+
+    expect(listRejections(result)).toEqual(['3 invalidDate']);
+  });
+});
+
 test('a header that says UTC applies to its times', async () => {
   const result = await parseLines(['Timestamp (UTC),Pulse', '2026-05-14 07:30,64']);
 
@@ -187,5 +231,6 @@ test('progress rises to 1', async () => {
 
   await parseLines(['Date,Pulse', '2026-05-14,64'], { onProgress: value => fractions.push(value) });
 
-  expect([fractions, fractions.at(-1)]).toEqual([fractions.toSorted(), 1]);
+  expect(fractions).toEqual(fractions.toSorted((first, second) => first - second));
+  expect(fractions.at(-1)).toBe(1);
 });

@@ -2,10 +2,22 @@ import { createReadingInputSchema, type VitalReading } from '../diary/vitalReadi
 import { mapInBatches } from '../mapInBatches';
 import type { ValidationMessage } from '../validationMessage';
 import { findCell, parseMeasurements, type Measurement } from './parseMeasurements';
-import { parseTimestamp, type DateOrder, type TimestampCandidates } from './parseTimestamp';
+import {
+  includesTime,
+  parseTimestamp,
+  type DateOrder,
+  type TimestampCandidates,
+} from './parseTimestamp';
 import { findDelimiter, readCsvRows } from './readCsvRows';
-import { getDateCell, hasOtherDelimiter, readTables, type TableRow } from './readTables';
+import {
+  getDateCell,
+  hasOtherDelimiter,
+  listIgnoredHeaders,
+  readTables,
+  type TableRow,
+} from './readTables';
 import { isRejection, type RejectedRow, type Rejection } from './rejection';
+import { applyTimeColumns } from './timeColumn';
 
 export const MAX_CSV_MEGABYTES = 20;
 export const MAX_CSV_BYTES = MAX_CSV_MEGABYTES * 1024 * 1024;
@@ -26,6 +38,8 @@ export interface ParsedVitals {
   /** One entry per rejected value. The other values of the row are in `readings`. */
   rejectedRows: RejectedRow[];
   ignoredHeaders: string[];
+  /** True if a reading is dated midnight because its row states no time. */
+  hasReadingsWithoutTime: boolean;
 }
 
 export interface DateOrderQuestion extends Record<DateOrder, Date> {
@@ -35,7 +49,7 @@ export interface DateOrderQuestion extends Record<DateOrder, Date> {
 }
 
 export type FileProblem = 'empty' | 'noHeader' | 'noReadings';
-export type ParseResult = ParsedVitals | DateOrderQuestion | { status: FileProblem };
+type ParseResult = ParsedVitals | DateOrderQuestion | { status: FileProblem };
 
 interface DatedRow extends TimestampCandidates {
   row: TableRow;
@@ -48,9 +62,16 @@ const PHASE_COUNT = 3;
 function parseRowTimestamp(row: TableRow): DatedRow {
   const date = getDateCell(row);
   const time = findCell(row, 'time')?.text ?? '';
-  const isUtc = row.columns.some(column => column.isUtc);
+  const isUtc = row.columns.some(
+    column => column.isUtc && (column.field === 'date' || column.field === 'time'),
+  );
   const timeZone = findCell(row, 'timeZone')?.text ?? (isUtc ? 'UTC' : '');
   return { row, ...parseTimestamp({ date, time: time === date ? '' : time, timeZone }) };
+}
+
+function hasTime(row: TableRow): boolean {
+  const date = getDateCell(row);
+  return includesTime(date) || (findCell(row, 'time')?.text ?? date) !== date;
 }
 
 /** A date such as 31/01/2026 is valid in one order only, which then holds for the whole file. */
@@ -141,9 +162,8 @@ export async function parseVitalsCsv(text: string, options: ParseOptions): Promi
   if (delimiter === undefined) {
     return { status: /\S/.test(text) ? 'noHeader' : 'empty' };
   }
-  const { rows, ignoredHeaders } = await readTables(
-    await readCsvRows(text, delimiter, reportProgress(0)),
-  );
+  const csvRows = await readCsvRows(text, delimiter, reportProgress(0));
+  const rows = applyTimeColumns(await readTables(csvRows));
   if (rows.length === 0) {
     return { status: 'noReadings' };
   }
@@ -156,7 +176,13 @@ export async function parseVitalsCsv(text: string, options: ParseOptions): Promi
   }
 
   const schema = createReadingInputSchema(options.now);
-  const parsed: ParsedVitals = { status: 'parsed', readings: [], rejectedRows: [], ignoredHeaders };
+  const parsed: ParsedVitals = {
+    status: 'parsed',
+    readings: [],
+    rejectedRows: [],
+    ignoredHeaders: listIgnoredHeaders(rows),
+    hasReadingsWithoutTime: false,
+  };
   const collectResults = (datedRow: DatedRow): void => {
     const { row, dayFirst, monthFirst } = datedRow;
     const takenAt = datedRow[dateOrder ?? 'dayFirst'] ?? dayFirst ?? monthFirst;
@@ -165,6 +191,7 @@ export async function parseVitalsCsv(text: string, options: ParseOptions): Promi
         parsed.rejectedRows.push({ ...result, line: row.line });
       } else {
         parsed.readings.push(result);
+        parsed.hasReadingsWithoutTime ||= !hasTime(row);
       }
     }
   };

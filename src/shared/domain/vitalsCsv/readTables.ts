@@ -7,11 +7,6 @@ export interface TableRow extends CsvRow {
   columns: Column[];
 }
 
-export interface Tables {
-  rows: TableRow[];
-  ignoredHeaders: string[];
-}
-
 const ABSENT_VALUE = /^(|[-–—/]+|null|nil|none|nan|n\/?a|k\.? ?a\.?|0([.,]0+)?)$/i;
 
 /** Apps write a placeholder or 0 for a value that was not measured. */
@@ -44,9 +39,8 @@ function applyUnitRow(columns: Column[], cells: string[]): Column[] {
 }
 
 /** Pairs each row that has a value with its header, and drops titles, preambles and blank rows. */
-export async function readTables(csvRows: CsvRow[]): Promise<Tables> {
+export async function readTables(csvRows: CsvRow[]): Promise<TableRow[]> {
   const rows: TableRow[] = [];
-  const ignoredHeaders = new Set<string>();
   let columns: Column[] = [];
 
   await mapInBatches(csvRows, csvRow => {
@@ -58,9 +52,6 @@ export async function readTables(csvRows: CsvRow[]): Promise<Tables> {
       rows.push(row);
     } else if (header) {
       columns = header;
-      if (header.some(isValueColumn)) {
-        header.filter(({ field }) => !field).forEach(column => ignoredHeaders.add(column.header));
-      }
     } else if (!hasDate && !cells.some(cell => /^\d/.test(cell))) {
       columns = cells.some(isKnownUnit) ? applyUnitRow(columns, cells) : columns;
     } else if (
@@ -69,6 +60,13 @@ export async function readTables(csvRows: CsvRow[]): Promise<Tables> {
       rows.push(row);
     }
   });
-  ignoredHeaders.delete('');
-  return { rows, ignoredHeaders: [...ignoredHeaders] };
+  return rows;
+}
+
+export function listIgnoredHeaders(rows: TableRow[]): string[] {
+  const columns = [...new Set(rows.map(row => row.columns))]
+    .filter(table => table.some(isValueColumn))
+    .flat();
+  const ignoredColumns = columns.filter(({ field, header }) => !field && header !== '');
+  return [...new Set(ignoredColumns.map(column => column.header))];
 }
