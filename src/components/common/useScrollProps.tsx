@@ -10,7 +10,7 @@ export interface ScrollingScreenProps {
 }
 
 /** The props that the scroll view of `Screen` and the list of `ListScreen` share. */
-export function useScrollProps(onRefresh: ScrollingScreenProps['onRefresh']): ScrollViewProps {
+export function useScrollProps(onRefresh?: ScrollingScreenProps['onRefresh']): ScrollViewProps {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
 

@@ -2,6 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
+  clamp,
+  useAnimatedReaction,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
@@ -13,6 +15,7 @@ import { Icon } from '../../../components/common/Icon';
 import { Row } from '../../../components/common/Row';
 import { MIN_TOUCH_SIZE, spacing } from '../../../styles/tokens';
 import { moveId } from './moveId';
+import type { DragScroll } from './useDragScroll';
 
 const TIMING = { duration: 160 };
 const DRAG_SCALE = 1.02;
@@ -23,6 +26,7 @@ interface DraggableRowProps {
   visibleOrder: SharedValue<string[]>;
   /** The distance between the tops of two rows. */
   rowPitch: number;
+  dragScroll: DragScroll;
   onMeasure: (rowPitch: number) => void;
   onDrop: (orderedIds: string[]) => void;
   children: ReactNode;
@@ -32,36 +36,56 @@ export function DraggableRow({
   id,
   visibleOrder,
   rowPitch,
+  dragScroll: { pointerY, scrollOffset },
   onMeasure,
   onDrop,
   children,
 }: DraggableRowProps): ReactElement {
-  const startOffset = useSharedValue(0);
+  /** The row's offset in the list minus the pointer's position in the scrolled content. */
+  const grabOffset = useSharedValue(0);
   const dragOffset = useSharedValue<number | null>(null);
+
+  const followPointer = (y: number): void => {
+    'worklet';
+    const maxOffset = (visibleOrder.get().length - 1) * rowPitch;
+    const offset = clamp(y + scrollOffset.get() + grabOffset.get(), 0, maxOffset);
+    const index = Math.round(offset / rowPitch);
+    dragOffset.set(offset);
+    if (index !== visibleOrder.get().indexOf(id)) {
+      visibleOrder.set(moveId(visibleOrder.get(), id, index));
+    }
+  };
 
   const gesture = usePanGesture({
     // Activates before the scroll view, which needs a longer movement.
     minDistance: 0,
-    onActivate: () => {
+    onActivate: ({ absoluteY }) => {
       'worklet';
-      startOffset.set(visibleOrder.get().indexOf(id) * rowPitch);
+      grabOffset.set(visibleOrder.get().indexOf(id) * rowPitch - absoluteY - scrollOffset.get());
     },
-    onUpdate: ({ translationY }) => {
+    onUpdate: ({ absoluteY }) => {
       'worklet';
-      const maxOffset = (visibleOrder.get().length - 1) * rowPitch;
-      const offset = Math.min(Math.max(startOffset.get() + translationY, 0), maxOffset);
-      const index = Math.round(offset / rowPitch);
-      dragOffset.set(offset);
-      if (index !== visibleOrder.get().indexOf(id)) {
-        visibleOrder.set(moveId(visibleOrder.get(), id, index));
-      }
+      pointerY.set(absoluteY);
+      followPointer(absoluteY);
     },
     onDeactivate: () => {
       'worklet';
+      pointerY.set(null);
       dragOffset.set(null);
       scheduleOnRN(onDrop, visibleOrder.get());
     },
   });
+
+  // A resting pointer sends no update while the list scrolls below it.
+  useAnimatedReaction(
+    () => scrollOffset.get(),
+    () => {
+      const y = pointerY.get();
+      if (y !== null && dragOffset.get() !== null) {
+        followPointer(y);
+      }
+    },
+  );
 
   const animatedStyle = useAnimatedStyle(() => {
     const offset = dragOffset.get();
