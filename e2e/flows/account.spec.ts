@@ -9,7 +9,7 @@ import {
 } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
-import { flushStorage, openPractice } from '../support/providers';
+import { openPractice, restartAfterFlush } from '../support/providers';
 import {
   blockSocket,
   fillPrescriptionRequest,
@@ -92,9 +92,8 @@ test('a resent code replaces the first one', async ({ phone }) => {
 test('the session survives a restart', async ({ phone }) => {
   await phone.launchApp();
   await sendRequest(await signIn(phone), practice, { text: DRAFT });
-  await flushStorage(phone);
 
-  await phone.restartApp();
+  await restartAfterFlush(phone);
   await phone.openTab('More');
   await phone.pressButton('My requests');
 

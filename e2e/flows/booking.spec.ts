@@ -1,7 +1,8 @@
 import { createStaffedPractice, signIn, type StaffedPractice } from '../support/accounts';
+import { openSection } from '../support/diary';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
-import { flushStorage, openPractice } from '../support/providers';
+import { openPractice, restartAfterFlush } from '../support/providers';
 import {
   blockSocket,
   bookFirstSlot,
@@ -24,15 +25,10 @@ async function confirmBooking(phone: Phone): Promise<void> {
   await phone.getText('Appointment booked').waitFor();
 }
 
-async function returnToTabs(phone: Phone): Promise<void> {
-  await flushStorage(phone);
-  await phone.restartApp();
-}
-
 async function openAppointmentList(phone: Phone): Promise<void> {
-  await returnToTabs(phone);
+  await restartAfterFlush(phone);
   await phone.openTab('Diary');
-  await phone.pressButton(/^Appointments/);
+  await openSection(phone, 'Appointments');
 }
 
 test(
@@ -98,7 +94,7 @@ test('booking the same time at a second practice asks first', async ({ phone }) 
   const patient = await launchAtPractice(phone, practice);
   await selectSlot(phone, 'Wed 20 Jan', '09:00');
   await confirmBooking(phone);
-  await returnToTabs(phone);
+  await restartAfterFlush(phone);
   await openPractice(phone, otherPractice.name);
   await selectSlot(phone, 'Wed 20 Jan', '09:00');
 

@@ -1,10 +1,9 @@
 import type { FormPage } from '../../src/services/api/generated/api.schemas';
-import { createStaffedPractice } from '../support/accounts';
-import { openConsole } from '../support/console';
+import { createStaffedPractice, type StaffedPractice } from '../support/accounts';
+import { openConsole, openConsoleAndDetail } from '../support/console';
 import { expect, test } from '../support/fixtures';
 import { submitForm } from '../support/forms';
 import type { Phone } from '../support/Phone';
-import { openPractice } from '../support/providers';
 import { SAMPLE_PDF, uploadForm } from '../support/reception';
 
 async function openSavedForm(phone: Phone) {
@@ -17,25 +16,32 @@ async function openSavedForm(phone: Phone) {
     (await practice.staff.callApi<FormPage>('GET', `/practices/${practice.id}/forms`)).items;
 }
 
-test("an uploaded form appears in the patient's open list, and goes when it is deleted", async ({
-  phone,
-  secondPhone,
-}) => {
-  const practice = await createStaffedPractice();
-  await openConsole(phone, practice.staff);
-  await secondPhone.launchApp();
-  await openPractice(secondPhone, practice.name);
-  await secondPhone.pressButton(/^Forms$/);
-  await phone.pressButton(/^Forms/);
+async function openFormLists(staffPhone: Phone, patientPhone: Phone, practice: StaffedPractice) {
+  await openConsoleAndDetail(staffPhone, patientPhone, practice);
+  await patientPhone.pressButton(/^Forms$/);
+  await staffPhone.pressButton(/^Forms/);
+}
+
+test("an uploaded form appears in the patient's open list", async ({ phone, secondPhone }) => {
+  await openFormLists(phone, secondPhone, await createStaffedPractice());
 
   await phone.pressButton('Add form');
   await phone.pickFile('Choose PDF', 'Medical_history.pdf', SAMPLE_PDF);
   await submitForm(phone, {}, /^Upload$/);
+
   await expect(secondPhone.getText('Medical history')).toBeVisible();
+});
+
+test("a deleted form leaves the patient's open list", async ({ phone, secondPhone }) => {
+  const practice = await createStaffedPractice();
+  await uploadForm(practice, 'Medical history');
+  await openFormLists(phone, secondPhone, practice);
+  await secondPhone.getText('Medical history').waitFor();
 
   await phone.pressButton('Medical history');
   await phone.pressButton('Delete form');
   await phone.pressButton(/^Delete$/);
+
   await expect(secondPhone.getText('Medical history')).toBeHidden();
 });
 

@@ -1,6 +1,12 @@
-import { editHours, openConsoleScreen, readProfile } from '../support/console';
+import { createStaffedPractice } from '../support/accounts';
+import {
+  editHours,
+  openConsoleAndDetail,
+  openConsoleScreen,
+  readProfile,
+} from '../support/console';
 import { expect, test } from '../support/fixtures';
-import { pickTime } from '../support/forms';
+import { pickTime, submitForm } from '../support/forms';
 
 test("an outdated hours edit shows the colleague's hours and keeps the input", async ({
   phone,
@@ -28,4 +34,14 @@ test('overlapping hours are refused with their cause', async ({ phone }) => {
   await expect(phone.getText('Overlaps Monday 08:00–12:00')).toBeVisible();
   await expect(phone.getText('Please check the fields marked in red.')).toBeVisible();
   expect((await readProfile(practice)).hours).toHaveLength(1);
+});
+
+test('an hours edit reaches the open patient screen', async ({ phone, secondPhone }) => {
+  await openConsoleAndDetail(phone, secondPhone, await createStaffedPractice());
+
+  await phone.pressButton('Opening hours');
+  await pickTime(phone, 'Monday, closes', '10:00');
+  await submitForm(phone);
+
+  await expect(secondPhone.getText('08:00–10:00')).toBeVisible();
 });

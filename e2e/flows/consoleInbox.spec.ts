@@ -1,5 +1,5 @@
 import { createAccount, createStaffedPractice, signIn } from '../support/accounts';
-import { countTaps, openConsole } from '../support/console';
+import { countTaps, openConsole, openConsoleScreen } from '../support/console';
 import { expect, test } from '../support/fixtures';
 import { submitForm } from '../support/forms';
 import type { Phone } from '../support/Phone';
@@ -43,28 +43,40 @@ test(
   },
 );
 
-test('the open inbox receives requests live, oldest first, and filters them by type', async ({
-  phone,
-}) => {
-  const [practice, patient] = await Promise.all([createStaffedPractice(), createAccount()]);
-  await openConsole(phone, practice.staff);
-  await phone.pressButton('New requests');
-  await phone.getText('All answered').waitFor();
+test.describe('when two requests arrive in the open inbox', () => {
+  test.beforeEach(async ({ phone }) => {
+    const practice = await openConsoleScreen(phone, 'New requests');
+    await phone.getText('All answered').waitFor();
+    const patient = await createAccount();
+    await sendRequest(patient, practice, { patientName: 'Zoe Weber' });
+    await sendRequest(patient, practice, { patientName: 'Ben Weber', type: 'referral' });
+  });
 
-  await sendRequest(patient, practice, { patientName: 'Zoe Weber' });
-  await sendRequest(patient, practice, { patientName: 'Ben Weber', type: 'referral' });
-  await expect(phone.getText(/Weber$/)).toHaveText(['Zoe Weber', 'Ben Weber']);
+  test('they appear oldest first', async ({ phone }) => {
+    await expect(phone.getText(/Weber$/)).toHaveText(['Zoe Weber', 'Ben Weber']);
+  });
 
-  await phone.selectOption('Referral');
-  await expect(phone.getText(/Weber$/)).toHaveText(['Ben Weber']);
+  test('the type filter leaves one of them', async ({ phone }) => {
+    await phone.selectOption('Referral');
+
+    await expect(phone.getText(/Weber$/)).toHaveText(['Ben Weber']);
+  });
+});
+
+test('switching to Decline removes the preset of an acceptance', async ({ phone }) => {
+  await openRequest(phone);
+  await phone.selectOption(PRESET);
+  await expect(phone.getField('Reply')).toHaveValue(PRESET);
+
+  await phone.selectOption('Decline');
+
+  await expect(phone.getField('Reply')).toHaveValue('');
 });
 
 test('a declined request carries the typed reply', async ({ phone }) => {
   const { patient, path } = await openRequest(phone);
 
-  await phone.selectOption(PRESET);
   await phone.selectOption('Decline');
-  await expect(phone.getField('Reply')).toHaveValue('');
   await submitForm(phone, { Reply: 'Please come in first.' }, 'Decline request');
 
   expect(await patient.callApi('GET', path)).toMatchObject({

@@ -1,5 +1,5 @@
 import { createStaffedPractice, signIn, submitSignInForm } from '../support/accounts';
-import { openConsole, openConsoleAndDetail } from '../support/console';
+import { openConsole, openConsoleAndDetail, openConsoleScreen } from '../support/console';
 import { expect, test } from '../support/fixtures';
 import { submitForm } from '../support/forms';
 import { getProviderRow, savePractices } from '../support/providers';
@@ -36,27 +36,33 @@ test(
   },
 );
 
-test('edited and deleted news reach the open patient screen', async ({ phone, secondPhone }) => {
-  const practice = await createStaffedPractice();
-  await openConsoleAndDetail(phone, secondPhone, practice);
-  await publishNews(practice, 'Flu vacine');
-  await phone.pressButton(/^News/);
+test.describe('with a news item open in the console and on a patient screen', () => {
+  test.beforeEach(async ({ phone, secondPhone }) => {
+    const practice = await createStaffedPractice();
+    await publishNews(practice, 'Flu vacine');
+    await openConsoleAndDetail(phone, secondPhone, practice);
+    await secondPhone.getText('Flu vacine').waitFor();
+    await phone.pressButton(/^News/);
+    await phone.pressButton('Flu vacine');
+  });
 
-  await phone.pressButton('Flu vacine');
-  await submitForm(phone, { Headline: 'Flu vaccine' });
-  await expect(secondPhone.getText('Flu vaccine')).toBeVisible();
+  test('an edit reaches the patient', async ({ phone, secondPhone }) => {
+    await submitForm(phone, { Headline: 'Flu vaccine' });
 
-  await phone.pressButton('Flu vaccine');
-  await phone.pressButton('Delete news');
-  await phone.pressButton(/^Delete$/);
-  await expect(secondPhone.getText('Flu vaccine')).toBeHidden();
-  await expect(phone.getText('No news yet')).toBeVisible();
+    await expect(secondPhone.getText('Flu vaccine')).toBeVisible();
+  });
+
+  test('a deletion removes it from both', async ({ phone, secondPhone }) => {
+    await phone.pressButton('Delete news');
+    await phone.pressButton(/^Delete$/);
+
+    await expect(secondPhone.getText('Flu vacine')).toBeHidden();
+    await expect(phone.getText('No news yet')).toBeVisible();
+  });
 });
 
 test('a draft survives an expired session', async ({ phone }) => {
-  const { staff } = await createStaffedPractice();
-  await openConsole(phone, staff);
-  await phone.pressButton(/^News/);
+  const { staff } = await openConsoleScreen(phone, /^News/);
   await phone.pressButton('Write news');
   await phone.getField('Headline').fill('Flu vaccine');
 

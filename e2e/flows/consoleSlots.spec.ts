@@ -4,10 +4,14 @@ import {
   signIn,
   type TestAccount,
 } from '../support/accounts';
-import { fillDates, openConsole } from '../support/console';
+import {
+  fillDates,
+  openConsole,
+  openConsoleAndDetail,
+  openConsoleScreen,
+} from '../support/console';
 import { expect, test } from '../support/fixtures';
 import { pickTime, submitForm } from '../support/forms';
-import { openPractice } from '../support/providers';
 import { bookFirstSlot, createAbsence, createSlots, listBookings } from '../support/reception';
 
 async function createBookedPractice(start = '2027-01-11T16:00+01:00') {
@@ -29,9 +33,7 @@ test("one form creates four weeks of slots, which appear on the patient's bookin
   const practice = await createStaffedPractice();
   await createAbsence(practice, '2027-01-25', '2027-01-25');
   await createSlots(practice, ['2027-02-01T08:00+01:00']);
-  await openConsole(phone, practice.staff);
-  await secondPhone.launchApp();
-  await openPractice(secondPhone, practice.name);
+  await openConsoleAndDetail(phone, secondPhone, practice);
   await signIn(secondPhone);
   await secondPhone.pressButton(/^Book$/);
 
@@ -45,8 +47,7 @@ test("one form creates four weeks of slots, which appear on the patient's bookin
 });
 
 test('more than 5,000 slots are refused before anything is sent', async ({ phone }) => {
-  await openConsole(phone, (await createStaffedPractice()).staff);
-  await phone.pressButton(/^Slots/);
+  await openConsoleScreen(phone, /^Slots/);
   await phone.pressButton('Create slots');
 
   await fillDates(phone, '12.01.2027', '31.12.2029');
@@ -71,17 +72,26 @@ test('a single slot may overlap a slot of another doctor only', async ({ phone }
   await expect(phone.getButton(/16:10.*Dr. Sand/)).toBeVisible();
 });
 
-test('staff cancel a booking and then delete its slot', async ({ phone }) => {
+test('a booking that staff cancel frees its slot', async ({ phone }) => {
   const { practice, patient } = await createBookedPractice();
   await openConsole(phone, practice.staff);
   await phone.pressButton('1 Booking today');
 
   await phone.pressButton('Anna Weber');
   await submitForm(phone, {}, 'Cancel booking');
+
   expect(await readStatusesByName(patient)).toEqual({ 'Anna Weber': 'cancelled' });
+  await expect(phone.getButton(/16:00.*Free/)).toBeVisible();
+});
+
+test('a free slot can be deleted', async ({ phone }) => {
+  const practice = await openConsoleScreen(phone, /^Slots/);
+  await createSlots(practice, ['2027-01-11T16:00+01:00']);
 
   await phone.pressButton(/16:00.*Free/);
   await phone.pressButton('Delete slot');
+
+  await expect(phone.getText('Slot deleted')).toBeVisible();
   await expect(phone.getText('No slots on this day')).toBeVisible();
 });
 

@@ -1,17 +1,15 @@
 import { createAccount, createStaffedPractice, signIn } from '../support/accounts';
-import { addColleague, openConsole } from '../support/console';
+import { addColleague, openConsole, openConsoleScreen } from '../support/console';
 import { expect, test } from '../support/fixtures';
 import { submitForm } from '../support/forms';
 import type { Phone } from '../support/Phone';
 import { sendRequest } from '../support/reception';
 
 async function inviteFromConsole(phone: Phone, colleaguePhone: Phone) {
-  const practice = await createStaffedPractice();
-  await openConsole(phone, practice.staff);
+  await openConsoleScreen(phone, /^Team/);
   await colleaguePhone.launchApp();
   await colleaguePhone.openTab('More');
   const { user } = await signIn(colleaguePhone);
-  await phone.pressButton(/^Team/);
   await phone.pressButton('Invite a colleague');
   await submitForm(phone, { 'E-mail address': user.email }, 'Send invitation');
   await phone.getText('Open invitations').waitFor();
@@ -34,6 +32,38 @@ test('a declined invitation leaves both screens', async ({ phone, secondPhone })
 
   await expect(secondPhone.getText('invites you to its team')).toBeHidden();
   await expect(phone.getText('Open invitations')).toBeHidden();
+});
+
+test('a withdrawn invitation leaves both screens', async ({ phone, secondPhone }) => {
+  const email = await inviteFromConsole(phone, secondPhone);
+  await secondPhone.getButton('Join the team').waitFor();
+
+  await phone.pressButton(`Withdraw the invitation for ${email}`);
+  await phone.pressButton(/^Withdraw$/);
+
+  await expect(secondPhone.getButton('Join the team')).toBeHidden();
+  await expect(phone.getText('Open invitations')).toBeHidden();
+});
+
+test('a member who leaves the team loses the console', async ({ phone }) => {
+  const practice = await createStaffedPractice();
+  await openConsole(phone, await addColleague(practice));
+  await phone.pressButton(/^Team/);
+
+  await phone.pressButton('Leave the team');
+  await phone.pressButton(/^Leave$/);
+
+  await expect(phone.getText('For practice staff only')).toBeVisible();
+  expect(await practice.staff.callApi('GET', `/practices/${practice.id}/staff`)).toMatchObject({
+    members: [{ email: practice.staff.user.email }],
+  });
+});
+
+test('the only member cannot leave the team', async ({ phone }) => {
+  await openConsoleScreen(phone, /^Team/);
+
+  await expect(phone.getText('You are the only member')).toBeVisible();
+  await expect(phone.getButton('Leave the team')).toBeHidden();
 });
 
 test('a removed colleague loses the open inbox at once', async ({ phone, secondPhone }) => {

@@ -77,20 +77,31 @@ test('leaving a changed form asks first', async ({ phone }) => {
   await expect(phone.getText('No medications yet')).toBeVisible();
 });
 
-test('Undo restores a deleted record, also after a failed attempt', async ({ phone }) => {
-  await openSampleDiary(phone);
-  await openSection(phone, 'Medications');
-  await phone.pressButton(/^Ramipril/);
-  await phone.pressButton(/^Edit/);
-  await phone.pressButton('Delete medication');
-  await expect(phone.getButton(/^Salbutamol/)).toBeVisible();
-  await expect(phone.getButton(/^Ramipril/)).toBeHidden();
+test.describe('after a record is deleted', () => {
+  test.beforeEach(async ({ phone }) => {
+    await openSampleDiary(phone);
+    await openSection(phone, 'Medications');
+    await phone.pressButton(/^Ramipril/);
+    await phone.pressButton(/^Edit/);
+    await phone.pressButton('Delete medication');
+    await expect(phone.getButton(/^Salbutamol/)).toBeVisible();
+    await expect(phone.getButton(/^Ramipril/)).toBeHidden();
+  });
 
-  await phone.updateDevice({ storageFault: 'write' });
-  await phone.pressButton('Undo');
-  await expect(phone.getText('free storage')).toBeVisible();
-  await phone.updateDevice({ storageFault: 'none' });
-  await phone.pressButton('Undo');
+  test('Undo restores it', async ({ phone }) => {
+    await phone.pressButton('Undo');
 
-  await expect(phone.getButton(/^Ramipril/)).toBeVisible();
+    await expect(phone.getButton(/^Ramipril/)).toBeVisible();
+  });
+
+  test('a failed Undo can be repeated', async ({ phone }) => {
+    await phone.updateDevice({ storageFault: 'write' });
+    await phone.pressButton('Undo');
+    await expect(phone.getText('free storage')).toBeVisible();
+    await phone.updateDevice({ storageFault: 'none' });
+
+    await phone.pressButton('Undo');
+
+    await expect(phone.getButton(/^Ramipril/)).toBeVisible();
+  });
 });

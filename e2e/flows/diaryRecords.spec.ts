@@ -48,7 +48,7 @@ test('an appointment names a saved provider', async ({ phone }) => {
   await expect(phone.getButton('Shoulder')).toContainText('Tomorrow, 09:00Physio Süd');
 });
 
-test('deleting a booked appointment offers to cancel the booking', async ({ phone }) => {
+test('signed out, deleting a booked appointment still offers to cancel it', async ({ phone }) => {
   await openSampleDiary(phone);
   await phone.saveRecords({ appointments: [createBookedAppointment({ bookingId: 'booking' })] });
   await openSection(phone, 'Appointments');

@@ -1,7 +1,9 @@
 import { PROFILE_IDS } from '../../dev/sampleDiary/sampleContext';
+import { createStaffedPractice } from '../support/accounts';
 import { openSampleDiary, openSection } from '../support/diary';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
+import { launchAtPractice, uploadForm } from '../support/reception';
 
 async function shareDocument(phone: Phone) {
   await phone.pressButton(/^Share$/);
@@ -54,4 +56,15 @@ test('an appointment is shared as a calendar file', async ({ phone }) => {
   await phone.pressButton('Share as calendar file');
 
   expect(await phone.readSharedFile()).toContain('DTSTART:20270114T083000Z');
+});
+
+test("a practice's form is shared as a PDF", async ({ phone }) => {
+  const practice = await createStaffedPractice();
+  await uploadForm(practice, 'Medical history', 'For your first visit');
+  await launchAtPractice(phone, practice);
+
+  await phone.pressButton('Forms');
+  await phone.pressButton('Medical history');
+
+  expect(await shareDocument(phone)).toMatch(/^%PDF/);
 });

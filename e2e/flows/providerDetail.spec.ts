@@ -1,15 +1,20 @@
 import { createStaffedPractice } from '../support/accounts';
 import { FAMILY_DOCTOR, MONDAY_PRACTICE, PAEDIATRICIAN } from '../support/demoPractices';
 import { expect, test } from '../support/fixtures';
+import { createPractice } from '../support/operator';
 import type { Phone } from '../support/Phone';
-import { flushStorage, getProviderRow, openPractice, savePractices } from '../support/providers';
+import {
+  getProviderRow,
+  openPractice,
+  restartAfterFlush,
+  savePractices,
+} from '../support/providers';
 import { publishNews } from '../support/reception';
 import { SERVER_ERROR } from '../support/serverError';
 
 async function restartOffline(phone: Phone): Promise<void> {
-  await flushStorage(phone);
   await phone.updateDevice({ isConnected: false });
-  await phone.restartApp();
+  await restartAfterFlush(phone);
 }
 
 test.beforeEach(({ phone }) => phone.launchApp());
@@ -43,6 +48,14 @@ test('the cover opens and can be called offline', async ({ phone }) => {
   expect(await phone.getEvents()).toMatchObject([{ type: 'call' }]);
 });
 
+test('Route opens the maps app with the address', async ({ phone }) => {
+  await openPractice(phone, (await createPractice()).name);
+
+  await phone.pressButton('Route');
+
+  expect(await phone.getEvents()).toEqual([{ type: 'route', text: 'Hafenweg 4, 24937 Flensburg' }]);
+});
+
 test('an absent cover offers the on-call service', async ({ phone }) => {
   await openPractice(phone, 'Frauenarztpraxis Dr. Lindner');
 
@@ -60,7 +73,15 @@ test('offline, Request, Book and Feedback stay visible and are disabled', async 
   for (const label of ['Request', 'Book', 'Feedback']) {
     await expect(phone.getButton(`${label}: No connection`)).toBeDisabled();
   }
+});
+
+test('Request is enabled again when the connection returns', async ({ phone }) => {
+  await openPractice(phone, FAMILY_DOCTOR);
+  await phone.updateDevice({ isConnected: false });
+  await phone.getButton('Request: No connection').waitFor();
+
   await phone.updateDevice({ isConnected: true });
+
   await expect(phone.getButton(/^Request$/)).toBeEnabled();
 });
 

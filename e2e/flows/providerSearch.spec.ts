@@ -4,21 +4,21 @@ import { searchDirectory } from '../support/providers';
 
 test.beforeEach(({ phone }) => phone.launchApp());
 
-test('search ignores case and the spelling of umlauts', async ({ phone }) => {
-  const expectedResults = {
-    ärzte: 'Ärztehaus Ehrenfeld',
-    MÜLLER: 'Zahnarztpraxis Dr. Müller',
-    '%': 'No practice found',
-    mueller: 'Zahnarztpraxis Dr. Müller',
-    'koeln kinder': PAEDIATRICIAN,
-  };
-  await phone.pressButton('Add provider');
+for (const [query, expectedText] of [
+  ['ärzte', 'Ärztehaus Ehrenfeld'],
+  ['MÜLLER', 'Zahnarztpraxis Dr. Müller'],
+  ['mueller', 'Zahnarztpraxis Dr. Müller'],
+  ['koeln kinder', PAEDIATRICIAN],
+  ['%', 'No practice found'],
+] as const) {
+  test(`a search for "${query}" shows "${expectedText}"`, async ({ phone }) => {
+    await phone.pressButton('Add provider');
 
-  for (const [query, expectedText] of Object.entries(expectedResults)) {
     await searchDirectory(phone, query);
+
     await expect(phone.getText(expectedText)).toBeVisible();
-  }
-});
+  });
+}
 
 test('the kind filter lists only that kind', async ({ phone }) => {
   await phone.pressButton('Add provider');

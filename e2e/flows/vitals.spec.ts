@@ -80,7 +80,7 @@ test('180/110 stays whole at 200% text size and 320 pt', async ({ phone }) => {
 
   await phone.page.evaluateHandle(enlargeText);
 
-  const fits = await phone.getText(/^180\/110$/).evaluateAll(elements =>
+  const visibilityFlags = await phone.getText(/^180\/110$/).evaluateAll(elements =>
     elements.map(element => {
       const range = document.createRange();
       range.selectNodeContents(element);
@@ -88,7 +88,7 @@ test('180/110 stays whole at 200% text size and 320 pt', async ({ phone }) => {
       return range.getClientRects().length === 1 && left >= 32 && right <= 288;
     }),
   );
-  expect(fits).toEqual([true, true, true, true, true]);
+  expect(visibilityFlags).toEqual([true, true, true, true, true]);
 });
 
 test('touching the chart shows the nearest reading', async ({ phone }) => {

@@ -46,3 +46,8 @@ export async function flushStorage(phone: Phone): Promise<void> {
 export function getCallButtons(phone: Phone): Locator {
   return phone.page.getByRole('button', { name: /^Call / });
 }
+
+export async function restartAfterFlush(phone: Phone): Promise<void> {
+  await flushStorage(phone);
+  await phone.restartApp();
+}
