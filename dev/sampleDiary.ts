@@ -105,9 +105,9 @@ function createSampleRecords(context: SampleContext): DiaryChange['save'] {
       { profileId: anna, vaccine: 'Influenza', date: getDate(-84), nextDue: getDate(281) },
       { profileId: anna, vaccine: 'COVID-19', date: getDate(-440), batch: 'HG2252' },
       { profileId: leo, vaccine: 'Measles, mumps, rubella', date: '2020-09-15' },
-      { profileId: leo, vaccine: 'TBE', date: getDate(-600), nextDue: getDate(495) },
+      { profileId: leo, vaccine: 'TBE (FSME)', date: getDate(-600), nextDue: getDate(495) },
       { profileId: inge, vaccine: 'Influenza', date: getDate(-377), nextDue: getDate(-12) },
-      { profileId: inge, vaccine: 'Pneumococci', date: getDate(-800) },
+      { profileId: inge, vaccine: 'Pneumococcal', date: getDate(-800) },
     ]),
     notes: assignIds('note', [
       {

@@ -12,7 +12,7 @@ async function inviteFromConsole(phone: Phone, colleaguePhone: Phone) {
   const { user } = await signIn(colleaguePhone);
   await phone.pressButton('Invite a colleague');
   await submitForm(phone, { 'E-mail address': user.email }, 'Send invitation');
-  await phone.getText('Open invitations').waitFor();
+  await phone.getText('Pending invitations').waitFor();
   return user.email;
 }
 
@@ -31,7 +31,7 @@ test('a declined invitation leaves both screens', async ({ phone, secondPhone })
   await secondPhone.pressButton('Decline');
 
   await expect(secondPhone.getText('invites you to its team')).toBeHidden();
-  await expect(phone.getText('Open invitations')).toBeHidden();
+  await expect(phone.getText('Pending invitations')).toBeHidden();
 });
 
 test('a withdrawn invitation leaves both screens', async ({ phone, secondPhone }) => {
@@ -42,7 +42,7 @@ test('a withdrawn invitation leaves both screens', async ({ phone, secondPhone }
   await phone.pressButton(/^Withdraw$/);
 
   await expect(secondPhone.getButton('Join the team')).toBeHidden();
-  await expect(phone.getText('Open invitations')).toBeHidden();
+  await expect(phone.getText('Pending invitations')).toBeHidden();
 });
 
 test('a member who leaves the team loses the console', async ({ phone }) => {

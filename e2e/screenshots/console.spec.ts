@@ -270,7 +270,7 @@ test('team and invitation', async ({ phone }) => {
     practice.staff.callApi('POST', `/practices/${practice.id}/staff/invitations`, { email });
   await invite(createEmailAddress('mira'));
   await openConsole(phone, colleague);
-  await openAndCapture(phone, /^Team/, 'Open invitations', 'team');
+  await openAndCapture(phone, /^Team/, 'Pending invitations', 'team');
   await openAndCapture(phone, 'Invite a colleague', 'E-mail address', 'team-invite');
   await phone.pressButton(/^Close$/);
 

@@ -82,7 +82,7 @@ test('request form', async ({ phone }) => {
   await fillPrescriptionRequest(phone, 'My pack runs out on Friday. Could I have another?');
   await captureWhenVisible(phone, 'The practice will receive', 'request');
   await phone.pressButton('Send request');
-  await captureWhenVisible(phone, 'Pass on health data?', 'request-consent');
+  await captureWhenVisible(phone, 'Share health data', 'request-consent');
   await phone.pressButton(/^Cancel$/);
   await phone.selectOption('Referral');
   await phone.getField('Message').clear();
