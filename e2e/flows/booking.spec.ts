@@ -1,3 +1,4 @@
+import { PROFILE_IDS } from '../../dev/sampleDiary/sampleContext';
 import { createStaffedPractice, signIn, type StaffedPractice } from '../support/accounts';
 import { openSection } from '../support/diary';
 import { expect, test } from '../support/fixtures';
@@ -101,6 +102,21 @@ test('booking the same time at a second practice asks first', async ({ phone }) 
   await phone.pressButton('Confirm booking');
 
   await expect(phone.getText('Another appointment at this time')).toBeVisible();
+  expect(await listBookings(patient)).toHaveLength(1);
+});
+
+test("another profile's appointment at the same time needs no confirmation", async ({ phone }) => {
+  await createSlots(practice, ['2027-01-27T09:00+01:00']);
+  const patient = await launchAtPractice(phone, practice);
+  await phone.saveRecords({
+    appointments: [
+      { profileId: PROFILE_IDS.leo, title: 'Dentist', start: '2027-01-27T09:00:00+01:00' },
+    ],
+  });
+  await selectSlot(phone, 'Wed 27 Jan', '09:00');
+
+  await confirmBooking(phone);
+
   expect(await listBookings(patient)).toHaveLength(1);
 });
 

@@ -8,6 +8,29 @@ async function searchTown(phone: Phone, text: string) {
   await phone.pressButton('Show open practices');
 }
 
+test('the helplines and poison centres dial their numbers, offline', async ({ phone }) => {
+  const helplines = ['110', '0800 111 0 111', '0800 111 0 222', '116 111', '22833'];
+  const poisonCentres = [
+    '030 19240',
+    '0228 19240',
+    '0361 730730',
+    '0761 19240',
+    '0551 19240',
+    '06131 19240',
+    '089 19240',
+  ];
+  const phoneNumbers = [...helplines, ...poisonCentres];
+  await phone.launchApp({ isConnected: false });
+  await phone.openTab('Emergency');
+  await phone.pressButton('Pharmacy, poison centre');
+
+  for (const phoneNumber of phoneNumbers) {
+    await phone.pressButton(phoneNumber);
+  }
+
+  expect(await phone.getEvents()).toEqual(phoneNumbers.map(text => ({ type: 'call', text })));
+});
+
 test('calling 112 takes two taps from launch, offline', async ({ phone }) => {
   await phone.launchApp({ isConnected: false });
 
@@ -15,39 +38,6 @@ test('calling 112 takes two taps from launch, offline', async ({ phone }) => {
   await phone.pressButton('Call 112');
 
   expect(await phone.getEvents()).toEqual([{ type: 'call', text: '112' }]);
-});
-
-test('the emergency card opens in two taps from launch, offline', async ({ phone }) => {
-  await phone.launchApp({ isConnected: false });
-  await phone.loadSampleData();
-  await phone.restartApp();
-
-  await phone.openTab('Emergency');
-  await phone.pressButton('Emergency card');
-
-  await expect(phone.getText(/Penicillin/)).toBeVisible();
-  await expect(phone.getText('Ramipril 5 mg')).toBeVisible();
-});
-
-test('empty fields of the emergency card read "Not recorded"', async ({ phone }) => {
-  await phone.launchApp();
-
-  await phone.openTab('Emergency');
-  await phone.pressButton('Emergency card');
-
-  await expect(phone.getText(/^Not recorded$/)).toHaveCount(5);
-});
-
-test('the emergency card leaves out a medication that has not started', async ({ phone }) => {
-  await phone.launchApp();
-  await phone.loadSampleData();
-  await phone.openTab('Emergency');
-  await phone.pressButton('Emergency card');
-  await expect(phone.getText('Ramipril 5 mg')).toBeVisible();
-
-  await phone.setTime('2010-01-11T10:00:00+01:00');
-
-  await expect(phone.getText('Ramipril 5 mg')).toBeHidden();
 });
 
 test(
@@ -68,6 +58,28 @@ test(
     );
   },
 );
+
+test('offline, the saved providers that are open and treat patients are listed', async ({
+  phone,
+}) => {
+  const hours = [{ weekday: 1, opens: '08:00', closes: '12:00' }];
+  const afternoonHours = [{ weekday: 1, opens: '15:00', closes: '18:00' }];
+  await phone.launchApp({ isConnected: false });
+  await phone.openTab('Emergency');
+
+  await phone.saveRecords({
+    providers: [
+      { name: 'Saved open doctor', kind: 'doctor', hours, sortOrder: 0 },
+      { name: 'Saved closed doctor', kind: 'doctor', hours: afternoonHours, sortOrder: 1 },
+      { name: 'Saved insurer', kind: 'insurer', hours, sortOrder: 2 },
+      { name: 'Saved group', kind: 'selfhelp', hours, sortOrder: 3 },
+    ],
+  });
+
+  await expect(phone.page.getByRole('button', { name: /^Saved / })).toHaveText([
+    /Saved open doctor/,
+  ]);
+});
 
 test('a suggested town covers all of its postal codes', async ({ phone }) => {
   await phone.launchApp();

@@ -11,6 +11,7 @@ import { buildBooking, startSignedInStore } from '../../../../dev/testing/recept
 import {
   buildAppointment,
   buildPendingBooking,
+  buildProfile,
   buildProvider,
   TEST_PROFILE_ID,
 } from '../../../../dev/testing/recordFactories';
@@ -44,6 +45,16 @@ test('a booking becomes an appointment with the saved provider', async () => {
     { source: 'booked', providerId: provider.id, start: '2027-01-14T08:30:00.000Z' },
   ]);
   expect(listPendingBookings(store)).toEqual([]);
+});
+
+test('a booking goes into the diary of the chosen profile', async () => {
+  mockApi({ [BOOK_ROUTE]: () => ({ status: 200, data: booking }) });
+  const profiles = [TEST_PROFILE_ID, 'leo', 'inge'].map(id => buildProfile({ id }));
+  const store = await createStore({ profiles });
+
+  await store.dispatch(bookSlot({ ...order, profileId: 'leo' }));
+
+  expect(listAppointments(store)).toMatchObject([{ profileId: 'leo' }]);
 });
 
 test('a taken slot leaves nothing in the diary', async () => {
@@ -105,6 +116,18 @@ test('a booking that the diary does not know is not added', async () => {
   await store.dispatch(applyBooking(booking));
 
   expect(listAppointments(store)).toEqual([]);
+});
+
+test('reconciling asks only for the bookings that the diary knows', async () => {
+  const calls = mockApi({ 'GET /me/bookings': () => createPageReply([booking]) });
+  const store = await createStore({
+    pendingBookings: [buildPendingBooking({ id: 'pending' })],
+    appointments: [buildAppointment({ bookingId: booking.id })],
+  });
+
+  await store.dispatch(reconcileBookings());
+
+  expect(calls[0].config.params).toEqual({ ids: ['pending', booking.id] });
 });
 
 test('reconciling marks a cancelled appointment and keeps its notes', async () => {
