@@ -48,6 +48,7 @@ export default defineConfig({
         SPRECHZEIT_SIGN_IN_CODES_PER_MINUTE: '1000',
         SPRECHZEIT_SIGN_IN_CODES_PER_HOUR: '1000',
         SPRECHZEIT_SIGN_IN_CODES_PER_CLIENT_HOUR: '10000',
+        SPRECHZEIT_REQUESTS_PER_DAY: '10000',
       },
       timeout: STARTUP_TIMEOUT_MS,
       stderr: 'ignore',

@@ -6,8 +6,9 @@ import type {
   PracticeDetail,
 } from '../../src/services/api/generated/api.schemas';
 import { createStaffedPractice, type StaffedPractice } from '../support/accounts';
-import { openConsole, submitForm } from '../support/console';
+import { openConsole, openConsoleScreen } from '../support/console';
 import { expect, test } from '../support/fixtures';
+import { fillFields, submitForm } from '../support/forms';
 import type { Phone } from '../support/Phone';
 import { publishNews, uploadForm } from '../support/reception';
 
@@ -96,18 +97,14 @@ test("a colleague's new PDF is not replaced without a question", async ({ phone 
 
 for (const title of ['Flu jabs', 'Flu jabs from Monday']) {
   test(`publishing again after a lost response leaves one item: ${title}`, async ({ phone }) => {
-    const practice = await createStaffedPractice();
-    await openConsole(phone, practice.staff);
-    await phone.pressButton(/^News/);
+    const practice = await openConsoleScreen(phone, /^News/);
     await phone.pressButton('Write news');
-    await phone.getField('Headline').fill('Flu jabs');
-    await phone.getField('Text').fill('Bring your card.');
+    await fillFields(phone, { Headline: 'Flu jabs', Text: 'Bring your card.' });
     await dropNextResponse(phone, '/news');
     await phone.pressButton(/^Publish/);
     await phone.getText('No connection').waitFor();
 
-    await phone.getField('Headline').fill(title);
-    await submitForm(phone, /^Publish/);
+    await submitForm(phone, { Headline: title }, /^Publish/);
 
     expect(await listNews(practice)).toMatchObject([{ title }]);
   });

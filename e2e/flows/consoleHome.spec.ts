@@ -58,3 +58,14 @@ test("the patient preview leaves out the staff member's own notes", async ({ pho
   await expect(phone.getButton(/^Call$/)).toBeVisible();
   await expect(phone.getText('Key at the back')).toBeHidden();
 });
+
+test('new feedback appears in the open list', async ({ phone }) => {
+  const [practice, patient] = await Promise.all([createStaffedPractice(), createAccount()]);
+  await openConsole(phone, practice.staff);
+  await phone.pressButton(/^Feedback/);
+  await phone.getText('No feedback yet').waitFor();
+
+  await patient.callApi('POST', '/feedback', { practiceId: practice.id, stars: 5, text: 'Kind' });
+
+  await expect(phone.getText(/^Kind$/)).toBeVisible();
+});

@@ -1,5 +1,6 @@
 import { FAMILY_DOCTOR } from '../support/demoPractices';
 import { expect, test } from '../support/fixtures';
+import { createPractice } from '../support/operator';
 import type { Phone } from '../support/Phone';
 
 async function searchTown(phone: Phone, text: string) {
@@ -91,6 +92,21 @@ test('a suggested town covers all of its postal codes', async ({ phone }) => {
 
   await expect(phone.getText('Praxis Nord')).toBeVisible();
   await expect(phone.getText(FAMILY_DOCTOR)).toBeVisible();
+});
+
+test('two towns of one name and state are suggested by postal code', async ({ phone }) => {
+  const town = { town: 'Altdorf', state: 'BY', mon: '08:00-18:00' };
+  const south = await createPractice({ ...town, postal_code: '84032', lat: '48.56', lng: '12.12' });
+  const north = await createPractice({ ...town, postal_code: '90518', lat: '49.39', lng: '11.36' });
+  await phone.launchApp();
+  await phone.openTab('Emergency');
+  await phone.pressButton('Enter a town');
+
+  await phone.page.getByRole('searchbox').fill('Altdorf');
+  await phone.pressButton(/90518/);
+
+  await expect(phone.getText(north.name)).toBeVisible();
+  await expect(phone.getText(south.name)).toBeHidden();
 });
 
 test('opening the tab does not ask for the location', async ({ phone }) => {

@@ -1,13 +1,11 @@
 """Tests run on SQLite, or on the PostgreSQL server at SPRECHZEIT_TEST_DATABASE_URL."""
 
-import os
 import shutil
-from uuid import uuid4
 
 import pytest
 from fastapi.testclient import TestClient
 from hypothesis import settings as hypothesis_settings
-from sqlalchemy import NullPool, create_engine, make_url
+from sqlalchemy import NullPool, create_engine
 from typer.testing import CliRunner
 
 from sprechzeit import cli
@@ -15,10 +13,10 @@ from sprechzeit.database import Base, Database
 from sprechzeit.main import create_app
 from sprechzeit.migrations import upgrade_database
 from sprechzeit.settings import Settings
+from tests.databases import create_database
 
 pytest_plugins = ["tests.practices.factories", "tests.servers", "tests.factories"]
 
-POSTGRESQL_URL = os.environ.get("SPRECHZEIT_TEST_DATABASE_URL")
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -26,16 +24,8 @@ hypothesis_settings.load_profile("seeded")
 
 @pytest.fixture(scope="session")
 def database_url():
-    """A new PostgreSQL database for this test process, or None for SQLite."""
-    if not POSTGRESQL_URL:
-        yield None
-        return
-    name = f"sprechzeit_test_{uuid4().hex}"
-    engine = create_engine(POSTGRESQL_URL, isolation_level="AUTOCOMMIT", poolclass=NullPool)
-    with engine.connect() as connection:
-        connection.exec_driver_sql(f"CREATE DATABASE {name}")
-        yield make_url(POSTGRESQL_URL).set(database=name).render_as_string(hide_password=False)
-        connection.exec_driver_sql(f"DROP DATABASE {name} WITH (FORCE)")
+    with create_database() as url:
+        yield url
 
 
 @pytest.fixture(scope="session")

@@ -11,6 +11,8 @@ export function openAlert({ kind, practiceId = '', subjectId = '', date }: Notif
     case 'request_declined':
     case 'request_done':
       return navigationRef.navigate('RequestDetail', { requestId: subjectId });
+    case 'request_cancelled':
+      return navigationRef.navigate('ProviderDetail', { practiceId });
     case 'booking_cancelled_by_practice':
       return navigationRef.navigate('MyBookings');
     case 'invitation':

@@ -25,6 +25,7 @@ class ErrorCode(StrEnum):
     UNAUTHORIZED = "unauthorized"
     FORBIDDEN = "forbidden"
     RATE_LIMITED = "rate_limited"
+    DAILY_LIMIT_REACHED = "daily_limit_reached"
     MAIL_DELIVERY_FAILED = "mail_delivery_failed"
     CODE_INVALID = "code_invalid"
     CODE_EXPIRED = "code_expired"

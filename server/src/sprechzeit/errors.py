@@ -4,6 +4,7 @@ from collections.abc import Mapping
 from datetime import date
 from http import HTTPStatus
 from typing import Any
+from uuid import UUID
 
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
@@ -56,6 +57,13 @@ class UnauthorizedError(ApiError):
 
 class ForbiddenError(ApiError):
     status_code = HTTPStatus.FORBIDDEN
+
+
+class NotStaffError(ForbiddenError):
+    def __init__(self, practice_id: UUID) -> None:
+        super().__init__(
+            ErrorCode.FORBIDDEN, f"the user is not staff of the practice {practice_id}"
+        )
 
 
 class NotFoundError(ApiError):

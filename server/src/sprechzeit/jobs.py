@@ -13,6 +13,7 @@ from sprechzeit.auth.sessions import delete_expired_sessions
 from sprechzeit.bookings.service import delete_expired_bookings
 from sprechzeit.clock import get_now
 from sprechzeit.database import Database
+from sprechzeit.quotas.service import delete_expired_quota_uses
 from sprechzeit.realtime.events import EventPublisher
 from sprechzeit.requests.service import delete_expired_requests
 from sprechzeit.staff.invitations import delete_expired_invitations
@@ -29,6 +30,7 @@ async def delete_expired_data(database: Database, socket_server: socketio.AsyncS
         delete_expired_alerts,
         delete_expired_requests,
         delete_expired_bookings,
+        delete_expired_quota_uses,
     ):
         await database.run_write(delete_rows)
     session_ids = await database.run_write(delete_expired_sessions)

@@ -30,6 +30,10 @@ class Settings(BaseSettings):
     sign_in_codes_per_hour: PositiveInt = 5
     sign_in_codes_per_client_hour: PositiveInt = 100
 
+    requests_per_day: PositiveInt = 100
+    feedback_per_day: PositiveInt = 20
+    invitations_per_day: PositiveInt = 50
+
     @property
     def uploads_directory(self) -> Path:
         return self.data_directory / "uploads"

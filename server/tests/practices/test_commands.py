@@ -1,6 +1,6 @@
 from uuid import uuid4
 
-from tests.factories import get_future_start
+from tests.factories import get_future_start, list_alert_kinds, list_items
 from tests.practices.factories import get_date, get_names
 
 
@@ -37,7 +37,43 @@ def test_removal_reports_the_number_of_future_bookings(
 
     result = run_command("remove-practice", practice.id)
 
-    assert "future bookings deleted: 2." in result.stderr
+    assert "future bookings: 2," in result.stdout
+
+
+def test_removal_alerts_the_patient_of_a_future_booking(
+    run_command, practice, create_booking, patient_client
+):
+    booking = create_booking()
+
+    run_command("remove-practice", practice.id)
+
+    [alert] = list_items(patient_client, "/me/alerts")
+    assert (alert["kind"], alert["practiceName"], alert["start"]) == (
+        "booking_cancelled_by_practice",
+        practice.name,
+        booking["start"],
+    )
+
+
+def test_removal_alerts_the_patient_of_each_open_request(
+    run_command, practice, create_request, patient_client
+):
+    for status in ("sent", "accepted", "done"):
+        create_request(status=status)
+
+    run_command("remove-practice", practice.id)
+
+    assert list_alert_kinds(patient_client) == ["request_cancelled"] * 2
+
+
+def test_removal_deletes_the_alerts_of_the_staff(
+    run_command, practice, create_booking, staff_client
+):
+    create_booking()
+
+    run_command("remove-practice", practice.id)
+
+    assert list_alert_kinds(staff_client) == []
 
 
 def test_removal_deletes_the_form_files(run_command, settings, practice, create_form):

@@ -23,6 +23,27 @@ def test_towns_of_one_name_differ_in_state_and_postal_code(client, create_practi
     }
 
 
+def test_distant_towns_of_one_name_and_state_differ_in_postal_code(client, create_practice):
+    create_practice(town="Altdorf", state="BY", postal_code="84032", lat=48.56, lng=12.12)
+    create_practice(town="Altdorf", state="BY", postal_code="90518", lat=49.39, lng=11.36)
+
+    items = client.get("/towns?q=altdorf").json()["items"]
+
+    assert [(item["postalCode"], item["lat"], item["isAmbiguous"]) for item in items] == [
+        ("84032", 48.56, True),
+        ("90518", 49.39, True),
+    ]
+
+
+def test_town_with_several_postal_codes_is_one_suggestion(client, create_practice):
+    create_practice(postal_code="50667", lat=50.94, lng=6.96)
+    create_practice(postal_code="51147", lat=50.86, lng=7.09)
+
+    [town] = client.get("/towns?q=köln").json()["items"]
+
+    assert town["isAmbiguous"] is False
+
+
 def test_position_is_the_centre_of_the_practices(client, create_practice):
     create_practice(lat=50.0, lng=6.0)
     create_practice(lat=51.0, lng=7.0)

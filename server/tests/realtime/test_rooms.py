@@ -57,6 +57,12 @@ async def test_new_request_reaches_only_the_staff(patient_api, practice, list_re
     assert await list_recipients("request:new") == {"colleague"}
 
 
+async def test_new_feedback_reaches_only_the_staff(patient_api, practice, list_recipients):
+    await patient_api.post("/feedback", json={"practiceId": str(practice.id), "stars": 4})
+
+    assert await list_recipients("feedback:new") == {"colleague"}
+
+
 async def test_status_change_reaches_only_sender_and_staff(
     staff_api, create_request, list_recipients
 ):

@@ -1,7 +1,9 @@
 import asyncio
 
 import pytest
+from sqlalchemy import delete, event
 
+from sprechzeit.auth.models import User
 from sprechzeit.requests.models import RequestStatus
 from tests.factories import get_error, list_alert_kinds, list_items
 
@@ -80,6 +82,37 @@ def test_patient_cannot_write_the_reply(create_request, patient_client):
     response = patient_client.patch(f"/requests/{create_request().id}", json=body)
 
     assert get_error(response) == (422, "validation_failed")
+
+
+def test_request_whose_account_is_deleted_after_it_was_read_is_not_found(
+    app, session, create_request, patient, staff_client
+):
+    path = f"/requests/{create_request().id}"
+
+    @event.listens_for(app.state.database.engine, "before_cursor_execute", named=True)
+    def delete_account_before_update(statement, **_arguments):
+        if statement.startswith("UPDATE"):
+            session.execute(delete(User).filter_by(id=patient.id))
+            session.commit()
+
+    assert get_error(staff_client.patch(path, json={"status": "accepted"})) == (404, "not_found")
+
+
+@pytest.mark.anyio
+async def test_answer_and_account_deletion_do_not_deadlock(
+    create_request, create_user, staff, create_token, create_async_client
+):
+    staff_api = create_async_client(create_token(staff))
+
+    for _ in range(20):
+        user = create_user()
+        path = f"/requests/{create_request(user_id=user.id).id}"
+        deletion, answer = await asyncio.gather(
+            create_async_client(create_token(user)).delete("/me"),
+            staff_api.patch(path, json={"status": "accepted"}),
+        )
+
+        assert (deletion.status_code, answer.status_code) in [(204, 200), (204, 404)]
 
 
 @pytest.mark.anyio

@@ -104,6 +104,34 @@ def test_removed_member_cannot_rejoin_with_an_earlier_invitation(
     assert get_error(response) == (404, "not_found")
 
 
+def test_removal_revokes_the_invitations_that_the_member_sent(
+    invitation, practice, staff, create_user, create_client, patient_client, path
+):
+    create_client(create_user(practice)).delete(f"{path}/{staff.id}").raise_for_status()
+
+    response = patient_client.post(f"/me/invitations/{invitation['id']}/accept")
+
+    assert get_error(response) == (404, "not_found")
+
+
+def test_removal_keeps_the_invitations_that_others_sent(
+    invitation, practice, create_user, staff_client, patient_client, path
+):
+    staff_client.delete(f"{path}/{create_user(practice).id}").raise_for_status()
+
+    assert len(list_items(patient_client, "/me/invitations")) == 1
+
+
+def test_deleting_the_account_of_the_inviter_removes_the_alert(
+    invitation, practice, create_user, staff_client, patient_client
+):
+    create_user(practice)
+
+    staff_client.delete("/me").raise_for_status()
+
+    assert list_alert_kinds(patient_client) == []
+
+
 def test_staff_of_another_practice_cannot_accept(
     invite_colleague, create_user, create_practice, create_client
 ):

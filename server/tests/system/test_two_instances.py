@@ -8,6 +8,7 @@ import pytest
 from sqlalchemy import select
 
 from sprechzeit.alerts.models import Alert
+from tests.databases import POSTGRESQL_URL
 from tests.factories import build_booking_body, build_request_body
 from tests.servers import wait_until
 from tests.system.rules import NEWS
@@ -17,7 +18,7 @@ REDIS_URL = os.environ.get("SPRECHZEIT_TEST_REDIS_URL")
 pytestmark = [
     pytest.mark.anyio,
     pytest.mark.skipif(
-        not (REDIS_URL and os.environ.get("SPRECHZEIT_TEST_DATABASE_URL")),
+        not (REDIS_URL and POSTGRESQL_URL),
         reason="needs SPRECHZEIT_TEST_DATABASE_URL and SPRECHZEIT_TEST_REDIS_URL",
     ),
 ]

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Index, String, select
+from sqlalchemy import ForeignKey, Index, String, func, select
 from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from sprechzeit.auth.models import User
@@ -16,6 +16,7 @@ class AlertKind(StrEnum):
     REQUEST_ACCEPTED = "request_accepted"
     REQUEST_DECLINED = "request_declined"
     REQUEST_DONE = "request_done"
+    REQUEST_CANCELLED = "request_cancelled"
     BOOKING_CANCELLED_BY_PRACTICE = "booking_cancelled_by_practice"
     INVITATION = "invitation"
     REQUEST_NEW = "request_new"
@@ -40,7 +41,9 @@ class Alert(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"))
-    practice_id: Mapped[UUID] = mapped_column(ForeignKey(Practice.id, ondelete="CASCADE"))
+    # No foreign key: the alerts about the removal of a practice outlive it.
+    practice_id: Mapped[UUID] = mapped_column()
+    removed_practice_name: Mapped[str | None] = mapped_column()
     kind: Mapped[AlertKind] = mapped_column(String)
     subject_id: Mapped[UUID] = mapped_column(index=True)
     detail: Mapped[str | None]
@@ -50,7 +53,10 @@ class Alert(Base):
     due_at: Mapped[datetime | None] = mapped_column(default=get_now, index=True)
 
     practice_name: Mapped[str] = column_property(
-        select(Practice.name).where(Practice.id == practice_id).scalar_subquery()
+        func.coalesce(
+            removed_practice_name,
+            select(Practice.name).where(Practice.id == practice_id).scalar_subquery(),
+        )
     )
 
 

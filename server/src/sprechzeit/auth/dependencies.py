@@ -10,7 +10,7 @@ from sprechzeit.auth.models import User, UserSession
 from sprechzeit.auth.sessions import authenticate_token
 from sprechzeit.database import AppDatabase, DatabaseSession
 from sprechzeit.error_codes import ErrorCode
-from sprechzeit.errors import ForbiddenError, UnauthorizedError
+from sprechzeit.errors import NotStaffError, UnauthorizedError
 
 BearerCredentials = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
@@ -40,9 +40,7 @@ CurrentUser = Annotated[User, Depends(get_current_user)]
 
 async def require_staff(practice_id: UUID, user: CurrentUser) -> UUID:
     if user.practice_id != practice_id:
-        raise ForbiddenError(
-            ErrorCode.FORBIDDEN, f"the user is not staff of the practice {practice_id}"
-        )
+        raise NotStaffError(practice_id)
     return practice_id
 
 
@@ -50,14 +48,15 @@ async def require_staff(practice_id: UUID, user: CurrentUser) -> UUID:
 StaffPracticeId = Annotated[UUID, Depends(require_staff)]
 
 
-async def require_staff_without_session(
+async def get_staff_without_session(
     practice_id: UUID, credentials: BearerCredentials, database: AppDatabase
-) -> UUID:
+) -> User:
     user_session = await database.run_read(
         lambda session: get_current_session(credentials, session)
     )
-    return await require_staff(practice_id, user_session.user)
+    await require_staff(practice_id, user_session.user)
+    return user_session.user
 
 
 # For a route that waits for SMTP. `StaffPracticeId` holds a database semaphore until it returns.
-SessionlessStaffPracticeId = Annotated[UUID, Depends(require_staff_without_session)]
+SessionlessStaff = Annotated[User, Depends(get_staff_without_session)]

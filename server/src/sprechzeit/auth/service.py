@@ -9,7 +9,11 @@ from sprechzeit.practices.service import lock_practice
 from sprechzeit.realtime.events import EventPublisher
 from sprechzeit.requests.models import PatientRequest
 from sprechzeit.staff.models import Invitation
-from sprechzeit.staff.service import delete_invitations, require_other_staff
+from sprechzeit.staff.service import (
+    delete_invitations,
+    require_other_staff,
+    revoke_sent_invitations,
+)
 
 
 def sign_out(session: Session, events: EventPublisher, user_session: UserSession) -> None:
@@ -24,6 +28,7 @@ def delete_account(session: Session, events: EventPublisher, user: User) -> None
     if user.practice_id:
         lock_practice(session, user.practice_id)
         colleague_ids = require_other_staff(session, user.practice_id, user.id)
+        revoke_sent_invitations(session, user.practice_id, user.id)
     subjects = union(
         select(Booking.id, Booking.practice_id).where(Booking.user_id == user.id),
         select(PatientRequest.id, PatientRequest.practice_id).where(
@@ -34,6 +39,8 @@ def delete_account(session: Session, events: EventPublisher, user: User) -> None
     session.execute(delete(Alert).where(Alert.subject_id.in_(select(subjects.c.id))))
     delete_invitations(session, Invitation.email == user.email)
     session_ids = delete_sessions(session, UserSession.user_id == user.id)
+    # Staff who answer a request lock its row before the user's. The opposite order deadlocks.
+    session.execute(delete(PatientRequest).where(PatientRequest.user_id == user.id))
     session.execute(delete(User).where(User.id == user.id))
     session.commit()
     events.publish_session_end(session_ids)

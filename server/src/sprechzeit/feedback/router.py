@@ -10,15 +10,21 @@ from sprechzeit.feedback.schemas import (
     FeedbackSummary,
 )
 from sprechzeit.pagination import Pagination, load_page
+from sprechzeit.realtime.events import Events
+from sprechzeit.settings import AppSettings
 
 router = APIRouter(tags=["feedback"])
 
 
 @router.post("/feedback", status_code=201)
 def create_feedback(
-    body: FeedbackCreate, user: CurrentUser, session: DatabaseSession
+    body: FeedbackCreate,
+    user: CurrentUser,
+    session: DatabaseSession,
+    settings: AppSettings,
+    events: Events,
 ) -> FeedbackResponse:
-    return service.create_feedback(session, user, body)
+    return service.create_feedback(session, events, settings, user, body)
 
 
 @router.get("/practices/{practice_id}/feedback")

@@ -4,6 +4,7 @@ from sqlalchemy import Select, func, select
 from sqlalchemy.orm import Session
 
 from sprechzeit.auth.models import User
+from sprechzeit.auth.users import list_staff_ids
 from sprechzeit.features import require_staffed_feature
 from sprechzeit.feedback.models import Feedback
 from sprechzeit.feedback.schemas import (
@@ -13,12 +14,20 @@ from sprechzeit.feedback.schemas import (
     FeedbackSummary,
 )
 from sprechzeit.practices.service import get_practice
+from sprechzeit.quotas.models import QuotaAction
+from sprechzeit.quotas.service import consume_quota
+from sprechzeit.realtime.events import EventPublisher
+from sprechzeit.settings import Settings
 
 
-def create_feedback(session: Session, user: User, body: FeedbackCreate) -> FeedbackResponse:
+def create_feedback(
+    session: Session, events: EventPublisher, settings: Settings, user: User, body: FeedbackCreate
+) -> FeedbackResponse:
     if body.practice_id:
         practice = get_practice(session, body.practice_id)
         require_staffed_feature(session, practice, "feedback", is_enabled=practice.feedback_enabled)
+        events.publish_new_feedback(list_staff_ids(session, practice.id))
+    consume_quota(session, user.id, QuotaAction.FEEDBACK, settings.feedback_per_day)
     feedback = Feedback(**body.model_dump(by_alias=False), user_id=user.id)
     session.add(feedback)
     session.commit()

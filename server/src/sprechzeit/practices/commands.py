@@ -46,10 +46,8 @@ def remove_practice(practice_id: UUID) -> None:
     """Delete a practice with its news, forms, slots, bookings, requests and feedback."""
     with open_session() as session:
         removed = administration.remove_practice(session, load_settings(), practice_id)
-    typer.echo(f"Removed {to_printable(removed.name)}.")
-    if removed.upcoming_booking_count:
-        typer.echo(
-            f"Warning: future bookings deleted: {removed.upcoming_booking_count}. "
-            "Their patients were not alerted.",
-            err=True,
-        )
+    typer.echo(
+        f"Removed {to_printable(removed.name)}. Patients were alerted about "
+        f"future bookings: {removed.upcoming_booking_count}, "
+        f"open requests: {removed.open_request_count}."
+    )

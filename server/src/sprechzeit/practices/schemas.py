@@ -37,6 +37,9 @@ class TownResponse(Schema):
     lat: float = Field(description="With `lng`, the centre of the matching practices")
     lng: float
     practice_count: int
+    is_ambiguous: bool = Field(
+        description="Only `postalCode` tells it from another town of its name and state"
+    )
 
 
 class TownPage(Page[TownResponse]):

@@ -48,6 +48,9 @@ class EventPublisher:
     def publish_booking_update(self, booking: BookingResponse, user_ids: Iterable[UUID]) -> None:
         self.queue_event("booking:update", booking, map(get_user_room, user_ids))
 
+    def publish_new_feedback(self, user_ids: Iterable[UUID]) -> None:
+        self.queue_event("feedback:new", EmptyEvent(), map(get_user_room, user_ids))
+
     def publish_account_update(self, user_ids: Iterable[UUID]) -> None:
         self.queue_event("account:update", EmptyEvent(), map(get_user_room, user_ids))
 

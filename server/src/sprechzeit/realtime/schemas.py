@@ -54,6 +54,7 @@ class ServerEvents(Schema):
     request_new: RequestResponse = Field(alias="request:new")
     request_status: RequestResponse = Field(alias="request:status")
     booking_update: BookingResponse = Field(alias="booking:update")
+    feedback_new: EmptyEvent = Field(alias="feedback:new")
     alert_new: AlertResponse = Field(alias="alert:new")
     account_update: EmptyEvent = Field(alias="account:update")
     session_end: EmptyEvent = Field(alias="session:end")

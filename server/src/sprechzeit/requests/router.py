@@ -16,6 +16,7 @@ from sprechzeit.requests.schemas import (
     RequestResponse,
     RequestUpdate,
 )
+from sprechzeit.settings import AppSettings
 
 router = APIRouter(tags=["requests"])
 
@@ -24,9 +25,13 @@ StatusFilter = Annotated[list[RequestStatus], Query(alias="status", default_fact
 
 @router.post("/requests", status_code=201)
 def create_request(
-    body: RequestCreate, user: CurrentUser, session: DatabaseSession, events: Events
+    body: RequestCreate,
+    user: CurrentUser,
+    session: DatabaseSession,
+    settings: AppSettings,
+    events: Events,
 ) -> RequestResponse:
-    return service.create_request(session, events, user, body)
+    return service.create_request(session, events, settings, user, body)
 
 
 @router.get("/requests")

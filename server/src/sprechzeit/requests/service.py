@@ -16,6 +16,8 @@ from sprechzeit.idempotency import insert_record, require_same_values
 from sprechzeit.pagination import PageRequest, load_page
 from sprechzeit.patients.models import RECORD_RETENTION
 from sprechzeit.practices.service import lock_practice
+from sprechzeit.quotas.models import QuotaAction
+from sprechzeit.quotas.service import consume_quota
 from sprechzeit.realtime.events import EventPublisher
 from sprechzeit.requests.models import PatientRequest, RequestStatus, RequestType
 from sprechzeit.requests.schemas import (
@@ -25,6 +27,7 @@ from sprechzeit.requests.schemas import (
     RequestResponse,
     RequestUpdate,
 )
+from sprechzeit.settings import Settings
 
 
 class Transition(NamedTuple):
@@ -50,7 +53,7 @@ class StatusConflictError(ConflictError):
 
 
 def create_request(
-    session: Session, events: EventPublisher, user: User, body: RequestCreate
+    session: Session, events: EventPublisher, settings: Settings, user: User, body: RequestCreate
 ) -> RequestResponse:
     values = {**body.model_dump(by_alias=False), "user_id": user.id}
     practice = lock_practice(session, body.practice_id)
@@ -59,6 +62,7 @@ def create_request(
         return RequestResponse.model_validate(existing_request)
 
     require_staffed_feature(session, practice, "requests", is_enabled=practice.requests_enabled)
+    consume_quota(session, user.id, QuotaAction.REQUEST, settings.requests_per_day)
     request = PatientRequest(**values)
     insert_record(session, request)
     staff_ids = list_staff_ids(session, practice.id)
@@ -72,7 +76,7 @@ def create_request(
 
 
 def get_request(session: Session, user: User, request_id: UUID) -> PatientRequest:
-    request = session.get(PatientRequest, request_id)
+    request = session.get(PatientRequest, request_id, populate_existing=True)
     if request is None or not request.is_visible_to(user):
         raise NotFoundError(ErrorCode.NOT_FOUND, f"no request has the id {request_id}")
     return request
@@ -91,7 +95,11 @@ def update_request(
     if not is_withdrawal and user.practice_id != request.practice_id:
         raise ForbiddenError(ErrorCode.FORBIDDEN, f"only staff may set status to {body.status}")
 
-    change_status(session, request, transition.source_status, body)
+    is_changed = change_status(session, request_id, transition.source_status, body)
+    # Since the first read, the request may have changed or been deleted with its account.
+    request = get_request(session, user, request_id)
+    if not is_changed:
+        raise StatusConflictError(request.status, body.status)
     staff_ids = list_staff_ids(session, request.practice_id)
     add_alerts(
         session,
@@ -108,21 +116,18 @@ def update_request(
 
 
 def change_status(
-    session: Session, request: PatientRequest, source_status: RequestStatus, body: RequestUpdate
-) -> None:
+    session: Session, request_id: UUID, source_status: RequestStatus, body: RequestUpdate
+) -> bool:
     """Update conditionally, so that only one of two simultaneous changes succeeds."""
     now = get_now()
     statement = (
         update(PatientRequest)
-        .filter_by(id=request.id, status=source_status)
+        .filter_by(id=request_id, status=source_status)
         .values(status=body.status, updated_at=now)
     )
     if body.reply:
         statement = statement.values(reply=body.reply, replied_at=now)
-    changed_id = session.connection().scalar(statement.returning(PatientRequest.id))
-    session.refresh(request)
-    if changed_id is None:
-        raise StatusConflictError(request.status, body.status)
+    return session.connection().execute(statement).rowcount == 1
 
 
 def select_requests(statuses: list[RequestStatus], order: RequestOrder) -> Select[PatientRequest]:

@@ -11,11 +11,14 @@ from sprechzeit.auth.schemas import UserResponse
 from sprechzeit.auth.users import find_user, list_staff_ids
 from sprechzeit.clock import get_now
 from sprechzeit.error_codes import ErrorCode
-from sprechzeit.errors import ConflictError, NotFoundError
+from sprechzeit.errors import ConflictError, NotFoundError, NotStaffError
 from sprechzeit.mail import Language, Mailer, MailTemplate
 from sprechzeit.pagination import PageRequest, load_page
 from sprechzeit.practices.service import lock_practice
+from sprechzeit.quotas.models import QuotaAction
+from sprechzeit.quotas.service import consume_quota
 from sprechzeit.realtime.events import EventPublisher
+from sprechzeit.settings import Settings
 from sprechzeit.staff.models import Invitation
 from sprechzeit.staff.schemas import InvitationPage, InvitationResponse, TeamResponse
 from sprechzeit.staff.service import delete_invitations, link_staff_member
@@ -63,11 +66,19 @@ def list_user_invitations(session: Session, user: User, page: PageRequest) -> In
 
 
 def create_invitation(
-    session: Session, events: EventPublisher, practice_id: UUID, email: str
+    session: Session,
+    events: EventPublisher,
+    settings: Settings,
+    practice_id: UUID,
+    inviter_id: UUID,
+    email: str,
 ) -> InvitationResponse:
     """The result does not show whether `email` has an account."""
     lock_practice(session, practice_id)
     team = get_team(session, practice_id)
+    # A removal may have been committed since the caller was authenticated.
+    if all(member.id != inviter_id for member in team.members):
+        raise NotStaffError(practice_id)
     if any(member.email == email for member in team.members):
         raise ConflictError(ErrorCode.ALREADY_STAFF, "email is already staff", field="email")
     if any(invitation.email == email for invitation in team.invitations):
@@ -77,8 +88,12 @@ def create_invitation(
             ErrorCode.INVITATION_LIMIT_REACHED,
             f"a practice has at most {MAX_OPEN_INVITATIONS} open invitations",
         )
+    consume_quota(session, inviter_id, QuotaAction.INVITATION, settings.invitations_per_day)
     invitation = Invitation(
-        practice_id=practice_id, email=email, expires_at=get_now() + INVITATION_LIFETIME
+        practice_id=practice_id,
+        inviter_id=inviter_id,
+        email=email,
+        expires_at=get_now() + INVITATION_LIFETIME,
     )
     session.add(invitation)
     session.flush()

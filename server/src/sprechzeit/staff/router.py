@@ -2,12 +2,13 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from sprechzeit.auth.dependencies import CurrentUser, SessionlessStaffPracticeId, StaffPracticeId
+from sprechzeit.auth.dependencies import CurrentUser, SessionlessStaff, StaffPracticeId
 from sprechzeit.auth.schemas import UserResponse
 from sprechzeit.database import AppDatabase, DatabaseSession
 from sprechzeit.mail import AppMailer
 from sprechzeit.pagination import Pagination
 from sprechzeit.realtime.events import Events
+from sprechzeit.settings import AppSettings
 from sprechzeit.staff import invitations, service
 from sprechzeit.staff.schemas import (
     InvitationCreate,
@@ -26,15 +27,17 @@ def get_team(practice_id: StaffPracticeId, session: DatabaseSession) -> TeamResp
 
 @router.post("/practices/{practice_id}/staff/invitations", status_code=201)
 async def invite_colleague(
-    practice_id: SessionlessStaffPracticeId,
+    practice_id: UUID,
+    inviter: SessionlessStaff,
     body: InvitationCreate,
     database: AppDatabase,
+    settings: AppSettings,
     events: Events,
     mailer: AppMailer,
 ) -> InvitationDelivery:
     """The invitation appears in the colleague's app, whether or not its mail is delivered."""
     invitation = await database.run_write(
-        invitations.create_invitation, events, practice_id, body.email
+        invitations.create_invitation, events, settings, practice_id, inviter.id, body.email
     )
     is_delivered = await invitations.send_invitation_mail(mailer, invitation, body.language)
     return InvitationDelivery(**invitation.model_dump(), is_mail_delivered=is_delivered)

@@ -49,6 +49,12 @@ def require_other_staff(session: Session, practice_id: UUID, user_id: UUID) -> l
     return staff_ids
 
 
+def revoke_sent_invitations(session: Session, practice_id: UUID, user_id: UUID) -> None:
+    """A member who leaves could otherwise rejoin under another address."""
+    may_be_sender = or_(Invitation.inviter_id == user_id, Invitation.inviter_id.is_(None))
+    delete_invitations(session, Invitation.practice_id == practice_id, may_be_sender)
+
+
 def remove_staff_member(
     session: Session, events: EventPublisher, practice_id: UUID, user_id: UUID
 ) -> None:
@@ -62,6 +68,7 @@ def remove_staff_member(
     )
     if removed_id is None:
         raise NotFoundError(ErrorCode.NOT_FOUND, f"the practice has no staff with the id {user_id}")
+    revoke_sent_invitations(session, practice_id, user_id)
     session.execute(
         delete(Alert).where(Alert.user_id == user_id, Alert.kind.in_(STAFF_ALERT_KINDS))
     )

@@ -34,6 +34,7 @@ function PracticeSubscription({ practiceId }: { practiceId: string }): null {
   useServerEvent('request:new', scheduleReload);
   useServerEvent('request:status', scheduleReload);
   useServerEvent('booking:update', scheduleReload);
+  useServerEvent('feedback:new', scheduleReload);
   useServerEvent('account:update', scheduleReload);
 
   // Someone who has left the team keeps no patient data in memory.

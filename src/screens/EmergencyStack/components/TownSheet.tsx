@@ -29,10 +29,10 @@ export function TownSheet({ onSelect, onClose }: TownSheetProps): ReactElement {
     { q: query, limit: SUGGESTION_COUNT },
     { query: { enabled: query !== '', placeholderData: keepPreviousData } },
   );
-  // A town that was found by its name stands for all of its postal codes.
+  // A town that was found by its name stands for all of its postal codes, unless it shares the name.
   const isPostalCode = /^\d/.test(query);
   const suggestions = ((typedName !== '' && data?.items) || []).map(town =>
-    isPostalCode ? town : { ...town, postalCode: null },
+    isPostalCode || town.isAmbiguous ? town : { ...town, postalCode: null },
   );
 
   function selectTown(town: Town): void {

@@ -1,0 +1,1 @@
+"""Daily limits on what one account can send to other people."""
