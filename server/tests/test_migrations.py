@@ -7,7 +7,8 @@ from sqlalchemy import MetaData, NullPool, create_engine, select
 
 from sprechzeit.database import Base
 from sprechzeit.migrations import create_alembic_config, upgrade_database
-from sprechzeit.practices.models import Town
+from sprechzeit.practices.models import Practice, Town
+from sprechzeit.practices.schedule import build_time_mask
 from sprechzeit.settings import Settings
 from tests.databases import create_database
 from tests.practices.factories import WEEKDAY_MORNINGS
@@ -96,3 +97,10 @@ def test_upgrade_marks_an_ambiguous_town(old_settings, old_engine, old_tables):
 
     with old_engine.connect() as connection:
         assert connection.scalar(select(Town.is_ambiguous)) is True
+
+
+def test_upgrade_derives_the_time_mask(old_settings, old_engine, old_tables):
+    upgrade_database(old_settings)
+
+    with old_engine.connect() as connection:
+        assert connection.scalar(select(Practice.time_mask)) == build_time_mask(WEEKDAY_MORNINGS)

@@ -4,6 +4,7 @@ from collections.abc import AsyncIterator, Callable
 from datetime import UTC, datetime
 from enum import Enum
 from typing import Annotated, Any, ClassVar, TypeVar, TypeVarTuple
+from uuid import uuid4
 
 import sqlalchemy
 from fastapi import Depends, Request
@@ -67,6 +68,8 @@ class Base(DeclarativeBase):
 def configure_sqlite_connection(connection: sqlite3.Connection, _record: object) -> None:
     for pragma in SQLITE_PRAGMAS:
         connection.execute(f"PRAGMA {pragma}")
+    # PostgreSQL has this function built in.
+    connection.create_function("gen_random_uuid", 0, lambda: uuid4().hex)
 
 
 class Database:

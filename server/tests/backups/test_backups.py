@@ -96,12 +96,16 @@ def test_restored_database_accepts_new_practices(
 def test_form_replaced_during_the_backup_keeps_a_file(
     monkeypatch, source_client, create_backup, directory, run_command, client
 ):
-    file_url = list_items(source_client, f"{PRACTICE_PATH}/forms")[0]["fileUrl"]
+    form = list_items(source_client, f"{PRACTICE_PATH}/forms")[0]
     copy_uploads = service.copy_uploads
 
     def replace_form_then_copy(*arguments):
         monkeypatch.setattr(service, "copy_uploads", copy_uploads)
-        source_client.put(file_url, files={"file": ("form.pdf", PDF_CONTENT)})
+        source_client.put(
+            f"{PRACTICE_PATH}/forms/{form['id']}",
+            data={"title": form["title"]},
+            files={"file": ("form.pdf", PDF_CONTENT)},
+        )
         return copy_uploads(*arguments)
 
     monkeypatch.setattr(service, "copy_uploads", replace_form_then_copy)
@@ -109,7 +113,7 @@ def test_form_replaced_during_the_backup_keeps_a_file(
     create_backup()
 
     run_command("restore", directory)
-    assert client.get(file_url).content == PDF_CONTENT
+    assert client.get(form["fileUrl"]).content == PDF_CONTENT
 
 
 def test_backup_completes_and_names_a_lost_upload(source, create_backup):

@@ -32,6 +32,17 @@ def test_creating_alerts_the_subscriber(subscriber_client, staff_client, path):
     assert (alert["subjectId"], alert["detail"]) == (item["id"], item["title"])
 
 
+def test_each_subscriber_gets_a_separate_alert(subscriber_client, staff_client, practice, path):
+    staff_client.put(f"/me/subscriptions/{practice.id}")
+
+    staff_client.post(path, json=NEWS)
+
+    [first], [second] = (
+        list_items(client, "/me/alerts") for client in (subscriber_client, staff_client)
+    )
+    assert first["id"] != second["id"]
+
+
 def test_creating_does_not_alert_a_subscriber_of_another_practice(
     patient_client, staff_client, create_practice, path
 ):

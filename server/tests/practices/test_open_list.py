@@ -64,12 +64,13 @@ def test_second_page_continues_in_a_wider_radius(create_practice_north, list_ope
 @pytest.mark.parametrize(
     ("time", "expected_count"), [("07:59", 0), ("08:00", 1), ("11:59", 1), ("12:00", 0)]
 )
+@pytest.mark.parametrize("area", [CENTRE, {"town": "Köln"}], ids=["position", "town"])
 def test_range_includes_opens_and_excludes_closes(
-    create_practice, list_open_names, time, expected_count
+    create_practice, list_open_names, area, time, expected_count
 ):
     create_practice()
 
-    assert len(list_open_names(openAt=f"2027-01-11T{time}:00+01:00")) == expected_count
+    assert len(list_open_names(openAt=f"2027-01-11T{time}:00+01:00", **area)) == expected_count
 
 
 @pytest.mark.parametrize("kind", ["insurer", "selfhelp"])
@@ -119,7 +120,11 @@ def test_town_lists_only_its_own_practices(create_practice, list_open_names, tow
     assert list_open_names(town=town) == ["Dr. Adler"]
 
 
-def test_town_list_looks_up_the_hours_by_practice(app, list_open_names):
+@pytest.mark.parametrize(
+    "expected_step",
+    ["COVERING INDEX ix_practices_town_key", "INDEX ix_open_blocks_practice_key_time_block"],
+)
+def test_town_list_uses_its_indexes(app, list_open_names, expected_step):
     engine = app.state.database.engine
     if engine.dialect.name != "sqlite":
         pytest.skip("checks a query plan of SQLite")
@@ -131,7 +136,7 @@ def test_town_list_looks_up_the_hours_by_practice(app, list_open_names):
     statement, parameters = next(call for call in calls if "open_blocks" in call[0])
     with engine.connect() as connection:
         plan = connection.exec_driver_sql(f"EXPLAIN QUERY PLAN {statement}", parameters).all()
-    assert "ix_open_blocks_practice_key_time_block" in str(plan)
+    assert expected_step in str(plan)
 
 
 def test_first_word_matches_a_longer_town_name(create_practice, list_open_names):

@@ -110,6 +110,12 @@ def test_new_hours_replace_the_old_ones_in_the_open_list(put_hours, list_open_na
     assert (list_open_names(openAt=MONDAY_EVENING), list_open_names()) == (["Praxis am Dom"], [])
 
 
+def test_new_hours_reach_the_open_list_of_the_town(put_hours, list_open_names):
+    put_hours(("18:00", "24:00"))
+
+    assert list_open_names(town="Köln", openAt=MONDAY_EVENING) == ["Praxis am Dom"]
+
+
 def test_outdated_hours_edit_is_refused(put_hours):
     put_hours(("08:00", "09:00"))
 

@@ -4,10 +4,10 @@ from datetime import datetime, timedelta
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import delete, insert, select, update
+from sqlalchemy import delete, func, insert, literal, select, update
 from sqlalchemy.orm import Session
 
-from sprechzeit.alerts.models import Alert, AlertKind
+from sprechzeit.alerts.models import Alert, AlertKind, Subscription
 from sprechzeit.alerts.schemas import AlertResponse
 from sprechzeit.alerts.sender import AlertRecipient, AlertSender
 from sprechzeit.auth.models import UserSession
@@ -47,6 +47,19 @@ def add_alerts(
     }
     if rows := [{"user_id": user_id, **values} for user_id in user_ids]:
         session.connection().execute(insert(Alert), rows)
+
+
+def add_news_alerts(session: Session, practice_id: UUID, news_id: UUID, title: str) -> None:
+    """Like `add_alerts` for all subscribers, but without loading them."""
+    rows = select(
+        func.gen_random_uuid().label("id"),
+        Subscription.user_id,
+        Subscription.practice_id,
+        literal(AlertKind.NEWS.value).label("kind"),
+        literal(news_id).label("subject_id"),
+        literal(title).label("detail"),
+    ).where(Subscription.practice_id == practice_id)
+    session.connection().execute(insert(Alert).from_select(rows.selected_columns.keys(), rows))
 
 
 def delete_subject_alerts(session: Session, subject_id: UUID) -> None:

@@ -24,7 +24,7 @@ class Booking(PatientRecord):
     """Copies the values of its slot, because a cancelled booking can outlive the slot."""
 
     __tablename__ = "bookings"
-    __table_args__ = (Index(None, "practice_id", "start"),)
+    __table_args__ = (Index(None, "practice_id", "start", "status", "user_id"),)
 
     slot_id: Mapped[UUID]
     start: Mapped[datetime]
@@ -36,7 +36,7 @@ class Booking(PatientRecord):
 
 class Slot(Base):
     __tablename__ = "slots"
-    __table_args__ = (Index(None, "practice_id", "start", "day", "booking_id"),)
+    __table_args__ = (Index(None, "practice_id", "start", "day", "booking_id", "label"),)
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     practice_id: Mapped[UUID] = mapped_column(ForeignKey(Practice.id, ondelete="CASCADE"))

@@ -3,8 +3,8 @@ from uuid import UUID
 from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
-from sprechzeit.alerts.models import Alert, AlertKind, Subscription
-from sprechzeit.alerts.outbox import add_alerts, delete_subject_alerts
+from sprechzeit.alerts.models import Alert
+from sprechzeit.alerts.outbox import add_news_alerts, delete_subject_alerts
 from sprechzeit.error_codes import ErrorCode
 from sprechzeit.errors import NotFoundError
 from sprechzeit.idempotency import insert_record, require_same_values
@@ -37,14 +37,7 @@ def create_news(
 
     item = NewsItem(**values)
     insert_record(session, item)
-    add_alerts(
-        session,
-        session.scalars(select(Subscription.user_id).filter_by(practice_id=practice_id)),
-        AlertKind.NEWS,
-        practice_id=practice_id,
-        subject_id=item.id,
-        detail=item.title,
-    )
+    add_news_alerts(session, practice_id, item.id, item.title)
     session.commit()
     response = NewsItemResponse.model_validate(item)
     events.publish_news(response)

@@ -10,6 +10,7 @@ from sprechzeit.practices.csv_rows import CellError, parse_row
 from sprechzeit.practices.csv_table import CsvTable, ImportFileError
 from sprechzeit.practices.indexing import index_practices, index_towns
 from sprechzeit.practices.models import Practice
+from sprechzeit.practices.schedule import build_time_mask
 from sprechzeit.practices.search_index import optimize_index
 from sprechzeit.practices.service import STAFF_COUNT
 from sprechzeit.practices.specialties import get_specialty_key
@@ -57,6 +58,7 @@ def insert_practices(session: Session, rows: list[dict[str, Any]]) -> Sequence[P
     for row in rows:
         row["town_key"] = build_match_key(row["town"])
         row["specialty_key"] = get_specialty_key(row.get("specialty", ""))
+        row["time_mask"] = build_time_mask(row.get("hours", ()))
     statement = insert(Practice).returning(Practice).execution_options(render_nulls=True)
     return session.scalars(statement, rows).all()
 

@@ -15,7 +15,7 @@ from sprechzeit.practices.enums import PracticeKind
 from sprechzeit.practices.models import Absence, OpenBlock, Practice
 from sprechzeit.practices.public_holidays import get_states_with_holiday
 from sprechzeit.practices.queries import OpenListQuery
-from sprechzeit.practices.schedule import to_local_time
+from sprechzeit.practices.schedule import get_time_bits, to_local_time
 from sprechzeit.practices.specialties import OUT_OF_HOURS_KEY, get_specialty_key
 from sprechzeit.practices.summaries import load_summaries
 from sprechzeit.practices.towns import build_town_condition
@@ -62,6 +62,8 @@ SELECT_NEAREST = (
     .order_by(SQUARED_CHORD_LENGTH, OpenBlock.practice_key)
     .limit(bindparam("row_count"))
 )
+# Rules out most closed practices within the town index, before `IS_OPEN` looks at each.
+MAY_BE_OPEN = Practice.time_mask.bitwise_and(bindparam("time_bits")) == bindparam("time_bits")
 IS_OPEN = exists().where(
     OpenBlock.practice_key == Practice.key,
     # With "=", SQLite prefers the primary key and reads the whole hour for each practice.
@@ -110,6 +112,7 @@ def build_open_parameters(open_at: datetime, specialty: str) -> dict[str, Any]:
         "day": day,
         "minute": minute,
         "time_block": get_time_block(day.weekday(), minute),
+        "time_bits": get_time_bits(day.weekday(), minute // 60),
         "weekday_bit": 1 << day.weekday(),
         "holiday_states": " ".join(get_states_with_holiday(day)),
         "is_any_specialty": not specialty_key,
@@ -142,7 +145,7 @@ def find_in_town(
 ) -> Sequence[tuple[int, float | None]]:
     statement = (
         select(Practice.key)
-        .where(build_town_condition(connection, query.town, query.state), IS_OPEN)
+        .where(build_town_condition(connection, query.town, query.state), MAY_BE_OPEN, IS_OPEN)
         .order_by(Practice.town_key, Practice.name, Practice.key)
         .limit(row_count)
     )

@@ -62,6 +62,20 @@ def to_instant(day: date, minute: int) -> datetime:
     return (midnight + timedelta(minutes=minute)).astimezone(UTC)
 
 
+def get_time_bits(weekday_index: int, hour: int) -> int:
+    return (1 << (24 + weekday_index)) | (1 << hour)
+
+
+def build_time_mask(hours: WeeklyHours) -> int:
+    """Return a bit for each hour of the day and for each weekday that has an opening range."""
+    mask = 0
+    for weekday_index, ranges in enumerate(hours):
+        for opens, closes in ranges:
+            for hour in range(opens // 60, (closes - 1) // 60 + 1):
+                mask |= get_time_bits(weekday_index, hour)
+    return mask
+
+
 def to_local_time(instant: datetime) -> tuple[date, int]:
     """Return the German date and minute of the day at `instant`."""
     local_time = instant.astimezone(PRACTICE_TIME_ZONE)
