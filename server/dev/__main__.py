@@ -12,6 +12,7 @@ from dev import onboarding
 from dev.demo_practices import seed_practices
 from dev.demo_reception import seed_reception
 from dev.inbox import INBOX_PATH, Inbox, create_inbox_router
+from dev.processes import HOST
 from sprechzeit.logs import access_logger
 from sprechzeit.main import create_app, run_server
 from sprechzeit.migrations import upgrade_database
@@ -24,7 +25,7 @@ LOCAL_ORIGINS = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
 
 def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(prog="python -m dev", description=__doc__)
-    parser.add_argument("--host", default="127.0.0.1")
+    parser.add_argument("--host", default=HOST)
     parser.add_argument("--port", type=int, default=8000)
     parser.add_argument("--data-directory", type=Path, default=DEFAULT_DATA_DIRECTORY)
     parser.add_argument(
@@ -59,7 +60,7 @@ def main() -> None:
         allow_headers=["*"],
         expose_headers=["ETag", "Retry-After"],
     )
-    # The preview polls the inbox, and those lines would bury the codes.
+    # The preview polls the inbox, and its log lines would outnumber the printed codes.
     access_logger.addFilter(lambda record: INBOX_PATH not in record.getMessage())
     with inbox:
         run_server(app, arguments.host, arguments.port)

@@ -14,6 +14,13 @@ SERVER_DIRECTORY = Path(__file__).resolve().parents[1]
 OPENAPI_PATH = SERVER_DIRECTORY / "openapi.json"
 HOLIDAYS_PATH = SERVER_DIRECTORY.parent / "src/shared/domain/generated/publicHolidays.json"
 HOLIDAY_YEARS = range(2026, 2036)
+# The holidays package has only US English names for Germany.
+BRITISH_NAMES = {
+    "Labor Day": "Labour Day",
+    "Pentecost": "Whit Sunday",
+    "Pentecost Monday": "Whit Monday",
+    "Second Day of Christmas": "Boxing Day",
+}
 
 
 def build_holiday_table() -> list[dict[str, object]]:
@@ -33,7 +40,7 @@ def build_holiday_table() -> list[dict[str, object]]:
     return [
         {
             "de": de,
-            "en": en,
+            "en": BRITISH_NAMES.get(en, en),
             "states": None if len(states) == len(FederalState) else states,
             "dates": dates,
         }

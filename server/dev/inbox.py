@@ -1,7 +1,6 @@
 """A local SMTP server that keeps the mail it receives, so that sign-in needs no real mailbox."""
 
 import re
-import socket
 from collections import deque
 from email import message_from_bytes, policy
 from typing import Self
@@ -10,10 +9,10 @@ from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import SMTP, Envelope, Session
 from fastapi import APIRouter
 
+from dev.processes import HOST, find_free_port
 from sprechzeit.schemas import Schema
 from sprechzeit.settings import Settings
 
-HOST = "127.0.0.1"
 INBOX_PATH = "/dev/inbox"
 MAX_MAIL_COUNT = 1000
 
@@ -23,12 +22,6 @@ class ReceivedMail(Schema):
     subject: str
     body: str
     code: str | None
-
-
-def find_free_port() -> int:
-    with socket.create_server((HOST, 0)) as listener:
-        port: int = listener.getsockname()[1]
-        return port
 
 
 class Inbox:

@@ -8,6 +8,7 @@ from hypothesis import settings as hypothesis_settings
 from sqlalchemy import NullPool, create_engine
 from typer.testing import CliRunner
 
+from dev.processes import build_environment
 from sprechzeit import cli
 from sprechzeit.database import Base, Database
 from sprechzeit.main import create_app
@@ -69,14 +70,10 @@ def client(app):
 @pytest.fixture
 def run_command(settings):
     """Run a `sprechzeit` subcommand on the test's database."""
-    environment = {
-        "SPRECHZEIT_DATA_DIRECTORY": str(settings.data_directory),
-        "SPRECHZEIT_DATABASE_URL": settings.database_url,
-    }
 
-    def run(*arguments, **options):
-        return CliRunner(env=environment).invoke(
+    def _run_command(*arguments, **options):
+        return CliRunner(env=build_environment(settings)).invoke(
             cli.app, [str(argument) for argument in arguments], catch_exceptions=False, **options
         )
 
-    return run
+    return _run_command

@@ -15,6 +15,7 @@ from sprechzeit.requests.models import PatientRequest
 from tests.servers import build_headers
 
 PDF_CONTENT = b"%PDF-1.4\n1 0 obj<</Type/Catalog>>endobj\ntrailer<</Root 1 0 R>>\n%%EOF\n"
+NEWS = {"title": "Flu vaccine has arrived", "body": "No appointment needed."}
 
 
 def get_future_start(days=7, minutes=0):
@@ -62,34 +63,34 @@ def practice(create_practice):
 
 @pytest.fixture
 def create_user(session):
-    def create(practice=None, email=None):
+    def _create_user(practice=None, email=None):
         user = User(email=email or f"{uuid4().hex}@example.org")
         user.practice_id = practice.id if practice else None
         session.add(user)
         session.commit()
         return user
 
-    return create
+    return _create_user
 
 
 @pytest.fixture
 def create_token(session):
-    def create(user):
+    def _create_token(user):
         token = sessions.create_token(session, user)
         session.commit()
         return token
 
-    return create
+    return _create_token
 
 
 @pytest.fixture
 def create_client(app, create_token):
     """Create a client with a new session of `user`. It starts no scheduled jobs."""
 
-    def create(user=None, **options):
+    def _create_client(user=None, **options):
         return TestClient(app, headers=build_headers(user and create_token(user)), **options)
 
-    yield create
+    yield _create_client
     app.state.database.engine.dispose()
 
 
@@ -114,10 +115,20 @@ def staff_client(create_client, staff):
 
 
 @pytest.fixture
+def patient_async_client(server_url, create_async_client, create_token, patient):
+    return create_async_client(create_token(patient), server_url)
+
+
+@pytest.fixture
+def staff_async_client(server_url, create_async_client, create_token, staff):
+    return create_async_client(create_token(staff), server_url)
+
+
+@pytest.fixture
 def create_request(session, staff, patient):
     """Create a request of `patient` to the practice of `staff`."""
 
-    def create(**values):
+    def _create_request(**values):
         defaults = {
             "id": uuid4(),
             "practice_id": staff.practice_id,
@@ -131,40 +142,40 @@ def create_request(session, staff, patient):
         session.commit()
         return request
 
-    return create
+    return _create_request
 
 
 @pytest.fixture
 def create_slot(session, staff):
     """Create a 15-minute slot in the practice of `staff`."""
 
-    def create(start=None, label=""):
+    def _create_slot(start=None, label=""):
         body = SlotCreate(start=start or get_future_start(), minutes=15, label=label)
         slot = build_slot(staff.practice_id, body)
         session.add(slot)
         session.commit()
         return slot
 
-    return create
+    return _create_slot
 
 
 @pytest.fixture
 def create_booking(create_slot, patient_client):
     """Book a new slot as `patient`, and return the response body."""
 
-    def create(start=None, label=""):
+    def _create_booking(start=None, label=""):
         slot = create_slot(start, label)
         response = patient_client.post(f"/slots/{slot.id}/book", json=build_booking_body())
         return response.raise_for_status().json()
 
-    return create
+    return _create_booking
 
 
 @pytest.fixture
 def create_form(staff_client, practice):
     """Upload a form as `staff`, and return the response body."""
 
-    def create(title="Anamnesebogen"):
+    def _create_form(title="Anamnesebogen"):
         response = staff_client.post(
             f"/practices/{practice.id}/forms",
             data={"title": title},
@@ -172,4 +183,4 @@ def create_form(staff_client, practice):
         )
         return response.raise_for_status().json()
 
-    return create
+    return _create_form

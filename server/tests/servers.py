@@ -14,7 +14,8 @@ import pytest
 import socketio
 import uvicorn
 
-from dev.inbox import HOST, Inbox, find_free_port
+from dev.inbox import Inbox
+from dev.processes import HOST, build_environment, find_free_port
 from sprechzeit import cli
 
 TIMEOUT_SECONDS = 60
@@ -38,8 +39,7 @@ def build_headers(token):
 
 
 def run_serve_command(settings, port, log_path):
-    for name, value in settings:
-        os.environ[f"SPRECHZEIT_{name.upper()}"] = "" if value is None else str(value)
+    os.environ.update(build_environment(settings))
     with log_path.open("a") as log:
         os.dup2(log.fileno(), sys.stdout.fileno())
         os.dup2(log.fileno(), sys.stderr.fileno())
@@ -122,13 +122,13 @@ def server_url(app):
 def start_server(settings):
     servers = []
 
-    def start():
+    def _start_server():
         server = ServerProcess(settings)
         servers.append(server)
         wait_until(server.is_healthy)
         return server
 
-    yield start
+    yield _start_server
     for server in servers:
         server.kill()
 
@@ -138,7 +138,7 @@ async def create_async_client(app):
     """Create a client for the server at `url`, or one that calls `app` in the test's loop."""
     async with AsyncExitStack() as stack:
 
-        def create(token=None, url=None):
+        def _create_async_client(token=None, url=None):
             client = httpx2.AsyncClient(
                 transport=None if url else httpx2.ASGITransport(app),
                 base_url=url or "http://testserver",
@@ -150,7 +150,7 @@ async def create_async_client(app):
             stack.push_async_callback(client.aclose)
             return client
 
-        yield create
+        yield _create_async_client
     app.state.database.engine.dispose()
 
 
@@ -158,7 +158,7 @@ async def create_async_client(app):
 async def connect_socket():
     async with AsyncExitStack() as stack:
 
-        async def connect(url, token=None, client=None):
+        async def _connect_socket(url, token=None, client=None):
             client = client or SocketClient()
             stack.push_async_callback(client.disconnect)
             await client.connect(
@@ -166,4 +166,4 @@ async def connect_socket():
             )
             return client
 
-        yield connect
+        yield _connect_socket

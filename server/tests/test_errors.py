@@ -4,6 +4,7 @@ import pytest
 
 from sprechzeit.limits import MAX_BODY_BYTES
 from sprechzeit.logs import RedactingFormatter
+from tests.factories import get_error
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 
@@ -21,7 +22,7 @@ JSON_HEADERS = {"Content-Type": "application/json"}
 def test_refusal_has_the_error_format(client, method, path, status_code, code):
     response = client.request(method, path)
 
-    assert (response.status_code, response.json()["code"]) == (status_code, code)
+    assert get_error(response) == (status_code, code)
 
 
 @pytest.mark.parametrize("is_chunked", [False, True])

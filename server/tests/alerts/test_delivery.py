@@ -30,26 +30,26 @@ def register_push_token(patient_client):
 
 @pytest.fixture
 def add_alerts(session, patient, practice):
-    def add(count=1):
+    def _add_alerts(count=1):
         user_ids = [patient.id] * count
         outbox.add_alerts(
             session, user_ids, AlertKind.NEWS, practice_id=practice.id, subject_id=uuid4()
         )
         session.commit()
 
-    return add
+    return _add_alerts
 
 
 @pytest.fixture
 def deliver_alerts(app):
     """Run the job, and return the push tokens that the sender received."""
 
-    async def deliver():
+    async def _deliver_alerts():
         sender = RecordingSender()
         await outbox.deliver_alerts(app.state.database, sender)
         return sender.push_tokens
 
-    return deliver
+    return _deliver_alerts
 
 
 async def test_alert_goes_to_each_registered_device(

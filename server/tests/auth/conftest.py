@@ -10,24 +10,24 @@ def anonymous_client(create_client, inbox):
 
 @pytest.fixture
 def request_code(anonymous_client):
-    def request(email=EMAIL, **values):
+    def _request_code(email=EMAIL, **values):
         return anonymous_client.post("/auth/code", json={"email": email, **values})
 
-    return request
+    return _request_code
 
 
 @pytest.fixture
 def receive_code(request_code, inbox):
-    def receive(email=EMAIL):
+    def _receive_code(email=EMAIL):
         request_code(email).raise_for_status()
         return inbox.mails[0].code
 
-    return receive
+    return _receive_code
 
 
 @pytest.fixture
 def verify_code(anonymous_client):
-    def verify(code, email=EMAIL):
+    def _verify_code(code, email=EMAIL):
         return anonymous_client.post("/auth/verify", json={"email": email, "code": code})
 
-    return verify
+    return _verify_code

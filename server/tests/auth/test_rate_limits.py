@@ -9,8 +9,13 @@ def test_second_code_within_a_minute_is_refused(request_code, inbox):
     response = request_code()
 
     assert get_error(response) == (429, "rate_limited")
-    assert 0 < int(response.headers["Retry-After"]) <= 60
     assert len(inbox.mails) == 1
+
+
+def test_refusal_names_the_retry_delay(request_code):
+    request_code()
+
+    assert 0 < int(request_code().headers["Retry-After"]) <= 60
 
 
 def test_address_gets_five_codes_an_hour(request_code, time_machine):

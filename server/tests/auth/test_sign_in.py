@@ -4,7 +4,7 @@ import bcrypt
 import pytest
 from sqlalchemy import select
 
-from dev.inbox import find_free_port
+from dev.processes import find_free_port
 from sprechzeit.auth.models import SignInCode, UserSession
 from tests.auth.conftest import EMAIL
 from tests.factories import advance_clock, get_error

@@ -27,14 +27,22 @@ def test_cancelled_slot_is_free_again(create_booking, practice, patient_client):
     assert slot["id"] == booking["slotId"]
 
 
-def test_cancellation_by_the_patient_alerts_the_staff_once(
-    create_booking, patient_client, staff_client
-):
+def test_repeated_cancellation_returns_the_first_result(create_booking, patient_client):
     path = f"/bookings/{create_booking()['id']}"
 
     responses = [patient_client.delete(path) for _ in range(2)]
 
     assert [response.json()["cancelledBy"] for response in responses] == ["patient", "patient"]
+
+
+def test_cancellation_by_the_patient_alerts_the_staff_once(
+    create_booking, patient_client, staff_client
+):
+    path = f"/bookings/{create_booking()['id']}"
+
+    for _ in range(2):
+        patient_client.delete(path)
+
     assert list_alert_kinds(staff_client) == ["booking_new", "booking_cancelled_by_patient"]
 
 
@@ -128,10 +136,14 @@ class TestBookingsInAnAbsence:
 
         assert (len(page.json()["items"]), page.json()["totalCount"]) == (1, 2)
 
-    def test_are_cancelled_with_an_alert_each(self, days, practice, patient_client, staff_client):
+    def test_are_cancelled(self, days, practice, patient_client, staff_client):
         staff_client.post(f"/practices/{practice.id}/bookings/cancel", json=days)
 
         assert list_statuses(patient_client) == ["booked", "cancelled", "cancelled", "booked"]
+
+    def test_give_one_alert_each(self, days, practice, patient_client, staff_client):
+        staff_client.post(f"/practices/{practice.id}/bookings/cancel", json=days)
+
         assert list_alert_kinds(patient_client) == ["booking_cancelled_by_practice"] * 2
 
 

@@ -64,10 +64,15 @@ def test_bulk_creation_skips_unavailable_slots(
     assert response.json() == {"createdCount": 1, "skippedCount": 3}
 
 
-def test_preview_counts_and_saves_nothing(staff_client, path):
+def test_preview_counts_the_slots(staff_client, path):
     response = staff_client.post(f"{path}/preview", json={"slots": [build_slot_body()]})
 
     assert response.json() == {"createdCount": 1, "skippedCount": 0}
+
+
+def test_preview_saves_nothing(staff_client, path):
+    staff_client.post(f"{path}/preview", json={"slots": [build_slot_body()]}).raise_for_status()
+
     assert list_items(staff_client, path) == []
 
 

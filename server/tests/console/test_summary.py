@@ -2,7 +2,7 @@ from datetime import UTC, datetime
 
 import pytest
 
-from tests.factories import get_future_start
+from tests.factories import NEWS, get_future_start
 
 
 @pytest.mark.time_machine(datetime(2027, 2, 1, 7, tzinfo=UTC))
@@ -16,7 +16,7 @@ def test_summary_counts_the_work_of_the_practice(
     create_slot(get_future_start(days=2), "Dr. Berg")
     create_slot(get_future_start(days=-1), "Dr. Retired")
     create_form()
-    staff_client.post(f"/practices/{practice.id}/news", json={"title": "Title", "body": "Body"})
+    staff_client.post(f"/practices/{practice.id}/news", json=NEWS)
 
     assert staff_client.get(f"/practices/{practice.id}/summary").json() == {
         "newRequestCount": 1,

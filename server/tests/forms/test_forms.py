@@ -16,21 +16,21 @@ def path(practice):
 
 @pytest.fixture
 def upload_form(staff_client, path):
-    def upload(content=PDF_CONTENT, file_name="form.pdf", **fields):
+    def _upload_form(content=PDF_CONTENT, file_name="form.pdf", **fields):
         files = {"file": (file_name, content)}
         return staff_client.post(path, data={"title": "Form"} | fields, files=files)
 
-    return upload
+    return _upload_form
 
 
 @pytest.fixture
 def edit_form(staff_client, path):
-    def edit(form, content=None, **fields):
+    def _edit_form(form, content=None, **fields):
         data = {"title": form["title"], "version": form["version"]} | fields
         files = {"file": ("form.pdf", content)} if content else None
         return staff_client.put(f"{path}/{form['id']}", data=data, files=files)
 
-    return edit
+    return _edit_form
 
 
 def list_stored_contents(settings):

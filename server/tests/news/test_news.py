@@ -2,9 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.factories import get_error, list_alert_kinds, list_items
-
-NEWS = {"title": "Flu vaccine has arrived", "body": "No appointment needed."}
+from tests.factories import NEWS, get_error, list_alert_kinds, list_items
 
 
 @pytest.fixture

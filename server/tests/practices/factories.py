@@ -25,7 +25,7 @@ def get_date(days):
 def create_practice(session):
     """Create a practice in Köln that opens Monday to Friday 08:00-12:00, with all features on."""
 
-    def create(**values):
+    def _create_practice(**values):
         defaults = {
             "name": "Praxis am Dom",
             "kind": "doctor",
@@ -45,7 +45,7 @@ def create_practice(session):
         session.commit()
         return practice
 
-    return create
+    return _create_practice
 
 
 @pytest.fixture
@@ -66,7 +66,7 @@ def list_open_names(client):
 
 @pytest.fixture
 def create_absence(session):
-    def create(practice, start_date, end_date, **values):
+    def _create_absence(practice, start_date, end_date, **values):
         absence = Absence(
             practice_key=practice.key,
             start_date=start_date,
@@ -77,4 +77,4 @@ def create_absence(session):
         session.commit()
         return absence
 
-    return create
+    return _create_absence

@@ -5,6 +5,7 @@ import pytest
 
 from sprechzeit.clock import get_now
 from sprechzeit.news.models import NewsItem
+from tests.factories import get_error
 from tests.practices.factories import get_date
 
 
@@ -22,7 +23,7 @@ def test_detail_lists_the_opening_rows(create_practice, get_detail):
 def test_unknown_id_returns_404(client):
     response = client.get(f"/practices/{uuid4()}")
 
-    assert (response.status_code, response.json()["code"]) == (404, "practice_not_found")
+    assert get_error(response) == (404, "practice_not_found")
 
 
 def test_past_absence_is_left_out(practice, create_absence, get_detail):

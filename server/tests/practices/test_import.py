@@ -26,12 +26,12 @@ def build_file(**cells):
 
 @pytest.fixture
 def import_text(run_command, tmp_path):
-    def run(text, encoding="utf-8"):
+    def _import_text(text, encoding="utf-8"):
         path = tmp_path / "practices.csv"
         path.write_bytes(text.encode(encoding))
         return run_command("import-practices", path)
 
-    return run
+    return _import_text
 
 
 @pytest.fixture
@@ -40,12 +40,15 @@ def load_practices(session):
     return lambda: session.scalars(statement).all()
 
 
-def test_imported_practice_is_in_search_and_the_open_list(
-    import_text, search_names, list_open_names
-):
+def test_imported_practice_is_in_search(import_text, search_names):
     import_text(CLEAN_FILE)
 
     assert search_names("allgemeinmedizin dresden") == ["Dr. Müller"]
+
+
+def test_imported_practice_is_in_the_open_list(import_text, list_open_names):
+    import_text(CLEAN_FILE)
+
     assert list_open_names(town="01067") == ["Dr. Müller"]
 
 

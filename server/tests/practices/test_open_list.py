@@ -24,11 +24,11 @@ def get_haversine_km(origin, practice):
 
 @pytest.fixture
 def create_practice_north(create_practice):
-    def create(distance_km):
+    def _create_practice_north(distance_km):
         lat = CENTRE["lat"] + distance_km / KM_PER_DEGREE
         return create_practice(name=f"{distance_km} km", lat=lat)
 
-    return create
+    return _create_practice_north
 
 
 def test_list_is_nearest_first_within_100_km(create_practice_north, list_open_names):

@@ -57,12 +57,20 @@ def test_practice_without_staff_is_refused(practice, patient_client):
     assert get_error(response) == (409, "feature_disabled")
 
 
-def test_repeated_call_returns_the_first_result(practice, patient_client, staff_client):
+def test_repeated_call_returns_the_first_result(practice, staff, patient_client):
     body = build_request_body(practice)
 
     first, second = (patient_client.post("/requests", json=body) for _ in range(2))
 
     assert second.json() == first.json()
+
+
+def test_repeated_call_alerts_once(practice, patient_client, staff_client):
+    body = build_request_body(practice)
+
+    for _ in range(2):
+        patient_client.post("/requests", json=body)
+
     assert list_alert_kinds(staff_client) == ["request_new"]
 
 

@@ -39,6 +39,13 @@ def test_patient_sees_the_reply(create_request, patient_client, staff_client):
 
     [request] = list_items(patient_client, "/requests")
     assert (request["status"], request["reply"]) == ("accepted", "Ready at 14:00")
+
+
+def test_reply_has_the_time_of_its_change(create_request, staff_client):
+    path = f"/requests/{create_request().id}"
+
+    request = staff_client.patch(path, json={"status": "accepted", "reply": "Ready"}).json()
+
     assert request["repliedAt"] == request["updatedAt"]
 
 
@@ -102,14 +109,14 @@ def test_request_whose_account_is_deleted_after_it_was_read_is_not_found(
 async def test_answer_and_account_deletion_do_not_deadlock(
     create_request, create_user, staff, create_token, create_async_client
 ):
-    staff_api = create_async_client(create_token(staff))
+    staff_async_client = create_async_client(create_token(staff))
 
     for _ in range(20):
         user = create_user()
         path = f"/requests/{create_request(user_id=user.id).id}"
         deletion, answer = await asyncio.gather(
             create_async_client(create_token(user)).delete("/me"),
-            staff_api.patch(path, json={"status": "accepted"}),
+            staff_async_client.patch(path, json={"status": "accepted"}),
         )
 
         assert (deletion.status_code, answer.status_code) in [(204, 200), (204, 404)]

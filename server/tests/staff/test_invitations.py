@@ -1,6 +1,6 @@
 import pytest
 
-from dev.inbox import find_free_port
+from dev.processes import find_free_port
 from sprechzeit.staff.invitations import MAX_OPEN_INVITATIONS, delete_expired_invitations
 from tests.factories import advance_clock, get_error, list_alert_kinds, list_items
 
@@ -35,14 +35,17 @@ def test_invitation_alerts_the_invitee(invitation, patient_client):
     assert list_alert_kinds(patient_client) == ["invitation"]
 
 
-def test_failed_mail_is_reported_and_keeps_the_invitation(
-    invite_colleague, settings, patient, patient_client
-):
+def test_failed_mail_is_reported(invite_colleague, settings):
     settings.smtp_port = find_free_port()
 
-    response = invite_colleague(patient.email)
+    assert invite_colleague("ben@example.org").json()["isMailDelivered"] is False
 
-    assert response.json()["isMailDelivered"] is False
+
+def test_failed_mail_keeps_the_invitation(invite_colleague, settings, patient, patient_client):
+    settings.smtp_port = find_free_port()
+
+    invite_colleague(patient.email)
+
     assert len(list_items(patient_client, "/me/invitations")) == 1
 
 
@@ -64,7 +67,12 @@ def test_accepting_joins_the_team(invitation, patient, staff, patient_client, pa
 
     team = patient_client.get(path).json()
     assert [member["email"] for member in team["members"]] == [patient.email, staff.email]
-    assert team["invitations"] == []
+
+
+def test_accepting_removes_the_invitation(invitation, patient_client, path):
+    patient_client.post(f"/me/invitations/{invitation['id']}/accept")
+
+    assert patient_client.get(path).json()["invitations"] == []
 
 
 def test_declining_removes_the_invitation(invitation, patient_client, staff_client, path):

@@ -3,8 +3,8 @@ from uuid import UUID, uuid4
 
 import pytest
 
-from tests.factories import get_future_start
-from tests.system.rules import NEWS, PRACTICE_ID
+from tests.factories import NEWS, get_future_start
+from tests.system.rules import PRACTICE_ID
 
 
 @pytest.fixture
@@ -35,7 +35,7 @@ def path_values(
         "booking_id": create_booking(get_future_start(days=6))["id"],
         "form_id": create_form()["id"],
         "invitation_id": invitation.json()["id"],
-        "news_id": staff_client.post(f"{path}/news", **NEWS).json()["id"],
+        "news_id": staff_client.post(f"{path}/news", json=NEWS).json()["id"],
         "request_id": create_request().id,
         "slot_id": create_slot().id,
         "user_id": create_user(practice).id,

@@ -5,7 +5,7 @@ from typing import NamedTuple
 
 from sprechzeit.main import create_app
 from sprechzeit.settings import Settings
-from tests.factories import PDF_CONTENT, build_booking_body
+from tests.factories import NEWS, PDF_CONTENT, build_booking_body
 
 
 class Access(Enum):
@@ -38,7 +38,6 @@ SLOTS = {"json": {"slots": [{"start": "2090-01-02T09:00:00Z", "minutes": 15}]}}
 TIME_RANGE = {"json": {"from": "2090-01-02T09:00:00Z", "to": "2090-01-02T12:00:00Z"}}
 DATES = {"from": "2090-02-01", "to": "2090-02-07"}
 ABSENCE = {"json": DATES | {"reason": "illness"}}
-NEWS = {"json": {"title": "Title", "body": "Body"}}
 FORM = {"data": {"title": "Title"}, "files": {"file": ("form.pdf", PDF_CONTENT)}}
 REQUEST = build_booking_body(practiceId=PRACTICE_ID, type="prescription", text="Needs Ramipril")
 PROFILE = {
@@ -97,8 +96,8 @@ RULES = {
     "create_absence": Rule(Access.STAFF, ABSENCE),
     "update_absence": Rule(Access.STAFF, ABSENCE),
     "delete_absence": Rule(Access.STAFF),
-    "create_news": Rule(Access.STAFF, NEWS),
-    "update_news": Rule(Access.STAFF, NEWS),
+    "create_news": Rule(Access.STAFF, {"json": NEWS}),
+    "update_news": Rule(Access.STAFF, {"json": NEWS}),
     "delete_news": Rule(Access.STAFF),
     "list_forms": Rule(Access.STAFF),
     "create_form": Rule(Access.STAFF, FORM),

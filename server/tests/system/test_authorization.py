@@ -26,7 +26,7 @@ def other_staff_client(create_client, create_user, other_practice):
 def get_outcomes(path_values, create_client, create_user, other_staff_client):
     """Call a route as each non-owner and then as `owner_client`. "ok" stands for any 2xx."""
 
-    def get(operation_id, owner_client, **more_clients):
+    def _get_outcomes(operation_id, owner_client, **more_clients):
         clients = {
             "anonymous": create_client(),
             "other_patient": create_client(create_user()),
@@ -42,7 +42,7 @@ def get_outcomes(path_values, create_client, create_user, other_staff_client):
             for name, response in responses.items()
         }
 
-    return get
+    return _get_outcomes
 
 
 def test_every_route_has_a_rule(app):

@@ -47,15 +47,18 @@ async def write_until_killed(server, clients, practice, slots, kill_threshold):
 async def test_sigkill_loses_no_acknowledged_write_or_alert(
     session, practice, create_slot, create_user, create_token, start_server, create_async_client
 ):
-    generator = random.Random(1)
+    rng = random.Random(1)
     acknowledged_ids = []
 
-    for index in range(KILL_COUNT):
+    for round_index in range(KILL_COUNT):
         server = start_server()
-        slots = [create_slot(get_future_start(index + 1, 15 * n)) for n in range(SLOTS_PER_ROUND)]
+        slots = [
+            create_slot(get_future_start(round_index + 1, 15 * slot_index))
+            for slot_index in range(SLOTS_PER_ROUND)
+        ]
         tokens = [create_token(create_user()) for _ in range(CLIENT_COUNT)]
         clients = [create_async_client(token, server.url) for token in tokens]
-        kill_threshold = generator.randint(1, CLIENT_COUNT * (SLOTS_PER_ROUND - 1))
+        kill_threshold = rng.randint(1, CLIENT_COUNT * (SLOTS_PER_ROUND - 1))
         acknowledged_ids += await write_until_killed(
             server, clients, practice, slots, kill_threshold
         )
@@ -72,11 +75,11 @@ async def test_alert_from_just_before_a_crash_is_collected_once(
     patient, staff, create_request, create_token, start_server, create_async_client
 ):
     server = start_server()
-    staff_api = create_async_client(create_token(staff), server.url)
-    await staff_api.patch(f"/requests/{create_request().id}", json={"status": "accepted"})
+    staff_async_client = create_async_client(create_token(staff), server.url)
+    await staff_async_client.patch(f"/requests/{create_request().id}", json={"status": "accepted"})
     server.kill()
 
-    patient_api = create_async_client(create_token(patient), start_server().url)
+    patient_async_client = create_async_client(create_token(patient), start_server().url)
 
-    alerts = (await patient_api.get("/me/alerts")).json()["items"]
+    alerts = (await patient_async_client.get("/me/alerts")).json()["items"]
     assert [alert["kind"] for alert in alerts] == ["request_accepted"]

@@ -38,11 +38,11 @@ async def test_log_holds_no_personal_data_after_all_flows(
     tokens = [sign_in.json()["token"]]
     await (await connect_socket(server.url, tokens[0])).join_practices(PRACTICE_ID)
 
-    patient_api = create_async_client(tokens[0], server.url)
-    await patient_api.post("/requests", json=REQUEST | {"text": "Ramipril" * 200})
+    patient_async_client = create_async_client(tokens[0], server.url)
+    await patient_async_client.post("/requests", json=REQUEST | {"text": "Ramipril" * 200})
     session.execute(text("ALTER TABLE feedback RENAME TO unavailable"))
     session.commit()
-    failure = await patient_api.post("/feedback", json={"stars": 1, "text": "Ramipril"})
+    failure = await patient_async_client.post("/feedback", json={"stars": 1, "text": "Ramipril"})
     session.execute(text("ALTER TABLE unavailable RENAME TO feedback"))
     session.commit()
     for operation_id in sorted(RULES, key=lambda name: name == "delete_account"):

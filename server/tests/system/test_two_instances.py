@@ -9,9 +9,8 @@ from sqlalchemy import select
 
 from sprechzeit.alerts.models import Alert
 from tests.databases import POSTGRESQL_URL
-from tests.factories import build_booking_body, build_request_body
+from tests.factories import NEWS, build_booking_body, build_request_body
 from tests.servers import wait_until
-from tests.system.rules import NEWS
 
 REDIS_URL = os.environ.get("SPRECHZEIT_TEST_REDIS_URL")
 
@@ -37,7 +36,7 @@ def urls(settings, inbox, start_server):
 
 
 @pytest.fixture
-def staff_api(urls, staff, create_token, create_async_client):
+def staff_async_client(urls, staff, create_token, create_async_client):
     """Staff on the first instance."""
     return create_async_client(create_token(staff), urls[0])
 
@@ -61,11 +60,11 @@ async def test_slot_has_one_winner(
     assert Counter(response.status_code for response in responses) == {200: 1, 409: 39}
 
 
-async def test_event_crosses_instances(practice, staff_api, connect_remote_socket):
+async def test_event_crosses_instances(practice, staff_async_client, connect_remote_socket):
     socket = await connect_remote_socket()
     await socket.join_practices(practice.id)
 
-    item = (await staff_api.post(f"/practices/{practice.id}/news", **NEWS)).json()
+    item = (await staff_async_client.post(f"/practices/{practice.id}/news", json=NEWS)).json()
 
     assert (await socket.wait_for_event("news:new"))["item"] == item
 
@@ -77,24 +76,24 @@ async def test_each_alert_is_sent_once(
     patient,
     create_token,
     create_async_client,
-    staff_api,
+    staff_async_client,
     connect_remote_socket,
 ):
     token = create_token(patient)
-    patient_api = create_async_client(token, urls[1])
-    await patient_api.put("/me/push-token", json={"token": "phone"})
-    await patient_api.put(f"/me/subscriptions/{practice.id}")
+    patient_async_client = create_async_client(token, urls[1])
+    await patient_async_client.put("/me/push-token", json={"token": "phone"})
+    await patient_async_client.put(f"/me/subscriptions/{practice.id}")
     socket = await connect_remote_socket(token)
 
     await asyncio.gather(
-        *(staff_api.post(f"/practices/{practice.id}/news", **NEWS) for _ in range(100))
+        *(staff_async_client.post(f"/practices/{practice.id}/news", json=NEWS) for _ in range(100))
     )
 
     unsent_alerts = select(Alert.id).where(Alert.due_at.is_not(None))
     await asyncio.to_thread(wait_until, lambda: session.scalar(unsent_alerts) is None)
     # Redis keeps the order of events, so this one follows every alert.
     await socket.join_practices(practice.id)
-    await staff_api.put(f"/practices/{practice.id}/waiting-status", json={"level": "low"})
+    await staff_async_client.put(f"/practices/{practice.id}/waiting-status", json={"level": "low"})
     await socket.wait_for_event("waiting:update")
     alert_ids = [alert["id"] for alert in socket.list_payloads("alert:new")]
     assert (len(alert_ids), len(set(alert_ids))) == (100, 100)
@@ -111,7 +110,13 @@ async def test_sign_in_limit_holds(urls, inbox, create_async_client):
 
 
 async def test_staff_removal_holds(
-    urls, practice, create_user, create_token, create_async_client, staff_api, connect_remote_socket
+    urls,
+    practice,
+    create_user,
+    create_token,
+    create_async_client,
+    staff_async_client,
+    connect_remote_socket,
 ):
     colleague = create_user(practice)
     token = create_token(colleague)
@@ -119,11 +124,11 @@ async def test_staff_removal_holds(
     await socket.join_practices(practice.id)
     path = f"/practices/{practice.id}"
 
-    await staff_api.delete(f"{path}/staff/{colleague.id}")
+    await staff_async_client.delete(f"{path}/staff/{colleague.id}")
 
     assert (await create_async_client(token, urls[1]).get(f"{path}/requests")).status_code == 403
-    await staff_api.post("/requests", json=build_request_body(practice))
-    await staff_api.post(f"{path}/news", **NEWS)
+    await staff_async_client.post("/requests", json=build_request_body(practice))
+    await staff_async_client.post(f"{path}/news", json=NEWS)
     await socket.wait_for_event("news:new")
     assert [name for name, _payload in socket.events] == ["account:update", "news:new"]
 
