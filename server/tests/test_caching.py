@@ -8,7 +8,7 @@ def test_public_list_forbids_caching(client, path):
     assert response.headers["Cache-Control"] == "no-store"
 
 
-def test_practice_detail_keeps_its_own_header(client, practice):
+def test_practice_detail_forbids_caching(client, practice):
     response = client.get(f"/practices/{practice.id}")
 
-    assert response.headers["Cache-Control"] == "no-cache"
+    assert response.headers["Cache-Control"] == "no-store"

@@ -3,10 +3,10 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 
 class NoStoreMiddleware:
-    """Forbids caching of every response that sets no `Cache-Control` of its own.
+    """Forbids caching of every response.
 
-    A phone's HTTP cache would otherwise write URLs with search terms and positions to disk, and
-    could serve outdated slots.
+    A phone's HTTP cache would otherwise write search terms, positions and the user's doctors to
+    disk, where they would outlast the deletion of the diary.
     """
 
     def __init__(self, app: ASGIApp) -> None:
@@ -15,7 +15,7 @@ class NoStoreMiddleware:
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         async def send_with_header(message: Message) -> None:
             if message["type"] == "http.response.start":
-                MutableHeaders(scope=message).setdefault("Cache-Control", "no-store")
+                MutableHeaders(scope=message)["Cache-Control"] = "no-store"
             await send(message)
 
         await self.app(scope, receive, send_with_header)

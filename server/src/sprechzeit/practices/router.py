@@ -62,7 +62,7 @@ async def list_open_practices(request: Request) -> Response:
 async def get_practice(practice_id: UUID, request: Request) -> Response:
     database = await get_database(request)
     content = to_json(await database.run_query(detail.load_practice_detail, practice_id))
-    headers = {"ETag": f'"{sha256(content).hexdigest()[:32]}"', "Cache-Control": "no-cache"}
+    headers = {"ETag": f'"{sha256(content).hexdigest()[:32]}"'}
     if headers["ETag"] in request.headers.get("If-None-Match", ""):
         return Response(status_code=304, headers=headers)
     return Response(content, headers=headers, media_type="application/json")
