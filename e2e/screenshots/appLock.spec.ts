@@ -1,5 +1,6 @@
 import { leaveApp, openAppLockSettings, turnOnAppLock } from '../support/appLock';
 import { captureScreen } from '../support/captureScreen';
+import { captureAfterPress, captureGermanMessage } from '../support/captureStates';
 import { expect, test } from '../support/fixtures';
 
 test('app lock', async ({ phone }) => {
@@ -9,13 +10,12 @@ test('app lock', async ({ phone }) => {
 
   await leaveApp(phone, 120);
   await phone.updateDevice({ promptAnswer: 'decline' });
-  await phone.pressButton('Unlock');
-  await expect(phone.getText('The app was not unlocked')).toBeVisible();
-  await captureScreen(phone, 'lock-screen-refused');
+  await captureGermanMessage(phone, /^Entsperren$/, 'nicht entsperrt', 'lock-screen-refused');
 
   await phone.restartApp();
   await expect(phone.getText('The app is locked')).toBeVisible();
   await captureScreen(phone, 'lock-screen', { withTablet: true });
+  await captureAfterPress(phone, 'More emergency help', 'Open now', 'lock-emergency');
 });
 
 test('app lock without a screen lock', async ({ phone }) => {

@@ -1,5 +1,6 @@
 import { createStaffedPractice } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
+import { captureGermanMessage, captureWhenVisible } from '../support/captureStates';
 import { openDiary, openSampleDiary, openSection } from '../support/diary';
 import { START_TIME } from '../support/environment';
 import { test } from '../support/fixtures';
@@ -21,8 +22,7 @@ test('doses and reminders', async ({ phone }) => {
   await phone.pressButton(/^Close$/);
   await phone.pressButton('Count stock');
   await phone.getField('Units left').fill('many');
-  await phone.pressButton(/^Save$/);
-  await captureScreen(phone, 'daily-stock-error');
+  await captureGermanMessage(phone, /^Speichern$/, 'Geben Sie eine Zahl', 'daily-stock-error');
   await phone.pressButton(/^Close$/);
   await phone.goBack();
 
@@ -81,12 +81,19 @@ test('documents', async ({ phone }) => {
   await phone.getButton(/^Share$/).waitFor();
   await captureScreen(phone, 'daily-emergency-card-preview');
 
+  // The preview hands a file of this type to PDF.js, which cannot read the generated HTML.
+  await phone.page.evaluate(() => {
+    Object.defineProperty(Blob.prototype, 'type', { value: 'application/pdf' });
+  });
+  await phone.selectOption('English');
+  await captureWhenVisible(phone, 'The preview could not', 'daily-document-display-failed');
+
   await phone.page.evaluate(() => {
     URL.createObjectURL = () => {
       throw new Error('Simulated full disk');
     };
   });
-  await phone.selectOption('English');
+  await phone.selectOption('Deutsch');
   await phone.getText('The PDF could not be created').waitFor();
   await captureScreen(phone, 'daily-document-error');
 });
@@ -116,7 +123,12 @@ test('import and export', async ({ phone }) => {
   await phone.getText('6 new readings').waitFor();
   await captureScreen(phone, 'daily-import-preview');
 
-  await phone.pressButton('Import 6 readings');
+  await captureGermanMessage(
+    phone,
+    '6 Messwerte importieren',
+    '6 Messwerte importiert',
+    'daily-import-done',
+  );
   await phone.pressButton('Import and export');
   await captureScreen(phone, 'daily-transfer');
   await pickCsv(phone, ['Date,Pulse', '2026-04-03 07:30,66']);

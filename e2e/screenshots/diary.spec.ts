@@ -1,5 +1,6 @@
 import { PROFILE_IDS } from '../../dev/sampleDiary/sampleContext';
 import { captureScreen } from '../support/captureScreen';
+import { captureConfirmation, captureGermanMessage } from '../support/captureStates';
 import { createBookedAppointment, openDiary, openSampleDiary, openSection } from '../support/diary';
 import { test } from '../support/fixtures';
 import { fillFields } from '../support/forms';
@@ -18,6 +19,12 @@ test('an empty diary', async ({ phone }) => {
     await captureScreen(phone, `diary-${name}-list-empty`);
     await phone.pressButton(addLabel);
     await captureScreen(phone, `diary-${name}-form-new`);
+    await captureGermanMessage(
+      phone,
+      /^Speichern$/,
+      'Bitte füllen Sie',
+      `diary-${name}-form-errors`,
+    );
     await phone.goBack();
     await phone.goBack();
   }
@@ -36,12 +43,22 @@ test('the Diary tab and profiles', async ({ phone }) => {
   await captureScreen(phone, 'diary-profile');
   await phone.pressButton('Edit profile');
   await captureScreen(phone, 'diary-profile-form');
+  await fillFields(phone, { Name: '', 'Date of birth': '12.03.2084' });
+  await captureGermanMessage(phone, /^Speichern$/, 'in der Zukunft', 'diary-profile-form-errors');
+  await fillFields(phone, { Name: 'Anna Weber', 'Date of birth': '12.03.1984' });
   await phone.goBack();
   await phone.pressButton(/^Tom Weber/);
   await captureScreen(phone, 'diary-contact-form');
+  await fillFields(phone, { Phone: 'mobile' });
+  await captureGermanMessage(
+    phone,
+    /^Speichern$/,
+    'Telefonnummer wie',
+    'diary-contact-form-errors',
+  );
   await phone.goBack();
-  await phone.pressButton('Delete profile');
-  await captureScreen(phone, 'diary-profile-delete');
+  await phone.pressButton(/^Discard$/);
+  await captureConfirmation(phone, 'Profil löschen', 'Anna Weber löschen?', 'diary-profile-delete');
 });
 
 test('appointments', async ({ phone }) => {
@@ -111,10 +128,13 @@ test('vaccinations', async ({ phone }) => {
 
   await phone.pressButton(/^Influenza/);
   await fillFields(phone, { 'Next due': '01.01.2020' });
-  await phone.pressButton(/^Save$/);
-  await captureScreen(phone, 'diary-vaccination-form-invalid');
-  await phone.goBack();
-  await captureScreen(phone, 'diary-form-discard');
+  await captureGermanMessage(
+    phone,
+    /^Speichern$/,
+    'nach dem Impfdatum',
+    'diary-vaccination-form-invalid',
+  );
+  await captureConfirmation(phone, /^Zurück$/, 'Änderungen verwerfen?', 'diary-form-discard');
 });
 
 test('treatment notes', async ({ phone }) => {
@@ -128,10 +148,13 @@ test('treatment notes', async ({ phone }) => {
   await phone.pressButton('Bronchitis');
   await phone.updateDevice({ storageFault: 'write' });
   await fillFields(phone, { Note: 'Bronchitis. Come back if the cough lasts.' });
-  await phone.pressButton(/^Save$/);
-  await captureScreen(phone, 'diary-form-save-failed');
+  await captureGermanMessage(
+    phone,
+    /^Speichern$/,
+    'Das Speichern hat nicht',
+    'diary-form-save-failed',
+  );
 
   await phone.updateDevice({ storageFault: 'none' });
-  await phone.pressButton('Delete note');
-  await captureScreen(phone, 'diary-note-list-undo');
+  await captureGermanMessage(phone, 'Notiz löschen', 'Rückgängig', 'diary-note-list-undo');
 });

@@ -1,5 +1,8 @@
+import { signIn } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
+import { captureConfirmation, captureGermanMessage } from '../support/captureStates';
 import { expect, test } from '../support/fixtures';
+import { SERVER_ERROR } from '../support/serverError';
 
 test('more tab', async ({ phone }) => {
   await phone.launchApp();
@@ -12,7 +15,7 @@ test('more tab', async ({ phone }) => {
 
   await phone.pressButton('Privacy');
   await captureScreen(phone, 'more-privacy');
-  await phone.pressButton(/^Back$/);
+  await phone.goBack();
 
   await phone.pressButton('About the app');
   await captureScreen(phone, 'more-about');
@@ -25,23 +28,33 @@ test('export, restore and delete', async ({ phone }) => {
   await phone.loadSampleData();
   await phone.openTab('More');
   await phone.pressButton('Export and restore');
-  await phone.pickFile('Restore a backup', 'other.json', '{}');
-  await expect(phone.getText('not a Sprechzeit backup')).toBeVisible();
-  await captureScreen(phone, 'more-backup-refused');
+  await captureScreen(phone, 'more-backup');
+  const pickOtherFile = () => phone.pickFile('Sicherung laden', 'other.json', '{}');
+  await captureGermanMessage(
+    phone,
+    pickOtherFile,
+    'keine Sprechzeit-Sicherung',
+    'more-backup-refused',
+  );
 
   await phone.pressButton('Save backup file');
   await phone.pickFile('Restore a backup', 'backup.json', await phone.readSharedFile());
   await expect(phone.getText('Restore this backup?')).toBeVisible();
   await captureScreen(phone, 'more-restore-preview');
   await phone.pressButton('Close');
-  await phone.pressButton(/^Back$/);
+  await phone.goBack();
 
   await phone.pressButton('Delete diary');
   await captureScreen(phone, 'more-delete');
+  await captureConfirmation(phone, 'Tagebuch löschen', 'Das ganze Tagebuch', 'more-delete-confirm');
 });
 
-test('unreadable diary', async ({ phone }) => {
-  await phone.launchApp({ storageFault: 'read' });
-  await expect(phone.getText('Your diary could not be opened')).toBeVisible();
-  await captureScreen(phone, 'storage-unreadable');
+test('error boundary', async ({ phone }) => {
+  await phone.launchApp();
+  await phone.openTab('More');
+  await signIn(phone);
+  await phone.page.route(/\/requests\?/, route =>
+    route.fulfill({ ...SERVER_ERROR, status: 200, json: { items: [null], nextCursor: null } }),
+  );
+  await captureGermanMessage(phone, 'Meine Anfragen', 'Etwas ist schiefgelaufen', 'error-boundary');
 });

@@ -1,5 +1,6 @@
 import { PROFILE_IDS } from '../../dev/sampleDiary/sampleContext';
 import { captureScreen } from '../support/captureScreen';
+import { captureGermanMessage } from '../support/captureStates';
 import { openDiary, openSampleDiary, openSection } from '../support/diary';
 import { test } from '../support/fixtures';
 import { fillFields, submitForm } from '../support/forms';
@@ -12,8 +13,7 @@ test('charts with 0, 1 and 2 readings', async ({ phone }) => {
 
   await phone.pressButton('Add blood pressure');
   await fillFields(phone, { Systolic: '300', Diastolic: '90' });
-  await phone.pressButton(/^Save$/);
-  await captureScreen(phone, 'vitals-form-out-of-range');
+  await captureGermanMessage(phone, /^Speichern$/, 'muss zwischen', 'vitals-form-out-of-range');
   await submitForm(phone, { Systolic: '180', Diastolic: '110' });
   await captureScreen(phone, 'vitals-1-reading');
 
@@ -71,22 +71,4 @@ test('charts with 20,000 readings', async ({ phone }) => {
     await phone.selectOption(range);
     await captureScreen(phone, `vitals-20000-readings-${range.toLowerCase()}`, { maxHeight: 1400 });
   }
-});
-
-test('readings that cannot be read', async ({ phone }) => {
-  await openSampleDiary(phone);
-  await phone.page.evaluate(async () => {
-    const request = indexedDB.open('diary');
-    await new Promise(resolve => (request.onsuccess = resolve));
-    const transaction = request.result.transaction('values', 'readwrite');
-    transaction.objectStore('values').put('[{"id":', 'readings:0');
-    await new Promise(resolve => (transaction.oncomplete = resolve));
-  });
-  await phone.restartApp();
-  await phone.openTab('Diary');
-  await phone.getText('could not be read').waitFor();
-  await captureScreen(phone, 'daily-doses-unreadable');
-  await openSection(phone, 'Vitals');
-  await phone.getText('could not be read').waitFor();
-  await captureScreen(phone, 'vitals-unreadable');
 });

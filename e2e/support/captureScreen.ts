@@ -25,19 +25,22 @@ export function enlargeText(): () => void {
   const originals = [...document.querySelectorAll<HTMLElement>('[dir=auto], span, input, textarea')]
     .filter(element => !getComputedStyle(element).fontFamily.includes('Ionicons'))
     .map(element => {
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      return { element, cssText: element.style.cssText, fontSize, lineHeight };
+      const { fontSize, lineHeight, minHeight } = getComputedStyle(element);
+      return { element, cssText: element.style.cssText, fontSize, lineHeight, minHeight };
     });
-  for (const { element, fontSize, lineHeight } of originals) {
+  for (const { element, fontSize, lineHeight, minHeight } of originals) {
     element.style.fontSize = `${parseFloat(fontSize) * getScale(element)}px`;
     element.style.lineHeight = `${parseFloat(lineHeight) * getScale(element)}px`;
-    element.style.hyphens = 'auto';
+    if (element instanceof HTMLTextAreaElement) {
+      element.style.minHeight = `${parseFloat(minHeight) * getScale(element)}px`;
+    }
   }
   return () => originals.forEach(({ element, cssText }) => (element.style.cssText = cssText));
 }
 
 function measureHiddenHeight(): number {
-  const scrollViews = [...document.querySelectorAll('div')].filter(
+  const root = document.querySelector('[aria-modal=true]') ?? document;
+  const scrollViews = [...root.querySelectorAll('div')].filter(
     element =>
       getComputedStyle(element).overflowY === 'auto' && !element.closest('[aria-hidden=true]'),
   );
@@ -87,11 +90,13 @@ async function checkAccessibility(page: Page, name: string): Promise<void> {
 export async function captureScreen(
   phone: Phone,
   name: string,
-  { withTablet = false, maxHeight = MAX_HEIGHT } = {},
+  { withTablet = name.startsWith('console-'), withToast = false, maxHeight = MAX_HEIGHT } = {},
 ): Promise<void> {
   const { page } = phone;
+  if (!withToast) {
+    await page.getByRole('status').waitFor({ state: 'hidden' });
+  }
   await saveScreenshot(page, name, 'light', PHONE, maxHeight);
-  await checkAccessibility(page, name);
   if (withTablet) {
     await saveScreenshot(page, name, 'tablet', TABLET, maxHeight);
   }
@@ -105,6 +110,8 @@ export async function captureScreen(
   const restoreText = await page.evaluateHandle(enlargeText);
   await saveScreenshot(page, name, 'large-german', SMALL_PHONE, maxHeight);
   await restoreText.evaluate(restore => restore());
+
   await phone.updateAppSettings({ language: 'system' });
   await resizePage(page, PHONE);
+  await checkAccessibility(page, name);
 }

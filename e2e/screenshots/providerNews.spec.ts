@@ -1,0 +1,28 @@
+import { createStaffedPractice } from '../support/accounts';
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import { openPractice } from '../support/providers';
+import { blockSocket } from '../support/reception';
+import { SERVER_ERROR } from '../support/serverError';
+
+test('news feed after a failure and after the last item is deleted', async ({ phone }) => {
+  const { id, name, staff } = await createStaffedPractice({ name: 'Praxis am Nordertor' });
+  const newsPath = `/practices/${id}/news`;
+  const news = await staff.callApi<{ id: string }>('POST', newsPath, {
+    title: 'Flu vaccine in stock',
+    body: 'Ask at the front desk.',
+  });
+  await blockSocket(phone);
+  await phone.launchApp();
+  await openPractice(phone, name);
+  await phone.page.route(new RegExp(newsPath), route => route.fulfill(SERVER_ERROR));
+  await phone.pressButton('Show all');
+  await phone.getButton('Retry').waitFor();
+  await captureScreen(phone, 'providers-news-error');
+
+  await staff.callApi('DELETE', `${newsPath}/${news.id}`);
+  await phone.page.unrouteAll();
+  await phone.pressButton('Retry');
+  await phone.getText('No news yet').waitFor();
+  await captureScreen(phone, 'providers-news-empty');
+});
