@@ -15,6 +15,7 @@ test.each([
 test.each([
   ['Tom · +49 171 3920012', 'Tom · +49_171_3920012'],
   ['Salbutamol 100 µg', 'Salbutamol 100_µg'],
+  ['bis 22. Jan.', 'bis 22._Jan.'],
   ['3 gebuchte Termine', '3 gebuchte Termine'],
 ])('joins the numbers of "%s" as "%s"', (text, expected) => {
   expect(keepNumbersWhole(text).replaceAll('\u00a0', '_')).toBe(expected);

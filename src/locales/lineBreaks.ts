@@ -7,7 +7,12 @@ const COMPOUND_BOUNDARIES = [
   /([a-zäöüß]{4})(?=praxis|zentrum|medizin|therapie|chirurgie|heilkunde|behandlung|sprechstunde)/g,
 ];
 const ADDRESS = /@|:\/\//;
-const SPACE_IN_NUMBER = /(\d) (?=\d|(?:[µmk]?g|ml|I[EU]|[kM]B|km|mmHg|mmol|°C)\b)/g;
+const UNITS = '[µmk]?g|ml|I[EU]|[kM]B|km|mmHg|mmol|°C|[Mm]in';
+const SHORT_MONTHS = 'Jan|Feb|Mar|März|Apr|Ma[iy]|Juni?|Juli?|Aug|Sept?|O[ck]t|Nov|De[cz]';
+const SPACE_AFTER_NUMBER = new RegExp(
+  `(\\d(?= \\d)|\\d\\.?(?= (?:${UNITS}|${SHORT_MONTHS})\\b)) `,
+  'g',
+);
 
 function hyphenateWord(word: string): string {
   return COMPOUND_BOUNDARIES.reduce(
@@ -21,7 +26,7 @@ export function hyphenateCompounds(text: string): string {
   return text.replace(/\S+/g, word => (ADDRESS.test(word) ? word : hyphenateWord(word)));
 }
 
-/** Keeps "0221 123456" and "100 µg" on one line. For display only. */
+/** Keeps "0221 123456", "100 µg" and "14. Jan." on one line. For display only. */
 export function keepNumbersWhole(text: string): string {
-  return text.replace(SPACE_IN_NUMBER, `$1${NO_BREAK_SPACE}`);
+  return text.replace(SPACE_AFTER_NUMBER, `$1${NO_BREAK_SPACE}`);
 }

@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     borderRadius: radius.control,
   },
-  action: { marginBottom: -spacing.sm },
+  action: { justifyContent: 'flex-start', marginBottom: -spacing.sm },
 });

@@ -31,7 +31,7 @@ export function Text({
   const { colors } = useTheme();
   const isNarrow = useIsNarrow();
   // Selectable text stays as it is, because a copy would contain the added characters.
-  const needsLineBreaks = isNarrow && !props.selectable && typeof children === 'string';
+  const isAdjustable = typeof children === 'string' && !props.selectable;
   return (
     <NativeText
       android_hyphenationFrequency="normal"
@@ -44,7 +44,9 @@ export function Text({
         style,
       ]}
     >
-      {needsLineBreaks ? hyphenateCompounds(keepNumbersWhole(children)) : children}
+      {isAdjustable
+        ? keepNumbersWhole(isNarrow ? hyphenateCompounds(children) : children)
+        : children}
     </NativeText>
   );
 }

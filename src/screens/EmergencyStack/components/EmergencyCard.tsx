@@ -12,7 +12,7 @@ import { useNow } from '../../../hooks/useNow';
 import { describeSchedule } from '../../../locales/describeSchedule';
 import { joinDetails } from '../../../locales/joinDetails';
 import { getLocalDate } from '../../../shared/domain/calendarDate';
-import { isMedicationCurrent } from '../../../shared/domain/diary/medication';
+import { getMedicationLabel, isMedicationCurrent } from '../../../shared/domain/diary/medication';
 import type { Profile } from '../../../shared/domain/diary/profile';
 import { selectProfileRecords } from '../../../shared/redux/diary/selectors';
 import { useAppSelector } from '../../../shared/redux/hooks';
@@ -53,7 +53,7 @@ export function EmergencyCard({ profile }: { profile: Profile }): ReactElement {
           {medications.map(medication => (
             <Column key={medication.id}>
               <Text variant="emergency" weight="semibold">
-                {`${medication.name} ${medication.dose.replace(' ', '\u00a0')}`.trim()}
+                {getMedicationLabel(medication)}
               </Text>
               <Text variant="screenTitle" weight="regular" color="textMuted">
                 {describeSchedule(medication, t, formatter)}

@@ -40,7 +40,7 @@ export function OpenPracticeRow({
   const { openRoute } = useContactActions();
   const { name, kind, phone, street } = details;
   const locationText =
-    distanceKm == null ? street : `${formatter.formatNumber(Math.max(distanceKm, 0.1), 1)}\u00a0km`;
+    distanceKm == null ? street : `${formatter.formatNumber(Math.max(distanceKm, 0.1), 1)} km`;
   const buttons = (
     <Row>
       {street !== '' && (
