@@ -67,10 +67,13 @@ test('booking', async ({ phone }) => {
 
   await phone.goBack();
   await phone.pressButton('Delete diary');
-  await phone.pressButton('Delete diary');
+  const confirmDeletion = async () => {
+    await phone.pressButton('Tagebuch löschen');
+    await phone.pressButton('Alles löschen');
+  };
   await captureGermanMessage(
     phone,
-    'Delete everything',
+    confirmDeletion,
     'auch absagen?',
     'reception-bookings-cancel-on-deletion',
   );

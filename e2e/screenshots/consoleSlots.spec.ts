@@ -43,7 +43,7 @@ test('single slot errors', async ({ phone }) => {
   await captureGermanMessage(
     phone,
     'Termin hinzufügen',
-    'einen späteren Tag',
+    'bereits vorbei',
     'console-single-slot-invalid',
   );
 });

@@ -17,7 +17,7 @@ test('team and invitation', async ({ phone }) => {
     practice.staff.callApi('POST', `/practices/${practice.id}/staff/invitations`, { email });
   await invite(createEmailAddress('mira'));
   await openConsole(phone, colleague);
-  await captureAfterPress(phone, /^Team/, 'Open invitations', 'console-team');
+  await captureAfterPress(phone, /^Team/, 'Pending invitations', 'console-team');
   await captureConfirmation(phone, /entfernen$/, 'Aus dem Team entfernen?', 'console-team-remove');
   await captureConfirmation(phone, 'Team verlassen', 'Team verlassen?', 'console-team-leave');
   await captureConfirmation(

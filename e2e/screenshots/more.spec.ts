@@ -21,6 +21,8 @@ test('more tab', async ({ phone }) => {
   await captureScreen(phone, 'more-about');
   await phone.pressButton('Open-source licences');
   await captureScreen(phone, 'more-licences');
+  await phone.pressButton('axios');
+  await captureScreen(phone, 'more-licence-text', { maxHeight: 1000 });
 });
 
 test('export, restore and delete', async ({ phone }) => {

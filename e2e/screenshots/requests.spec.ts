@@ -34,7 +34,7 @@ test('request form', async ({ phone }) => {
   await phone.selectOption('Referral');
   await phone.getField('Message').clear();
   await phone.getField('Patient’s full name').clear();
-  await fillFields(phone, { 'Date of birth': '12.03.', 'Phone for a call back': 'mobile' });
+  await fillFields(phone, { 'Date of birth': '12.03.', 'Phone number for a callback': 'mobile' });
   await captureGermanMessage(
     phone,
     'Anfrage senden',
@@ -45,7 +45,7 @@ test('request form', async ({ phone }) => {
   await fillFields(phone, {
     'Patient’s full name': 'Anna Weber',
     'Date of birth': '',
-    'Phone for a call back': '',
+    'Phone number for a callback': '',
   });
   await phone.updateDevice({ isConnected: false });
   await captureWhenVisible(phone, 'No connection', 'reception-request-offline');

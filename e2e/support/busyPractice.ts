@@ -1,4 +1,10 @@
-import { createAccount, createStaffedPractice } from './accounts';
+import type { RequestResponse } from '../../src/services/api/generated/api.schemas';
+import {
+  createAccount,
+  createStaffedPractice,
+  type StaffedPractice,
+  type TestAccount,
+} from './accounts';
 import { bookFirstSlot, createSlots, sendRequest } from './reception';
 
 export const FULL_WEEK_HOURS = {
@@ -10,8 +16,14 @@ export const FULL_WEEK_HOURS = {
 };
 const PATIENT_NAMES = ['Anna Weber', 'Mehmet Yılmaz', 'Hannelore Schmidt-Rottluff', 'Leo Brandt'];
 
+interface BusyPractice {
+  practice: StaffedPractice;
+  patient: TestAccount;
+  requests: readonly [RequestResponse, ...RequestResponse[]];
+}
+
 /** Has two doctors, four bookings on the first day and three new requests. */
-export async function createBusyPractice() {
+export async function createBusyPractice(): Promise<BusyPractice> {
   const practice = await createStaffedPractice(FULL_WEEK_HOURS);
   const patient = await createAccount();
   const starts = [

@@ -15,13 +15,16 @@ interface Size {
 
 /** react-native-web fixes the font scale at 1, so the computed sizes are doubled instead. */
 export function enlargeText(): () => void {
-  // The header and the tab bar cap their own scale, and icons do not scale.
-  const getScale = (element: Element): number =>
-    element.closest('[role=tablist]')
-      ? 1.2
-      : element.closest('[data-testid=screen-header]')
-        ? 1.4
-        : 2;
+  // The tab bar, the header and the 24 pt emergency text cap their own scale. Icons do not scale.
+  const getScale = (element: Element, fontSize: string): number => {
+    if (element.closest('[role=tablist]')) {
+      return 1.2;
+    }
+    if (element.closest('[data-testid=screen-header]')) {
+      return 1.4;
+    }
+    return fontSize === '24px' ? 1.5 : 2;
+  };
   const originals = [...document.querySelectorAll<HTMLElement>('[dir=auto], span, input, textarea')]
     .filter(element => !getComputedStyle(element).fontFamily.includes('Ionicons'))
     .map(element => {
@@ -29,10 +32,11 @@ export function enlargeText(): () => void {
       return { element, cssText: element.style.cssText, fontSize, lineHeight, minHeight };
     });
   for (const { element, fontSize, lineHeight, minHeight } of originals) {
-    element.style.fontSize = `${parseFloat(fontSize) * getScale(element)}px`;
-    element.style.lineHeight = `${parseFloat(lineHeight) * getScale(element)}px`;
+    const scale = getScale(element, fontSize);
+    element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+    element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
     if (element instanceof HTMLTextAreaElement) {
-      element.style.minHeight = `${parseFloat(minHeight) * getScale(element)}px`;
+      element.style.minHeight = `${parseFloat(minHeight) * scale}px`;
     }
   }
   return () => originals.forEach(({ element, cssText }) => (element.style.cssText = cssText));

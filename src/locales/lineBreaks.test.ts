@@ -1,5 +1,5 @@
 import { de } from './de';
-import { hyphenateCompounds, keepNumbersWhole } from './lineBreaks';
+import { addWordBreaks, keepNumbersWhole } from './lineBreaks';
 
 test.each([
   ['Ihre Gesundheitskarte', 'Ihre Gesundheits-karte'],
@@ -7,15 +7,18 @@ test.each([
   ['Hausarztpraxis', 'Hausarzt-praxis'],
   ['Gemeinschaftspraxis', 'Gemeinschafts-praxis'],
   ['kostenpflichtig', 'kostenpflichtig'],
-  ['empfang@hausarztpraxis.example', 'empfang@hausarztpraxis.example'],
-])('hyphenates "%s" as "%s"', (text, expected) => {
-  expect(hyphenateCompounds(text).replaceAll('\u00ad', '-')).toBe(expected);
+  ['empfang@hausarztpraxis.example', 'empfang|@hausarztpraxis.example'],
+  ['16 mg/12,5 mg', '16 mg/|12,5 mg'],
+  ['118 mg/dL', '118 mg/dL'],
+])('breaks "%s" as "%s"', (text, expected) => {
+  expect(addWordBreaks(text).replaceAll('\u00ad', '-').replaceAll('\u200b', '|')).toBe(expected);
 });
 
 test.each([
   ['Tom · +49 171 3920012', 'Tom · +49_171_3920012'],
   ['Salbutamol 100 µg', 'Salbutamol 100_µg'],
   ['bis 22. Jan.', 'bis 22._Jan.'],
+  ['03.04.2026 07:30', '03.04.2026 07:30'],
   ['3 gebuchte Termine', '3 gebuchte Termine'],
 ])('joins the numbers of "%s" as "%s"', (text, expected) => {
   expect(keepNumbersWhole(text).replaceAll('\u00a0', '_')).toBe(expected);

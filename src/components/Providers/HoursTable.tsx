@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useNow } from '../../hooks/useNow';
 import { getBerlinDate, isDeviceOnBerlinTime } from '../../shared/domain/berlinTime';
 import { getWeekday } from '../../shared/domain/calendarDate';
@@ -27,6 +28,7 @@ export function HoursTable({ schedule }: { schedule: Schedule }): ReactElement {
   const styles = useStyles();
   const formatter = useFormatter();
   const now = useNow();
+  const isNarrow = useIsNarrow();
   const today = getBerlinDate(now);
   // On a day off, today's usual hours would mislead if they stood out.
   const highlightedWeekday = isDayOff(schedule, today) ? 0 : getWeekday(today);
@@ -50,11 +52,13 @@ export function HoursTable({ schedule }: { schedule: Schedule }): ReactElement {
             <Row
               key={group.weekdays[0]}
               accessible
-              wrap
-              style={[styles.day, isToday && styles.today]}
+              align="flex-start"
+              style={[styles.day, isNarrow && styles.stackedDay, isToday && styles.today]}
             >
-              <Text {...textProps}>{describeWeekdays(group, formatter)}</Text>
-              <Row wrap justify="flex-end" gap="xs" style={styles.ranges}>
+              <Text weight={isNarrow ? 'bold' : undefined} {...textProps}>
+                {describeWeekdays(group, formatter)}
+              </Text>
+              <Row wrap gap="xs" style={[styles.ranges, !isNarrow && styles.trailingRanges]}>
                 {group.ranges.map((range, index) => (
                   <Text key={range.opens} {...textProps}>
                     {describeRange(range) + (index < group.ranges.length - 1 ? ',' : '')}
@@ -88,6 +92,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   card: { padding: spacing.sm, gap: spacing.xs },
   day: { paddingHorizontal: spacing.sm, paddingVertical: 5, rowGap: 0, borderRadius: radius.badge },
   today: { backgroundColor: colors.tint },
-  ranges: { flexGrow: 1, maxWidth: '100%', rowGap: 0 },
+  stackedDay: { flexDirection: 'column' },
+  ranges: { maxWidth: '100%', rowGap: 0 },
+  trailingRanges: { flex: 1, justifyContent: 'flex-end' },
   remarks: { paddingHorizontal: spacing.sm, paddingBottom: spacing.xs },
 }));

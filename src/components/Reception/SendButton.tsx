@@ -18,7 +18,7 @@ export function SendButton({ errorMessage, disabled, ...props }: SendButtonProps
       {isOnline ? (
         !!errorMessage && <Notice tone="danger" message={errorMessage} />
       ) : (
-        <Notice icon="cloud-offline" message={t('common.noConnection')} />
+        <Notice icon="cloud-offline-outline" message={t('common.noConnection')} />
       )}
       <Button {...props} disabled={disabled || !isOnline} />
     </>

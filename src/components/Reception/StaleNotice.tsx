@@ -18,8 +18,7 @@ export function StaleNotice({ error, onRetry }: StaleNoticeProps): ReactElement 
   }
   return (
     <Notice
-      tone="warning"
-      icon="cloud-offline"
+      icon="cloud-offline-outline"
       title={isOnline ? getErrorMessage(error) : t('common.noConnection')}
       message={t('reception.outdated')}
       action={isOnline ? { label: t('common.retry'), onPress: onRetry } : undefined}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { createThemedStyles, useTheme } from '../../styles/ThemeContext';
 import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, radius, spacing } from '../../styles/tokens';
 import { Icon, type IconName } from './Icon';
@@ -37,26 +38,29 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const { colors } = useTheme();
   const color = LABEL_COLORS[variant];
+  const isLink = variant === 'link';
+  const hasIcon = icon !== undefined && (isLink || !isNarrow);
   return (
     <Touchable
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={disabled || isLoading}
       onPress={() => onPress()}
-      style={[styles.button, styles[variant], style]}
+      style={[styles.button, isNarrow && styles.narrow, styles[variant], style]}
     >
       {isLoading ? (
         <ActivityIndicator aria-hidden color={colors[color]} />
       ) : (
-        icon && <Icon name={icon} color={color} />
+        hasIcon && <Icon name={icon} color={color} />
       )}
       <Text
-        variant={variant === 'link' ? 'label' : 'cardTitle'}
+        variant={isLink ? 'label' : 'cardTitle'}
         weight="bold"
         color={color}
-        align="center"
+        align={isLink ? undefined : 'center'}
       >
         {label}
       </Text>
@@ -76,6 +80,7 @@ const useStyles = createThemedStyles(({ colors, tints }) => ({
     paddingVertical: spacing.sm,
     borderRadius: radius.control,
   },
+  narrow: { paddingHorizontal: spacing.sm },
   primary: { backgroundColor: colors.primary },
   outline: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.primary },
   tonal: { backgroundColor: colors.tint },

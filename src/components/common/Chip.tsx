@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type ViewProps } from 'react-native';
+import { StyleSheet, type DimensionValue, type ViewProps } from 'react-native';
 import { useTheme } from '../../styles/ThemeContext';
 import { MIN_TOUCH_SIZE, spacing } from '../../styles/tokens';
 import { Text } from './Text';
@@ -12,6 +12,7 @@ export interface ChipProps {
   role?: 'radio' | 'checkbox' | 'button';
   /** What the chip lies on, which decides its unselected colour. */
   container?: 'card' | 'screen';
+  maxWidth?: DimensionValue;
   onLayout?: ViewProps['onLayout'];
 }
 
@@ -21,6 +22,7 @@ export function Chip({
   onPress,
   role = 'radio',
   container = 'card',
+  maxWidth = '100%',
   onLayout,
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
@@ -33,7 +35,10 @@ export function Chip({
       hitSlop={(MIN_TOUCH_SIZE - CHIP_HEIGHT) / 2}
       onPress={() => onPress()}
       onLayout={onLayout}
-      style={[styles.chip, { backgroundColor: isSelected ? colors.primary : unselectedColor }]}
+      style={[
+        styles.chip,
+        { maxWidth, backgroundColor: isSelected ? colors.primary : unselectedColor },
+      ]}
     >
       <Text variant="label" color={isSelected ? 'onPrimary' : isOnCard ? 'primary' : 'text'}>
         {label}
@@ -48,7 +53,6 @@ const styles = StyleSheet.create({
   chip: {
     minHeight: CHIP_HEIGHT,
     minWidth: MIN_TOUCH_SIZE,
-    maxWidth: '100%',
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 14,

@@ -39,6 +39,7 @@ export function ChipGroup<Value>({
           key={String(option.value)}
           label={option.label}
           container={container}
+          maxWidth={container === 'screen' ? windowWidth - 2 * spacing.lg : undefined}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
           onLayout={({ nativeEvent }) => {

@@ -21,7 +21,7 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   return (
     <Card style={styles.card}>
-      <Column align="center" gap="sm">
+      <Column align="center" gap="sm" style={!!children && styles.textAboveButtons}>
         {illustration}
         <Text role="heading" variant="heading" align="center">
           {title}
@@ -35,4 +35,7 @@ export function EmptyState({
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingVertical: spacing.xl } });
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.xl },
+  textAboveButtons: { marginBottom: spacing.sm },
+});

@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useTheme } from '../../styles/ThemeContext';
 import type { Tone } from '../../styles/themes';
 import { radius, spacing } from '../../styles/tokens';
@@ -30,6 +31,7 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const { tints } = useTheme();
+  const isNarrow = useIsNarrow();
   const isAlert = tone === 'danger';
 
   // Unlike a browser, a phone's screen reader does not speak an alert when it appears.
@@ -44,7 +46,9 @@ export function Notice({
       role={isAlert ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: tints[tone] }]}
     >
-      <Icon name={icon ?? DEFAULT_ICONS[tone] ?? 'information-circle'} color={tone} />
+      {!isNarrow && (
+        <Icon name={icon ?? DEFAULT_ICONS[tone] ?? 'information-circle'} color={tone} />
+      )}
       <Column fill align="flex-start">
         {!!title && (
           <Text variant="label" weight="bold" color={tone}>

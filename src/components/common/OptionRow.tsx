@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { CONTROL_HEIGHT, spacing } from '../../styles/tokens';
 import { Column } from './Column';
 import { Icon } from './Icon';
@@ -26,8 +27,14 @@ export function OptionRow({
   isChecked,
   onPress,
 }: OptionRowProps): ReactElement {
+  const isNarrow = useIsNarrow();
   return (
-    <Touchable role={role} aria-checked={isChecked} onPress={() => onPress()} style={styles.row}>
+    <Touchable
+      role={role}
+      aria-checked={isChecked}
+      onPress={() => onPress()}
+      style={[styles.row, isNarrow && styles.narrow]}
+    >
       <Icon
         name={ICONS[role][isChecked ? 'checked' : 'unchecked']}
         color={isChecked ? 'primary' : 'inputBorder'}
@@ -53,4 +60,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
+  narrow: { paddingVertical: spacing.md },
 });

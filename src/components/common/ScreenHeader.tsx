@@ -30,6 +30,7 @@ export function ScreenHeader({ title, isTab, actions }: ScreenHeaderProps): Reac
           role="heading"
           variant={isTab ? 'tabTitle' : 'screenTitle'}
           maxFontSizeMultiplier={1.4}
+          numberOfLines={2}
           style={styles.title}
         >
           {title}

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useTheme } from '../../styles/ThemeContext';
+import { spacing } from '../../styles/tokens';
 import { ListRow } from './ListRow';
+import { Text } from './Text';
 
 interface SwitchRowProps {
   label: string;
@@ -19,23 +22,35 @@ export function SwitchRow({
   disabled,
 }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrow();
   return (
-    <ListRow
-      title={label}
-      subtitle={description}
-      trailing={
-        <Switch
-          // The native switch ignores `aria-label`.
-          accessibilityLabel={label}
-          value={value}
-          onValueChange={onChange}
-          disabled={disabled}
-          hitSlop={12}
-          trackColor={{ false: colors.inputBorder, true: colors.band }}
-          thumbColor={colors.onEmergency}
-          ios_backgroundColor={colors.inputBorder}
-        />
-      }
-    />
+    <View>
+      <ListRow
+        title={label}
+        subtitle={isNarrow ? undefined : description}
+        trailing={
+          <Switch
+            // The native switch ignores `aria-label`.
+            accessibilityLabel={label}
+            value={value}
+            onValueChange={onChange}
+            disabled={disabled}
+            hitSlop={12}
+            trackColor={{ false: colors.inputBorder, true: colors.band }}
+            thumbColor={colors.onEmergency}
+            ios_backgroundColor={colors.inputBorder}
+          />
+        }
+      />
+      {isNarrow && !!description && (
+        <Text variant="secondary" color="textMuted" style={styles.description}>
+          {description}
+        </Text>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  description: { marginTop: -spacing.sm, marginBottom: spacing.md },
+});

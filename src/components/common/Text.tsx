@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
-import { hyphenateCompounds, keepNumbersWhole } from '../../locales/lineBreaks';
+import { addWordBreaks, keepNumbersWhole } from '../../locales/lineBreaks';
 import { useTheme } from '../../styles/ThemeContext';
 import type { ColorName } from '../../styles/themes';
 import {
@@ -19,6 +19,9 @@ interface TextProps extends NativeTextProps {
   align?: 'center' | 'right';
 }
 
+/** This variant is large already. At twice its size, few drug names would fit on a line. */
+const MAX_EMERGENCY_FONT_SCALE = 1.5;
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -35,7 +38,7 @@ export function Text({
   return (
     <NativeText
       android_hyphenationFrequency="normal"
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={variant === 'emergency' ? MAX_EMERGENCY_FONT_SCALE : MAX_FONT_SCALE}
       {...props}
       style={[
         typography[variant],
@@ -44,9 +47,7 @@ export function Text({
         style,
       ]}
     >
-      {isAdjustable
-        ? keepNumbersWhole(isNarrow ? hyphenateCompounds(children) : children)
-        : children}
+      {isAdjustable ? keepNumbersWhole(isNarrow ? addWordBreaks(children) : children) : children}
     </NativeText>
   );
 }

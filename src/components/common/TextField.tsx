@@ -39,8 +39,16 @@ export function TextField({
   const minHeight = MULTILINE_MIN_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE);
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = inputProps.value?.length ?? 0;
+  const counter = characterLimit !== undefined && (
+    <Text
+      variant="caption"
+      align="right"
+      style={styles.counter}
+      color={characterCount > characterLimit ? 'danger' : 'textMuted'}
+    >{`${characterCount} / ${characterLimit}`}</Text>
+  );
   return (
-    <Field label={label} isOptional={isOptional} hint={hint} error={error}>
+    <Field label={label} isOptional={isOptional} hint={hint} error={error} counter={counter}>
       <View
         style={[styles.box, isFocused && !isInvalid && styles.focused, isInvalid && styles.invalid]}
       >
@@ -71,13 +79,6 @@ export function TextField({
         )}
         {trailing}
       </View>
-      {characterLimit !== undefined && (
-        <Text
-          variant="caption"
-          align="right"
-          color={characterCount > characterLimit ? 'danger' : 'textMuted'}
-        >{`${characterCount} / ${characterLimit}`}</Text>
-      )}
     </Field>
   );
 }

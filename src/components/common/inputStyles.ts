@@ -28,5 +28,6 @@ export const useInputStyles = createThemedStyles(({ colors }) => ({
   },
   multiline: { textAlignVertical: 'top' },
   large: { fontFamily: fontFamilies.bold, fontSize: 26, lineHeight: 40 },
+  counter: { flexGrow: 1 },
   unit: { flexShrink: 0, paddingRight: spacing.md },
 }));

@@ -45,7 +45,7 @@ export function FeedbackListScreen(): ReactElement {
         </Card>
       )}
       feature="feedback"
-      listHeader={summaryQuery.data && <RatingSummary summary={summaryQuery.data} />}
+      listHeader={!!summaryQuery.data?.count && <RatingSummary summary={summaryQuery.data} />}
       listFooter={<Footnote icon="lock-closed" text={t('console.feedback.anonymous')} />}
       emptyState={
         <EmptyState

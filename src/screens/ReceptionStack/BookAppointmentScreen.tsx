@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/common/Screen';
 import { usePractice } from '../../hooks/usePractice';
 import type { ScreenProps } from '../../routes/rootStack';
+import { hasErrorCode } from '../../services/api/ApiError';
 import type { SlotResponse } from '../../services/api/generated/api.schemas';
 import { getPatientDetails } from '../../shared/domain/reception/patient';
 import { BookingConfirmation } from './components/BookingConfirmation';
@@ -35,7 +36,8 @@ export function BookAppointmentScreen({ route }: ScreenProps<'BookAppointment'>)
     // If the slot was refused, this takes it off the screen.
     await selection.refetchSlots();
   };
-  const hasDate = selection.date !== undefined;
+  const canBook =
+    selection.date !== undefined && !hasErrorCode(selection.daysQuery.error, 'feature_disabled');
 
   return (
     <FormProvider {...form}>
@@ -43,7 +45,7 @@ export function BookAppointmentScreen({ route }: ScreenProps<'BookAppointment'>)
         title={t('reception.booking.title')}
         onRefresh={selection.refetchSlots}
         footer={
-          hasDate && (
+          canBook && (
             <BookingFooter
               selection={selection}
               error={error}
@@ -53,9 +55,9 @@ export function BookAppointmentScreen({ route }: ScreenProps<'BookAppointment'>)
           )
         }
       >
-        {hasDate && <BookingPatientCard practice={practice} />}
+        {canBook && <BookingPatientCard practice={practice} />}
         <SlotPicker practice={practice} selection={selection} onChange={clearError} />
-        {hasDate && <DisclosureCard content={getPatientDetails(input)} />}
+        {canBook && <DisclosureCard content={getPatientDetails(input)} />}
       </Screen>
     </FormProvider>
   );

@@ -53,7 +53,6 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
           control={control}
           name="email"
           label={t('auth.email.label')}
-          placeholder="name@example.org"
           inputMode="email"
           autoComplete="email"
           autoCapitalize="none"

@@ -26,18 +26,24 @@ export function PatientDetails({ patient }: PatientDetailsProps): ReactElement {
     callbackPhone,
     patientEmail,
   ];
+  const callButton = !!callbackPhone && (
+    <CallButton name={patientName} phoneNumber={callbackPhone} isWide={isNarrow} />
+  );
   return (
-    <Row gap="md" align="flex-start">
-      {!isNarrow && <Avatar name={patientName} />}
-      <Column fill>
-        <Text selectable variant="cardTitle">
-          {patientName}
-        </Text>
-        <Text selectable variant="secondary" color="textMuted">
-          {details.filter(Boolean).join('\n')}
-        </Text>
-      </Column>
-      {!!callbackPhone && <CallButton name={patientName} phoneNumber={callbackPhone} />}
-    </Row>
+    <>
+      <Row gap="md" align="flex-start">
+        {!isNarrow && <Avatar name={patientName} />}
+        <Column fill>
+          <Text selectable variant="cardTitle">
+            {patientName}
+          </Text>
+          <Text selectable variant="secondary" color="textMuted">
+            {details.filter(Boolean).join('\n')}
+          </Text>
+        </Column>
+        {!isNarrow && callButton}
+      </Row>
+      {isNarrow && callButton}
+    </>
   );
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../components/common/Avatar';
-import { CallButton } from '../../../components/common/CallButton';
+import { CallableRow } from '../../../components/common/CallableRow';
 import { IconCircle } from '../../../components/common/IconCircle';
 import { ListCard } from '../../../components/common/ListCard';
 import { ListRow } from '../../../components/common/ListRow';
@@ -17,18 +17,18 @@ export function ContactList({ profileId }: { profileId: string }): ReactElement 
   return (
     <ListCard>
       {contacts.map(({ id, name, relation, phone }) => (
-        <ListRow
+        <CallableRow
           key={id}
           leading={<Avatar name={name} />}
           title={name}
           subtitle={relation}
-          trailing={<CallButton name={name} phoneNumber={phone} />}
+          phoneNumber={phone}
           onPress={() => navigation.navigate('ContactForm', { profileId, contactId: id })}
         >
           <Text variant="secondary" color="textMuted">
             {phone}
           </Text>
-        </ListRow>
+        </CallableRow>
       ))}
       <ListRow
         leading={<IconCircle icon="add" />}

@@ -40,7 +40,7 @@ export function VitalsScreen({ route, navigation }: ScreenProps<'Vitals'>): Reac
         status === 'ready' && (
           <>
             <IconButton
-              icon="swap-vertical"
+              icon="swap-horizontal"
               label={t('daily.transfer.title')}
               onPress={openTransfer}
             />

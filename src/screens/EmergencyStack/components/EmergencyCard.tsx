@@ -1,22 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { CallButton } from '../../../components/common/CallButton';
 import { Card } from '../../../components/common/Card';
 import { Column } from '../../../components/common/Column';
 import { Divider } from '../../../components/common/Divider';
-import { Row } from '../../../components/common/Row';
 import { Text } from '../../../components/common/Text';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useNow } from '../../../hooks/useNow';
 import { describeSchedule } from '../../../locales/describeSchedule';
-import { joinDetails } from '../../../locales/joinDetails';
 import { getLocalDate } from '../../../shared/domain/calendarDate';
 import { getMedicationLabel, isMedicationCurrent } from '../../../shared/domain/diary/medication';
 import type { Profile } from '../../../shared/domain/diary/profile';
 import { selectProfileRecords } from '../../../shared/redux/diary/selectors';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { spacing } from '../../../styles/tokens';
+import { EmergencyCardContact } from './EmergencyCardContact';
 import { EmergencyCardHeader } from './EmergencyCardHeader';
 import { EmergencyCardSection } from './EmergencyCardSection';
 
@@ -63,18 +61,8 @@ export function EmergencyCard({ profile }: { profile: Profile }): ReactElement {
         </EmergencyCardSection>
         <Divider />
         <EmergencyCardSection title={t('emergency.card.contacts')} isEmpty={contacts.length === 0}>
-          {contacts.map(({ id, name, relation, phone }) => (
-            <Row key={id} wrap justify="space-between">
-              <Column style={styles.contact}>
-                <Text variant="emergency" weight="semibold">
-                  {name}
-                </Text>
-                <Text variant="screenTitle" weight="regular" color="textMuted">
-                  {joinDetails(relation, phone)}
-                </Text>
-              </Column>
-              <CallButton name={name} phoneNumber={phone} variant="filled" />
-            </Row>
+          {contacts.map(contact => (
+            <EmergencyCardContact key={contact.id} contact={contact} />
           ))}
         </EmergencyCardSection>
       </Column>
@@ -85,5 +73,4 @@ export function EmergencyCard({ profile }: { profile: Profile }): ReactElement {
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
   body: { padding: spacing.lg },
-  contact: { flexGrow: 1, width: '82%' },
 });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../components/common/Avatar';
-import { CallButton } from '../../../components/common/CallButton';
+import { CallableRow } from '../../../components/common/CallableRow';
 import { IconCircle } from '../../../components/common/IconCircle';
 import { ListCard } from '../../../components/common/ListCard';
 import { ListRow } from '../../../components/common/ListRow';
@@ -33,13 +33,13 @@ export function EmergencyLinks(): ReactElement {
       />
       {!isHidden &&
         contacts.map(contact => (
-          <ListRow
+          <CallableRow
             key={contact.id}
             leading={<Avatar name={contact.name} />}
             title={contact.name}
             titleWeight="bold"
             subtitle={contact.relation}
-            trailing={<CallButton name={contact.name} phoneNumber={contact.phone} />}
+            phoneNumber={contact.phone}
           />
         ))}
       {!isHidden && contacts.length === 0 && (

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { CallButton } from '../../../components/common/CallButton';
-import { ListRow } from '../../../components/common/ListRow';
+import { CallableRow } from '../../../components/common/CallableRow';
 import { Text } from '../../../components/common/Text';
 
 interface PhoneNumberRowProps {
@@ -15,14 +14,15 @@ export function PhoneNumberRow({
   phoneNumber,
 }: PhoneNumberRowProps): ReactElement {
   return (
-    <ListRow
+    <CallableRow
       title={name}
       subtitle={description}
-      trailing={<CallButton name={`${name} ${phoneNumber}`} phoneNumber={phoneNumber} />}
+      calleeName={`${name} ${phoneNumber}`}
+      phoneNumber={phoneNumber}
     >
       <Text weight="bold" color="primary">
         {phoneNumber}
       </Text>
-    </ListRow>
+    </CallableRow>
   );
 }

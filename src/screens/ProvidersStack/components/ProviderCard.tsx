@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../../components/common/Badge';
+import { CallableRow } from '../../../components/common/CallableRow';
 import { Card } from '../../../components/common/Card';
 import { Text } from '../../../components/common/Text';
 import { describeKind } from '../../../components/Providers/describeProvider';
@@ -10,7 +11,6 @@ import { KindIcon } from '../../../components/Providers/KindIcon';
 import { StatusLine } from '../../../components/Providers/StatusLine';
 import type { ProviderListItem } from '../../../hooks/useSavedProviders';
 import { spacing } from '../../../styles/tokens';
-import { CallableRow } from './CallableRow';
 
 export function ProviderCard({ provider }: { provider: ProviderListItem }): ReactElement {
   const { t } = useTranslation();

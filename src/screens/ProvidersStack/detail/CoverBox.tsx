@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StatusLine } from '../../../components/Providers/StatusLine';
+import { CallableRow } from '../../../components/common/CallableRow';
 import type { CoverPractice } from '../../../services/api/generated/api.schemas';
 import type { OpenStatus } from '../../../shared/domain/practice/openStatus';
 import { createThemedStyles } from '../../../styles/ThemeContext';
 import { radius, spacing } from '../../../styles/tokens';
-import { CallableRow } from '../components/CallableRow';
 import { usePracticeNavigation } from '../hooks/usePracticeNavigation';
 
 interface CoverBoxProps {

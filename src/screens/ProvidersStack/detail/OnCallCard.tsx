@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CallableRow } from '../../../components/common/CallableRow';
 import { IconCircle } from '../../../components/common/IconCircle';
 import { ListCard } from '../../../components/common/ListCard';
-import { CallableRow } from '../components/CallableRow';
 
 export function OnCallCard({ phoneNumber }: { phoneNumber: string }): ReactElement {
   const { t } = useTranslation();

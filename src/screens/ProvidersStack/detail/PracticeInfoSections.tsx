@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../components/common/Avatar';
+import { CallableRow } from '../../../components/common/CallableRow';
 import { ListCard } from '../../../components/common/ListCard';
 import { SectionHeader } from '../../../components/common/SectionHeader';
 import type { PracticeDetail } from '../../../services/api/generated/api.schemas';
-import { CallableRow } from '../components/CallableRow';
+import { ServicesSection } from './ServicesSection';
 import { TextSection } from './TextSection';
 
 export function PracticeInfoSections({ practice }: { practice: PracticeDetail }): ReactElement {
@@ -27,7 +28,7 @@ export function PracticeInfoSections({ practice }: { practice: PracticeDetail })
           </ListCard>
         </>
       )}
-      <TextSection title={t('providers.detail.services')} text={practice.services} />
+      <ServicesSection services={practice.services} />
       <TextSection title={t('providers.detail.practiceNotes')} text={practice.notes} />
     </>
   );

@@ -50,7 +50,9 @@ export function BookingFooter({
       )}
       {slot && !isTaken && (
         <Column>
-          <Text variant="cardTitle">{describeSlot(slot)}</Text>
+          <Text variant={isNarrow ? 'label' : 'cardTitle'} weight="bold">
+            {describeSlot(slot)}
+          </Text>
           {!isNarrow && (
             <Text variant="secondary" color="textMuted">
               {name

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
-import { CallButton } from '../../../components/common/CallButton';
+import { CallableRow } from '../../../components/common/CallableRow';
 import { Card } from '../../../components/common/Card';
-import { ListRow } from '../../../components/common/ListRow';
 import { Notice } from '../../../components/common/Notice';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useNow } from '../../../hooks/useNow';
@@ -53,10 +52,11 @@ export function RequestAbsenceCard({
         title={t('reception.request.absent', { date: formatDate(returnDate, 'weekdayDayMonth') })}
         message={t('reception.request.absentHint')}
       />
-      <ListRow
+      <CallableRow
         title={coverName ? t('reception.request.cover', { name: coverName }) : contactName}
         subtitle={phoneNumber ?? undefined}
-        trailing={!!phoneNumber && <CallButton name={contactName} phoneNumber={phoneNumber} />}
+        calleeName={contactName}
+        phoneNumber={phoneNumber}
       />
       {cover?.features.requests && (
         <Button

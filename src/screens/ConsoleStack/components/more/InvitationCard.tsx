@@ -9,6 +9,7 @@ import { Notice } from '../../../../components/common/Notice';
 import { Row } from '../../../../components/common/Row';
 import { Text } from '../../../../components/common/Text';
 import { showToast } from '../../../../components/common/toast';
+import { useIsNarrow } from '../../../../hooks/useIsNarrow';
 import {
   acceptInvitation,
   declineInvitation,
@@ -22,6 +23,7 @@ import { useAppDispatch } from '../../../../shared/redux/hooks';
 export function InvitationCard({ invitation }: { invitation: InvitationResponse }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const isNarrow = useIsNarrow();
   const queryClient = useQueryClient();
   const { id, practiceName } = invitation;
   const {
@@ -44,7 +46,7 @@ export function InvitationCard({ invitation }: { invitation: InvitationResponse 
   return (
     <Card>
       <Row gap="md">
-        <IconCircle icon="people" tone="info" size={44} />
+        {!isNarrow && <IconCircle icon="people" tone="info" size={44} />}
         <Text role="heading" variant="cardTitle">
           {t('console.invitation.title', { practiceName })}
         </Text>
