@@ -33,7 +33,7 @@ test.describe('import', () => {
 
     await phone.pressButton('4 Mar 2026');
 
-    await expect(phone.getText(/^4 Mar 2026\s+Latest: 70 kg/)).toBeVisible();
+    await expect(phone.getText(/^4\sMar 2026\s+Latest: 70\skg/)).toBeVisible();
   });
 
   test('says that readings without a time are saved at midnight', async ({ phone }) => {
