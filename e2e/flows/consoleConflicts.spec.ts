@@ -1,7 +1,5 @@
-import { readFileSync } from 'node:fs';
 import type {
   AbsenceResponse,
-  FormPage,
   NewsPage,
   PracticeDetail,
 } from '../../src/services/api/generated/api.schemas';
@@ -9,30 +7,16 @@ import { createStaffedPractice, type StaffedPractice } from '../support/accounts
 import { openConsole, openConsoleScreen } from '../support/console';
 import { expect, test } from '../support/fixtures';
 import { fillFields, submitForm } from '../support/forms';
-import type { Phone } from '../support/Phone';
-import { publishNews, uploadForm } from '../support/reception';
-
-const PDF = readFileSync('server/dev/forms/flu-vaccination.pdf');
+import {
+  dropNextResponse,
+  listForms,
+  publishNews,
+  SAMPLE_PDF,
+  uploadForm,
+} from '../support/reception';
 
 async function listNews({ id, staff }: StaffedPractice) {
   return (await staff.callApi<NewsPage>('GET', `/practices/${id}/news`)).items;
-}
-
-async function listForms({ id, staff }: StaffedPractice) {
-  return (await staff.callApi<FormPage>('GET', `/practices/${id}/forms`)).items;
-}
-
-/** The next POST to `path` reaches the server, but its response is lost. */
-async function dropNextResponse(phone: Phone, path: string) {
-  let isDropped = false;
-  await phone.page.route(`**${path}`, async route => {
-    if (isDropped || route.request().method() !== 'POST') {
-      return route.continue();
-    }
-    isDropped = true;
-    await route.fetch();
-    await route.abort();
-  });
 }
 
 test("a colleague's edit of a news item is shown and merged", async ({ phone }) => {
@@ -82,17 +66,17 @@ test("a colleague's new PDF is not replaced without a question", async ({ phone 
   await openConsole(phone, practice.staff);
   await phone.pressButton(/^Forms/);
   await phone.pressButton('Consent');
-  await phone.pickFile('Replace PDF', 'mine.pdf', PDF);
+  await phone.pickFile('Replace PDF', 'mine.pdf', SAMPLE_PDF);
   await phone.getText('mine.pdf').waitFor();
   const edit = new FormData();
   edit.set('title', 'Consent');
-  edit.set('file', new Blob([PDF, '\n']), 'theirs.pdf');
+  edit.set('file', new Blob([SAMPLE_PDF, '\n']), 'theirs.pdf');
   await practice.staff.callApi('PUT', `/practices/${practice.id}/forms/${form?.id}`, edit);
 
   await phone.pressButton(/^Save$/);
 
   await expect(phone.page.getByRole('dialog')).toContainText('Yours: mine.pdf');
-  expect(await listForms(practice)).toMatchObject([{ fileSize: PDF.length + 1 }]);
+  expect(await listForms(practice)).toMatchObject([{ fileSize: SAMPLE_PDF.length + 1 }]);
 });
 
 for (const title of ['Flu jabs', 'Flu jabs from Monday']) {

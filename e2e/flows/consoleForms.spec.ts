@@ -1,10 +1,9 @@
-import type { FormPage } from '../../src/services/api/generated/api.schemas';
 import { createStaffedPractice, type StaffedPractice } from '../support/accounts';
 import { openConsole, openConsoleAndDetail } from '../support/console';
 import { expect, test } from '../support/fixtures';
 import { submitForm } from '../support/forms';
 import type { Phone } from '../support/Phone';
-import { SAMPLE_PDF, uploadForm } from '../support/reception';
+import { listForms, SAMPLE_PDF, uploadForm } from '../support/reception';
 
 async function openSavedForm(phone: Phone) {
   const practice = await createStaffedPractice();
@@ -12,8 +11,7 @@ async function openSavedForm(phone: Phone) {
   await openConsole(phone, practice.staff);
   await phone.pressButton(/^Forms/);
   await phone.pressButton('Consent');
-  return async () =>
-    (await practice.staff.callApi<FormPage>('GET', `/practices/${practice.id}/forms`)).items;
+  return practice;
 }
 
 async function openFormLists(staffPhone: Phone, patientPhone: Phone, practice: StaffedPractice) {
@@ -46,14 +44,16 @@ test("a deleted form leaves the patient's open list", async ({ phone, secondPhon
 });
 
 test("a form's title and file are replaced together", async ({ phone }) => {
-  const listForms = await openSavedForm(phone);
+  const practice = await openSavedForm(phone);
   const longerPdf = Buffer.concat([SAMPLE_PDF, Buffer.from('\n\n')]);
 
   await phone.getField('Title').fill('Consent 2027');
   await phone.pickFile('Replace PDF', 'consent.pdf', longerPdf);
   await submitForm(phone);
 
-  expect(await listForms()).toMatchObject([{ title: 'Consent 2027', fileSize: longerPdf.length }]);
+  expect(await listForms(practice)).toMatchObject([
+    { title: 'Consent 2027', fileSize: longerPdf.length },
+  ]);
 });
 
 for (const [content, message] of [
@@ -61,7 +61,7 @@ for (const [content, message] of [
   [Buffer.concat([SAMPLE_PDF], 10 * 1024 * 1024 + 1), 'This file is larger than 10 MB.'],
 ] as const) {
   test(`a refused file keeps the input and saves nothing: ${message}`, async ({ phone }) => {
-    const listForms = await openSavedForm(phone);
+    const practice = await openSavedForm(phone);
 
     await phone.getField('Title').fill('Consent 2027');
     await phone.pickFile('Replace PDF', 'letter.pdf', content);
@@ -70,6 +70,8 @@ for (const [content, message] of [
 
     await expect(phone.getText(message)).toBeVisible();
     await expect(phone.getField('Title')).toHaveValue('Consent 2027');
-    expect(await listForms()).toMatchObject([{ title: 'Consent', fileSize: SAMPLE_PDF.length }]);
+    expect(await listForms(practice)).toMatchObject([
+      { title: 'Consent', fileSize: SAMPLE_PDF.length },
+    ]);
   });
 }

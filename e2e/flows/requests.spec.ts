@@ -8,6 +8,7 @@ import {
 import { expect, test } from '../support/fixtures';
 import {
   createAbsence,
+  dropNextResponse,
   fillPrescriptionRequest,
   launchAtPractice,
   sendRequest,
@@ -126,9 +127,7 @@ test(
 test('sending again after a lost reply creates one request', async ({ phone }) => {
   const patient = await launchAtPractice(phone, practice);
   await fillPrescriptionRequest(phone, MESSAGE);
-  await phone.page.route(/\/requests$/, route => route.fetch().then(() => route.abort()), {
-    times: 1,
-  });
+  await dropNextResponse(phone, '/requests');
   await phone.pressButton('Send request');
   await phone.pressButton('Agree and send');
   await phone.getText('No connection').waitFor();

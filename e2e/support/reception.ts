@@ -4,6 +4,7 @@ import type {
   AbsenceInput,
   BookingPage,
   BookingResponse,
+  FormPage,
   RequestCreate,
   RequestResponse,
   SlotPage,
@@ -54,6 +55,10 @@ export async function uploadForm(
   body.set('description', description);
   body.set('file', new Blob([SAMPLE_PDF]), 'form.pdf');
   await staff.callApi('POST', `/practices/${id}/forms`, body);
+}
+
+export async function listForms({ id, staff }: StaffedPractice): Promise<FormPage['items']> {
+  return (await staff.callApi<FormPage>('GET', `/practices/${id}/forms`)).items;
 }
 
 export function sendRequest(
@@ -117,6 +122,19 @@ export async function selectSlot(phone: Phone, day: string, time: string): Promi
 /** Without its socket, the app learns of a change only through its HTTP calls. */
 export async function blockSocket(phone: Phone): Promise<void> {
   await phone.page.routeWebSocket(/socket\.io/, socket => socket.close());
+}
+
+/** The next POST to `path` reaches the server, but its response is lost. */
+export async function dropNextResponse(phone: Phone, path: string): Promise<void> {
+  let isDropped = false;
+  await phone.page.route(`**${path}`, async route => {
+    if (isDropped || route.request().method() !== 'POST') {
+      return route.continue();
+    }
+    isDropped = true;
+    await route.fetch();
+    await route.abort();
+  });
 }
 
 export async function listAlertNotifications(phone: Phone): Promise<LocalNotification[]> {

@@ -1,35 +1,20 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles/tokens';
 import { Card } from './Card';
-import { Column } from './Column';
-import { Text } from './Text';
+import { IllustratedHeading, type IllustratedHeadingProps } from './IllustratedHeading';
 
-interface EmptyStateProps {
-  illustration: ReactNode;
-  title: string;
-  message: string;
+interface EmptyStateProps extends IllustratedHeadingProps {
   /** The buttons that say what to do next. */
   children?: ReactNode;
 }
 
-export function EmptyState({
-  illustration,
-  title,
-  message,
-  children,
-}: EmptyStateProps): ReactElement {
+export function EmptyState({ children, ...headingProps }: EmptyStateProps): ReactElement {
   return (
     <Card style={styles.card}>
-      <Column align="center" gap="sm" style={!!children && styles.textAboveButtons}>
-        {illustration}
-        <Text role="heading" variant="heading" align="center">
-          {title}
-        </Text>
-        <Text color="textMuted" align="center">
-          {message}
-        </Text>
-      </Column>
+      <View style={!!children && styles.textAboveButtons}>
+        <IllustratedHeading {...headingProps} />
+      </View>
       {children}
     </Card>
   );
