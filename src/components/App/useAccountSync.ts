@@ -16,6 +16,7 @@ import { expireSession, refreshUser } from '../../shared/redux/account/sessionTh
 import { syncSubscriptions } from '../../shared/redux/account/subscriptionThunks';
 import { syncAccount } from '../../shared/redux/account/syncAccount';
 import { applyBooking } from '../../shared/redux/bookings/bookingThunks';
+import { applyRequestStatus } from '../../shared/redux/doses/refillThunks';
 import { useAppDispatch, useAppSelector } from '../../shared/redux/hooks';
 import { selectSavedPracticeIds } from '../../shared/redux/practices/selectors';
 import type { AppThunk } from '../../shared/redux/store';
@@ -69,5 +70,7 @@ export function useAccountSync(): void {
   useServerEvent('booking:update', booking =>
     runStep(applyBooking(booking), getListMyBookingsQueryKey()),
   );
-  useServerEvent('request:status', request => invalidateRequest(queryClient, request.id));
+  useServerEvent('request:status', request =>
+    Promise.all([runStep(applyRequestStatus(request)), invalidateRequest(queryClient, request.id)]),
+  );
 }

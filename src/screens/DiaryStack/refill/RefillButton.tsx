@@ -4,8 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { useContactActions } from '../../../hooks/useContactActions';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useNow } from '../../../hooks/useNow';
 import { useSavedProviders } from '../../../hooks/useSavedProviders';
+import { getLocalDate } from '../../../shared/domain/calendarDate';
 import type { Medication } from '../../../shared/domain/diary/medication';
+import { listMedicationIdsToRequest } from '../../../shared/domain/doses/refill';
+import { selectRefills } from '../../../shared/redux/doses/selectors';
+import { useAppSelector } from '../../../shared/redux/hooks';
 import { ChoosePrescriberButton } from './ChoosePrescriberButton';
 
 /** Offers the shortest way to a prescription that the prescriber and the connection allow. */
@@ -14,6 +19,8 @@ export function RefillButton({ medication }: { medication: Medication }): ReactE
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { callPhone } = useContactActions();
+  const today = getLocalDate(useNow());
+  const refills = useAppSelector(state => selectRefills(state, today));
   const prescriber = useSavedProviders().find(({ id }) => id === medication.providerId);
   const { id: medicationId, profileId } = medication;
 
@@ -27,7 +34,7 @@ export function RefillButton({ medication }: { medication: Medication }): ReactE
         practiceId: practice.id,
         type: 'prescription',
         profileId,
-        medicationIds: [medicationId],
+        medicationIds: listMedicationIdsToRequest(medication, refills, today),
       });
     const label = t(isOnline ? 'daily.refill.request' : 'common.noConnection');
     return <Button label={label} disabled={!isOnline} onPress={openRequest} />;

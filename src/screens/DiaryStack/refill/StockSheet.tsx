@@ -5,11 +5,17 @@ import { BottomSheet } from '../../../components/common/BottomSheet';
 import { Button } from '../../../components/common/Button';
 import { FormTextField } from '../../../components/common/FormTextField';
 import { Notice } from '../../../components/common/Notice';
+import { Text } from '../../../components/common/Text';
 import { showToast } from '../../../components/common/toast';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { useDevice } from '../../../services/device/DeviceContext';
-import { stockUnitsSchema, type Medication } from '../../../shared/domain/diary/medication';
+import {
+  getMedicationLabel,
+  stockUnitsSchema,
+  type Medication,
+} from '../../../shared/domain/diary/medication';
+import { NO_REFILL_REQUEST } from '../../../shared/domain/doses/refill';
 import { addToStock, getRemainingUnits } from '../../../shared/domain/doses/stock';
 import { countTextSchema } from '../../../shared/domain/numberInput';
 import { updateRecord } from '../../../shared/redux/diary/recordThunks';
@@ -43,7 +49,7 @@ export function StockSheet({ medication, change, onClose }: StockSheetProps): Re
     const now = clock.getNow();
     const fields =
       change === 'newPack'
-        ? { stock: addToStock(medication, units, now), packSize: units, refillRequestedAt: null }
+        ? { stock: addToStock(medication, units, now), packSize: units, ...NO_REFILL_REQUEST }
         : { stock: { units, countedAt: now.toISOString() } };
     try {
       await dispatch(updateRecord('medications', medication.id, fields));
@@ -56,6 +62,7 @@ export function StockSheet({ medication, change, onClose }: StockSheetProps): Re
 
   return (
     <BottomSheet title={t(`daily.stock.${change}`)} onClose={onClose}>
+      <Text color="textMuted">{getMedicationLabel(medication)}</Text>
       <FormTextField
         control={control}
         name="units"

@@ -18,7 +18,7 @@ import {
   getRequestContent,
   type RequestInput,
 } from '../../../shared/domain/reception/request';
-import { markRefillsRequested } from '../../../shared/redux/doses/doseThunks';
+import { markRefillsRequested } from '../../../shared/redux/doses/refillThunks';
 import { selectProfiles, selectRecords } from '../../../shared/redux/diary/selectors';
 import { useAppStore } from '../../../shared/redux/hooks';
 import { selectPractice } from '../../../shared/redux/practices/selectors';
@@ -71,7 +71,7 @@ export function useRequestForm({ route, navigation }: ScreenProps<'NewRequest'>)
     }
     if (input.type === 'prescription' && input.profileId) {
       store
-        .dispatch(markRefillsRequested(input.profileId, input.medications))
+        .dispatch(markRefillsRequested(requestIdRef.current, input.profileId, input.medications))
         .catch(() => console.warn('The request was sent, but refillRequestedAt was not saved'));
     }
     queryClient.removeQueries({ queryKey: getListMyRequestsQueryKey(), type: 'inactive' });

@@ -56,7 +56,8 @@ export const medicationInputSchema = z
       .default(1),
     stock: z.object({ units: stockUnitsSchema, countedAt: instantSchema }).nullable().default(null),
     packSize: stockUnitsSchema.min(1).nullable().default(null),
-    /** When a prescription request was last sent. A new pack clears it. */
+    /** The last prescription request, until it is declined or withdrawn or a new pack is added. */
+    refillRequestId: idSchema.nullable().default(null),
     refillRequestedAt: instantSchema.nullable().default(null),
   })
   .refine(({ startDate, endDate }) => endDate === null || endDate >= startDate, {

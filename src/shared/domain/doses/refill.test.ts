@@ -1,5 +1,5 @@
 import { buildMedication } from '../../../../dev/testing/recordFactories';
-import { getRefill } from './refill';
+import { getRefill, listMedicationIdsToRequest } from './refill';
 
 const TODAY = '2027-01-11';
 // Runs out on 10 February.
@@ -51,4 +51,25 @@ test.each([
   ['2026-12-27T09:00:00Z', null],
 ])('a request sent at %s gives the request date %s', (refillRequestedAt, expected) => {
   expect(getRefill({ ...medication, refillRequestedAt }, [], TODAY).requestDate).toBe(expected);
+});
+
+describe('a request for one medication', () => {
+  function listIdsWithOther(fields) {
+    const stock = { ...medication.stock, units: 3 };
+    const other = { ...medication, id: 'other', stock, ...fields };
+    return listMedicationIdsToRequest(medication, [getRefill(other, [], TODAY)], TODAY);
+  }
+
+  test('includes another that is due', () => {
+    expect(listIdsWithOther({})).toEqual([medication.id, 'other']);
+  });
+
+  test.each([
+    ['is not due', { stock: medication.stock }],
+    ['is already requested', { refillRequestedAt: '2027-01-10T09:00:00Z' }],
+    ['has another prescriber', { providerId: 'cardiologist' }],
+    ['belongs to another profile', { profileId: 'leo' }],
+  ])('leaves out one that %s', (_name, fields) => {
+    expect(listIdsWithOther(fields)).toEqual([medication.id]);
+  });
 });

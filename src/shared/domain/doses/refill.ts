@@ -17,6 +17,8 @@ export interface Refill {
   requestDate: CalendarDate | null;
 }
 
+export const NO_REFILL_REQUEST = { refillRequestId: null, refillRequestedAt: null };
+
 function mergeAdjacentRanges(ranges: readonly DateRange[]): DateRange[] {
   const merged: DateRange[] = [];
   for (const { from, to } of [...ranges].sort((first, second) =>
@@ -64,4 +66,18 @@ export function getRefill(
     absence: absence ?? null,
     requestDate: getRecentRequestDate(medication, today),
   };
+}
+
+/** Returns the id of `medication` and of those that are due and can share its request. */
+export function listMedicationIdsToRequest(
+  { id, profileId, providerId }: Medication,
+  refills: readonly Refill[],
+  today: CalendarDate,
+): string[] {
+  const dueIds = refills
+    .filter(({ warningDate, requestDate }) => warningDate <= today && requestDate === null)
+    .map(refill => refill.medication)
+    .filter(other => other.profileId === profileId && other.providerId === providerId)
+    .map(other => other.id);
+  return [...new Set([id, ...dueIds])];
 }

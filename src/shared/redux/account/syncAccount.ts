@@ -1,4 +1,5 @@
 import { reconcileBookings } from '../bookings/bookingThunks';
+import { reconcileRefillRequests } from '../doses/refillThunks';
 import type { AppThunk } from '../store';
 import { selectUser } from './accountSlice';
 import { collectAlerts } from './alertThunks';
@@ -9,7 +10,13 @@ import { syncSubscriptions } from './subscriptionThunks';
 export function syncAccount(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     if (selectUser(getState()) !== null) {
-      const steps = [refreshUser(), reconcileBookings(), collectAlerts(), syncSubscriptions()];
+      const steps = [
+        refreshUser(),
+        reconcileBookings(),
+        reconcileRefillRequests(),
+        collectAlerts(),
+        syncSubscriptions(),
+      ];
       await Promise.allSettled(steps.map(step => dispatch(step)));
     }
   };
