@@ -115,6 +115,19 @@ test("cancelling one doctor's day leaves the other doctor's bookings", async ({ 
   });
 });
 
+test('the day view keeps the contact details of a cancelled booking', async ({ phone }) => {
+  const { practice, patient } = await createBookedPractice();
+  await openConsole(phone, practice.staff);
+  await phone.pressButton('Booking today');
+
+  await phone.pressButton('Cancel a time range');
+  await phone.pressButton('Cancel these slots');
+  await phone.pressButton('Cancel and notify');
+
+  await expect(phone.getText('Cancelled by the practice')).toBeVisible();
+  await expect(phone.getText(patient.user.email)).toBeVisible();
+});
+
 test('deleting free slots keeps the bookings', async ({ phone }) => {
   const { practice, patient } = await createBookedPractice();
   await createSlots(practice, ['2027-01-11T17:00+01:00', '2027-01-11T17:15+01:00']);

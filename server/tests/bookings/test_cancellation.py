@@ -124,6 +124,18 @@ def test_booked_slot_cannot_be_deleted(create_booking, practice, staff_client):
     assert get_error(response) == (409, "slot_taken")
 
 
+def test_cancelled_list_has_only_the_cancellations_of_the_practice(
+    create_booking, practice, patient_client, staff_client
+):
+    ids = [create_booking(get_future_start(days=day_count))["id"] for day_count in (6, 7, 8)]
+    staff_client.delete(f"/bookings/{ids[0]}")
+    patient_client.delete(f"/bookings/{ids[1]}")
+
+    bookings = list_items(staff_client, f"/practices/{practice.id}/bookings", cancelled=True)
+
+    assert [booking["id"] for booking in bookings] == [ids[0]]
+
+
 class TestBookingsInAnAbsence:
     @pytest.fixture
     def days(self, create_booking):

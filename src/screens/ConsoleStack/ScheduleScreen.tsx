@@ -17,6 +17,7 @@ import {
 import { fetchAllPages } from '../../services/api/pagination';
 import { isDayOff } from '../../shared/domain/practice/openStatus';
 import { ConsoleListScreen } from './components/ConsoleListScreen';
+import { CancelledBookings } from './components/schedule/CancelledBookings';
 import { DayToolbar } from './components/schedule/DayToolbar';
 import { ScheduleDays } from './components/schedule/ScheduleDays';
 import { SlotRow } from './components/schedule/SlotRow';
@@ -100,7 +101,12 @@ export function ScheduleScreen({
           )}
         </>
       }
-      listFooter={openSlot && <SlotSheet slot={openSlot} onClose={() => setOpenSlotId(null)} />}
+      listFooter={
+        <>
+          <CancelledBookings date={date} />
+          {openSlot && <SlotSheet slot={openSlot} onClose={() => setOpenSlotId(null)} />}
+        </>
+      }
       emptyState={
         <EmptyState
           illustration={<Illustration icon="calendar" tone="accent" />}

@@ -14,7 +14,7 @@ from sprechzeit.bookings.availability import (
     find_availability_error,
     require_booking_feature,
 )
-from sprechzeit.bookings.models import Booking, BookingStatus, Slot
+from sprechzeit.bookings.models import Booking, BookingParty, BookingStatus, Slot
 from sprechzeit.bookings.schemas import (
     BookingCreate,
     BookingPage,
@@ -45,6 +45,10 @@ def match_upcoming(practice_id: UUID) -> ColumnElement[bool]:
         Booking.status == BookingStatus.BOOKED,
         Booking.start > get_now(),
     )
+
+
+def match_cancelled_by_practice(practice_id: UUID) -> ColumnElement[bool]:
+    return and_(Booking.practice_id == practice_id, Booking.cancelled_by == BookingParty.PRACTICE)
 
 
 def count_bookings(session: Session, *conditions: ColumnElement[bool]) -> int:
@@ -135,9 +139,8 @@ def list_user_bookings(
 
 
 def list_practice_bookings(
-    session: Session, practice_id: UUID, condition: ColumnElement[bool], page: PageRequest
+    session: Session, condition: ColumnElement[bool], page: PageRequest
 ) -> PracticeBookingPage:
-    condition = and_(match_upcoming(practice_id), condition)
     statement = select(Booking).where(condition).order_by(Booking.start, Booking.id)
     bookings, next_cursor = fetch_page(session, statement, page)
     return PracticeBookingPage(

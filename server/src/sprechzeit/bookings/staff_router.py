@@ -94,10 +94,12 @@ def list_practice_bookings(
     session: DatabaseSession,
     first_day: FirstDay = None,
     last_day: LastDay = None,
+    is_cancelled: Annotated[bool, Query(alias="cancelled")] = False,
 ) -> PracticeBookingPage:
-    """The bookings that have not started and are not cancelled."""
-    condition = availability.match_days(Booking.start, first_day or get_today(), last_day)
-    return service.list_practice_bookings(session, practice_id, condition, page)
+    """The upcoming bookings or, with `cancelled`, those that the practice has cancelled."""
+    match_status = service.match_cancelled_by_practice if is_cancelled else service.match_upcoming
+    days = availability.match_days(Booking.start, first_day or get_today(), last_day)
+    return service.list_practice_bookings(session, match_status(practice_id) & days, page)
 
 
 @router.post("/bookings/cancel")

@@ -1,21 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '../../../components/common/Avatar';
-import { CallButton } from '../../../components/common/CallButton';
 import { Footnote } from '../../../components/common/Footnote';
 import { ListCard } from '../../../components/common/ListCard';
-import { ListRow } from '../../../components/common/ListRow';
 import { Notice } from '../../../components/common/Notice';
 import { SectionHeader } from '../../../components/common/SectionHeader';
 import { Skeleton } from '../../../components/common/Skeleton';
-import { markGermanTime } from '../../../components/Providers/describeProvider';
-import { useFormatter } from '../../../hooks/useFormatter';
-import { useNow } from '../../../hooks/useNow';
-import { capitalize } from '../../../locales/formatter';
-import { joinDetails } from '../../../locales/joinDetails';
 import type { BookingResponse } from '../../../services/api/generated/api.schemas';
 import { getErrorMessage } from '../../../services/api/getErrorMessage';
 import type { QueryState } from '../hooks/consoleQueries';
+import { BookingRow } from './BookingRow';
 
 interface BookingListProps {
   query: QueryState<BookingResponse[]>;
@@ -26,8 +19,6 @@ const COLLAPSED_ROW_COUNT = 5;
 /** The bookings that an absence or a cancellation affects, each with a way to call the patient. */
 export function BookingList({ query }: BookingListProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatter();
-  const now = useNow();
   const [isExpanded, setIsExpanded] = useState(false);
   const bookings = query.data;
   if (bookings === undefined) {
@@ -54,21 +45,8 @@ export function BookingList({ query }: BookingListProps): ReactElement {
         action={visibleBookings.length < bookings.length ? showAllAction : undefined}
       />
       <ListCard>
-        {visibleBookings.map(({ id, patientName, start, label, callbackPhone }) => (
-          <ListRow
-            key={id}
-            title={patientName}
-            subtitle={joinDetails(
-              capitalize(markGermanTime(formatDateTime(start, now, 'berlin'), now)),
-              label,
-            )}
-            leading={<Avatar name={patientName} />}
-            trailing={
-              callbackPhone ? (
-                <CallButton name={patientName} phoneNumber={callbackPhone} />
-              ) : undefined
-            }
-          />
+        {visibleBookings.map(booking => (
+          <BookingRow key={booking.id} booking={booking} />
         ))}
       </ListCard>
     </>
