@@ -2,6 +2,7 @@ import { FAMILY_DOCTOR } from '../support/demoPractices';
 import { expect, test } from '../support/fixtures';
 import { createPractice } from '../support/operator';
 import type { Phone } from '../support/Phone';
+import { SERVER_ERROR } from '../support/serverError';
 
 async function searchTown(phone: Phone, text: string) {
   await phone.pressButton('Enter a town');
@@ -107,6 +108,17 @@ test('two towns of one name and state are suggested by postal code', async ({ ph
 
   await expect(phone.getText(north.name)).toBeVisible();
   await expect(phone.getText(south.name)).toBeHidden();
+});
+
+test('a failed search points to 116 117, with the retry on screen', async ({ phone }) => {
+  await phone.page.route(/practices\/open/, route => route.fulfill(SERVER_ERROR));
+  await phone.launchApp();
+  await phone.openTab('Emergency');
+
+  await searchTown(phone, 'Köln');
+
+  await expect(phone.getText('116 117 knows who is on duty')).toBeVisible();
+  await expect(phone.getButton('Retry')).toBeInViewport({ ratio: 1 });
 });
 
 test('opening the tab does not ask for the location', async ({ phone }) => {

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { EmptyState } from '../../../components/common/EmptyState';
-import { ErrorState } from '../../../components/common/ErrorState';
 import { Illustration } from '../../../components/common/Illustration';
 import { ListCard } from '../../../components/common/ListCard';
 import { Notice } from '../../../components/common/Notice';
@@ -41,9 +40,17 @@ export function OpenPracticeList({
   const showNearbyButton = area.type === 'town' && (
     <ShowNearbyButton town={area.town} onSelectArea={onSelectArea} />
   );
+  const errorNotice = error && (
+    <Notice
+      icon="cloud-offline-outline"
+      title={getErrorMessage(error)}
+      message={t(practices?.length ? 'emergency.open.outdated' : 'emergency.open.failed')}
+      action={{ label: t('common.retry'), onPress: refetch }}
+    />
+  );
 
-  if (error && !practices?.length) {
-    return <ErrorState message={getErrorMessage(error)} onRetry={refetch} />;
+  if (errorNotice && !practices?.length) {
+    return errorNotice;
   }
   if (practices === undefined) {
     return <Skeleton />;
@@ -66,14 +73,7 @@ export function OpenPracticeList({
   }
   return (
     <>
-      {error && (
-        <Notice
-          icon="cloud-offline-outline"
-          title={getErrorMessage(error)}
-          message={t('emergency.open.outdated')}
-          action={{ label: t('common.retry'), onPress: refetch }}
-        />
-      )}
+      {errorNotice}
       <ListCard>
         {practices.map(practice => (
           <OpenPracticeRow
