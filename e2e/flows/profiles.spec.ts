@@ -31,10 +31,20 @@ test('deleting a profile deletes its records', { tag: '@acceptance-9' }, async (
   expect(await readDiaryText(phone)).not.toMatch(/Chickenpox|Mila/);
 });
 
+test('setting up the first profile opens its form, then offers contacts', async ({ phone }) => {
+  await openDiary(phone);
+
+  await phone.pressButton('Set up your profile');
+  await submitForm(phone, { Name: 'Mila' });
+
+  await expect(phone.getButton('Add emergency contact')).toBeVisible();
+});
+
 test('the only profile cannot be deleted', { tag: '@acceptance-9' }, async ({ phone }) => {
   await openDiary(phone);
 
   await phone.pressButton('Set up your profile');
+  await phone.goBack();
 
   await expect(phone.getText('The only profile cannot be deleted.')).toBeVisible();
   await expect(phone.getButton('Delete profile')).toBeHidden();

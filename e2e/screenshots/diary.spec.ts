@@ -30,6 +30,7 @@ test('an empty diary', async ({ phone }) => {
   }
 
   await phone.pressButton('Set up your profile');
+  await phone.goBack();
   await captureScreen(phone, 'diary-profile-empty');
 });
 

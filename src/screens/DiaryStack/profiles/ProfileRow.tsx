@@ -9,12 +9,21 @@ export function ProfileRow({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isNamed = profile.name !== '';
+
+  function openProfile(): void {
+    navigation.navigate('ProfileDetail', { profileId: profile.id });
+    if (!isNamed) {
+      // Saving the form returns to the details, which offer the emergency contacts.
+      navigation.navigate('ProfileForm', { profileId: profile.id });
+    }
+  }
+
   return (
     <ListRow
       leading={<IconCircle icon="person" size={36} />}
       title={t(isNamed ? 'diary.profile.details' : 'diary.profile.setUp')}
       subtitle={t(isNamed ? 'diary.profile.detailsSummary' : 'diary.profile.setUpSummary')}
-      onPress={() => navigation.navigate('ProfileDetail', { profileId: profile.id })}
+      onPress={openProfile}
     />
   );
 }
