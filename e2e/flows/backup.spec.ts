@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { listReminders } from '../support/medications';
 import type { Phone } from '../support/Phone';
 
 async function openBackupWithSampleData(phone: Phone) {
@@ -14,14 +15,26 @@ async function exportSampleBackup(phone: Phone) {
   return phone.readSharedFile();
 }
 
+async function restoreOnNewPhone(phone: Phone, backup: string) {
+  await phone.launchApp({ isConnected: false });
+  await phone.openTab('Diary');
+  await phone.pickFile('Restore a backup', 'backup.json', backup);
+  await phone.pressButton(/^Restore$/);
+  await phone.getText('Backup restored').waitFor();
+}
+
+test('a restore on a new phone schedules the reminders', async ({ phone, secondPhone }) => {
+  const backup = await exportSampleBackup(phone);
+
+  await restoreOnNewPhone(secondPhone, backup);
+
+  await expect.poll(() => listReminders(secondPhone)).not.toEqual([]);
+});
+
 test('a backup file moves the diary to a new phone', async ({ phone, secondPhone }) => {
   const backup = await exportSampleBackup(phone);
-  await secondPhone.launchApp({ isConnected: false });
-  await secondPhone.openTab('Diary');
 
-  await secondPhone.pickFile('Restore a backup', 'backup.json', backup);
-  await secondPhone.pressButton(/^Restore$/);
-  await expect(secondPhone.getText('Backup restored')).toBeVisible();
+  await restoreOnNewPhone(secondPhone, backup);
   await secondPhone.restartApp();
 
   await secondPhone.openTab('Emergency');

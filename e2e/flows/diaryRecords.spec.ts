@@ -1,4 +1,5 @@
 import { PROFILE_IDS } from '../../dev/sampleDiary/sampleContext';
+import { signIn } from '../support/accounts';
 import { createBookedAppointment, openDiary, openSampleDiary, openSection } from '../support/diary';
 import { expect, test } from '../support/fixtures';
 import { submitForm } from '../support/forms';
@@ -84,4 +85,14 @@ test('notes are found by their text and their provider', async ({ phone }) => {
 
   await expect(phone.getText('Bronchitis')).toBeHidden();
   await expect(phone.getText(note.text)).toBeVisible();
+});
+
+test('an upcoming booking asks for a sign-in until the user has signed in', async ({ phone }) => {
+  await openSampleDiary(phone);
+  await phone.saveRecords({ appointments: [createBookedAppointment({ bookingId: 'booking' })] });
+  await expect(phone.getText('You have an online booking')).toBeVisible();
+
+  await signIn(phone);
+
+  await expect(phone.getText('You have an online booking')).toBeHidden();
 });

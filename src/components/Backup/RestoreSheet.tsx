@@ -9,6 +9,7 @@ import { syncAccount } from '../../shared/redux/account/syncAccount';
 import { selectIsDiaryEmpty } from '../../shared/redux/diary/backupSelectors';
 import { restoreBackup, type BackupPreview } from '../../shared/redux/diary/backupThunks';
 import { useAppDispatch, useAppSelector } from '../../shared/redux/hooks';
+import { requestPermissionIfRemindersExist } from '../../shared/redux/reminders/reminderThunks';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { Column } from '../common/Column';
@@ -36,6 +37,7 @@ export function RestoreSheet({
     onSuccess: () => {
       // A booking may have been cancelled since the backup was made.
       void dispatch(syncAccount());
+      void dispatch(requestPermissionIfRemindersExist());
       onClose();
       showToast(t('more.restore.done'));
     },

@@ -16,6 +16,7 @@ import { selectCurrentProfile } from '../../shared/redux/diary/selectors';
 import { useAppSelector } from '../../shared/redux/hooks';
 import { spacing } from '../../styles/tokens';
 import { AppointmentTile } from './appointments/AppointmentTile';
+import { BookingSignInNotice } from './appointments/BookingSignInNotice';
 import { ReminderPermissionNotice } from './doses/ReminderPermissionNotice';
 import { TodayDoses } from './doses/TodayDoses';
 import { MedicationTile } from './medications/MedicationTile';
@@ -55,6 +56,7 @@ export function DiaryScreen(): ReactElement {
       </ListCard>
       {/* The key makes it read the permission again after a form has asked for it. */}
       <ReminderPermissionNotice key={String(isFocused)} />
+      <BookingSignInNotice />
       <RefillWarnings profileId={profile.id} />
       <Grid>
         <AppointmentTile profileId={profile.id} />

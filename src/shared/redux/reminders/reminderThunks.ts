@@ -33,3 +33,13 @@ export function requestReminderPermission(): AppThunk<Promise<void>> {
     }
   };
 }
+
+/** A restored diary brings its reminders to a phone that may never have asked for permission. */
+export function requestPermissionIfRemindersExist(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services: { clock } }) => {
+    const now = clock.getNow();
+    if (getReminderSchedule(selectReminderSources(getState(), getLocalDate(now)), now).length > 0) {
+      await dispatch(requestReminderPermission());
+    }
+  };
+}
