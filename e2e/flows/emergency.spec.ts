@@ -121,6 +121,16 @@ test('a failed search points to 116 117, with the retry on screen', async ({ pho
   await expect(phone.getButton('Retry')).toBeInViewport({ ratio: 1 });
 });
 
+test('the specialty filter appears although its first call failed', async ({ phone }) => {
+  await phone.page.route(/specialties/, route => route.fulfill(SERVER_ERROR), { times: 1 });
+  await phone.launchApp();
+  await phone.openTab('Emergency');
+
+  await searchTown(phone, 'Köln');
+
+  await expect(phone.page.getByRole('radiogroup', { name: 'Specialty' })).toBeVisible();
+});
+
 test('opening the tab does not ask for the location', async ({ phone }) => {
   await phone.launchApp();
 

@@ -13,7 +13,10 @@ interface SpecialtyFilterProps {
 export function SpecialtyFilter({ value, onChange }: SpecialtyFilterProps): ReactElement | null {
   const { t } = useTranslation();
   const { language } = useFormatter();
-  const { data } = useListSpecialties({ query: { staleTime: Infinity } });
+  const { data } = useListSpecialties({
+    // The filter has no error state, so a failed call is repeated until it succeeds.
+    query: { staleTime: Infinity, retry: true },
+  });
   if (data === undefined) {
     return null;
   }
