@@ -29,6 +29,10 @@ body,
 textarea {
   field-sizing: content;
 }
+/* react-native-web ignores `thumbColor` while a switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}
 * {
   scrollbar-width: none;
 }

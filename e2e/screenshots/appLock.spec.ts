@@ -2,11 +2,13 @@ import { leaveApp, openAppLockSettings, turnOnAppLock } from '../support/appLock
 import { captureScreen } from '../support/captureScreen';
 import { captureAfterPress, captureGermanMessage } from '../support/captureStates';
 import { expect, test } from '../support/fixtures';
+import { getSwitch } from '../support/forms';
 
 test('app lock', async ({ phone }) => {
   await phone.launchApp();
   await turnOnAppLock(phone);
   await captureScreen(phone, 'lock-settings-on');
+  await getSwitch(phone, 'Keep the emergency card readable').click();
 
   await leaveApp(phone, 120);
   await phone.updateDevice({ promptAnswer: 'decline' });

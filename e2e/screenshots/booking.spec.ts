@@ -88,15 +88,15 @@ test('booking states', async ({ phone }) => {
   });
   await captureAfterPress(phone, 'Retry', 'Morning', 'reception-booking-unnamed-profile');
   await phone.selectOption(/^\d\d:\d\d/);
+  await phone.updateDevice({ isConnected: false });
+  await captureWhenVisible(phone, 'No connection', 'reception-booking-offline');
+  await phone.updateDevice({ isConnected: true });
   await captureGermanMessage(
     phone,
     'Termin buchen',
     'Bitte füllen Sie',
     'reception-booking-invalid',
   );
-  await phone.updateDevice({ isConnected: false });
-  await captureWhenVisible(phone, 'No connection', 'reception-booking-offline');
-  await phone.updateDevice({ isConnected: true });
   await phone.restartApp();
   await phone.openTab('More');
   await phone.pressButton('My bookings');

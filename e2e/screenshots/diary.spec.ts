@@ -40,6 +40,9 @@ test('the Diary tab and profiles', async ({ phone }) => {
   await phone.openTab('Diary');
   await captureScreen(phone, 'diary-tab', { withTablet: true });
 
+  await phone.pressButton('Add profile');
+  await captureScreen(phone, 'diary-profile-form-new');
+  await phone.goBack();
   await phone.pressButton('Profile and emergency details');
   await captureScreen(phone, 'diary-profile');
   await phone.pressButton('Edit profile');

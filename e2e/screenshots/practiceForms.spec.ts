@@ -19,6 +19,7 @@ test('forms', async ({ phone }) => {
   await phone.pressButton('Forms');
   await captureWhenVisible(phone, 'PDF ·', 'reception-forms');
   await phone.updateDevice({ isConnected: false });
+  await captureScreen(phone, 'reception-forms-offline');
   await phone.pressButton(/PDF/);
   await captureWhenVisible(phone, 'This could not be loaded', 'reception-form-offline');
   await phone.updateDevice({ isConnected: true });

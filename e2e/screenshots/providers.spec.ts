@@ -69,6 +69,9 @@ test('manual entry', async ({ phone }) => {
   await phone.pressButton('Save');
   await getProviderRow(phone, 'Dr. Müller').click();
   await captureWhenVisible(phone, 'My notes', 'providers-detail-manual');
+  await phone.pressButton('Edit provider');
+  await captureWhenVisible(phone, 'Federal state', 'providers-form-edit');
+  await phone.goBack();
   await captureConfirmation(
     phone,
     'aus meinen Praxen entfernen',

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useContactActions } from '../../hooks/useContactActions';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { AMBULANCE_NUMBER, OUT_OF_HOURS_NUMBER } from '../../shared/domain/emergencyNumbers';
 import { useTheme } from '../../styles/ThemeContext';
 import { radius, spacing } from '../../styles/tokens';
@@ -30,6 +31,7 @@ const BUTTONS = [
 export function EmergencyCallButtons(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isNarrow = useIsNarrow();
   const { callPhone } = useContactActions();
   return (
     <Grid>
@@ -41,7 +43,7 @@ export function EmergencyCallButtons(): ReactElement {
           style={[styles.button, { backgroundColor: colors[fill] }]}
         >
           <Row justify="space-between" gap="xs">
-            <Text variant="emergency" weight="bold" color={color}>
+            <Text variant={isNarrow ? 'display' : 'emergency'} weight="bold" color={color}>
               {phoneNumber}
             </Text>
             <Icon name="call" color={color} size={22} />

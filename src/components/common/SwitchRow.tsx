@@ -36,7 +36,7 @@ export function SwitchRow({
             onValueChange={onChange}
             disabled={disabled}
             hitSlop={12}
-            trackColor={{ false: colors.inputBorder, true: colors.band }}
+            trackColor={{ false: colors.inputBorder, true: colors.primary }}
             thumbColor={colors.onEmergency}
             ios_backgroundColor={colors.inputBorder}
           />

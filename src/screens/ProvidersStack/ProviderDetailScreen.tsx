@@ -61,7 +61,7 @@ export function ProviderDetailScreen({
   return (
     <Screen
       title={t(isPreview ? 'providers.detail.previewTitle' : 'providers.detail.title')}
-      hasBand
+      hasBand={!isPreview}
       onRefresh={isManual ? undefined : refresh}
       footer={
         savablePractice &&

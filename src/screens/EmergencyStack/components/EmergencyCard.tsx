@@ -6,6 +6,7 @@ import { Column } from '../../../components/common/Column';
 import { Divider } from '../../../components/common/Divider';
 import { Text } from '../../../components/common/Text';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useNow } from '../../../hooks/useNow';
 import { describeSchedule } from '../../../locales/describeSchedule';
 import { getLocalDate } from '../../../shared/domain/calendarDate';
@@ -21,6 +22,7 @@ import { EmergencyCardSection } from './EmergencyCardSection';
 export function EmergencyCard({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const isNarrow = useIsNarrow();
   const today = getLocalDate(useNow());
   const contacts = useAppSelector(state => selectProfileRecords(state, 'contacts', profile.id));
   const medications = useAppSelector(state =>
@@ -53,7 +55,7 @@ export function EmergencyCard({ profile }: { profile: Profile }): ReactElement {
               <Text variant="emergency" weight="semibold">
                 {getMedicationLabel(medication)}
               </Text>
-              <Text variant="screenTitle" weight="regular" color="textMuted">
+              <Text variant={isNarrow ? 'body' : 'screenTitle'} weight="regular" color="textMuted">
                 {describeSchedule(medication, t, formatter)}
               </Text>
             </Column>

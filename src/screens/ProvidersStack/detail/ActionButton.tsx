@@ -12,10 +12,17 @@ import type { DetailAction } from './useDetailActions';
 interface ActionButtonProps {
   action: DetailAction;
   shape: 'round' | 'wide';
+  /** Round buttons stand three to a row. */
+  hasTwoRows: boolean;
   isConnected: boolean;
 }
 
-export function ActionButton({ action, shape, isConnected }: ActionButtonProps): ReactElement {
+export function ActionButton({
+  action,
+  shape,
+  hasTwoRows,
+  isConnected,
+}: ActionButtonProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { label, icon, onPress, isPrimary = false, needsConnection = false } = action;
@@ -40,7 +47,7 @@ export function ActionButton({ action, shape, isConnected }: ActionButtonProps):
       aria-label={accessibilityLabel}
       disabled={isDisabled}
       onPress={onPress}
-      style={styles.round}
+      style={[styles.round, hasTwoRows && styles.thirdWidth]}
     >
       <View style={[styles.circle, isPrimary && styles.primaryCircle]}>
         <Icon
@@ -59,6 +66,7 @@ export function ActionButton({ action, shape, isConnected }: ActionButtonProps):
 const useStyles = createThemedStyles(({ colors }) => ({
   wide: { flexGrow: 1, minWidth: '45%' },
   round: { flexGrow: 1, alignItems: 'center', gap: spacing.xs },
+  thirdWidth: { width: '30%' },
   circle: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
