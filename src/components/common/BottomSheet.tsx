@@ -1,9 +1,8 @@
-import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast from 'react-native-toast-message';
 import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 import { createThemedStyles } from '../../styles/ThemeContext';
 import { MAX_CONTENT_WIDTH, radius, spacing } from '../../styles/tokens';
@@ -11,8 +10,7 @@ import { LockStatusContext } from '../AppLock/LockStatusContext';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';
-import { resumeToast } from './toast';
-import { toastConfig } from './ToastMessage';
+import { ToastHost } from './ToastHost';
 
 interface BottomSheetProps {
   title: string;
@@ -31,8 +29,6 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps): Rea
   const insets = useSafeAreaInsets();
   const lockStatus = useContext(LockStatusContext);
   const isScreenFocused = useIsScreenFocused();
-  // A toast that the sheet still shows when it closes moves to the screen.
-  useEffect(() => resumeToast, []);
   return (
     <Modal
       visible={isScreenFocused && lockStatus !== 'locked'}
@@ -71,7 +67,7 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps): Rea
             {children}
           </ScrollView>
         </Animated.View>
-        <Toast config={toastConfig} position="top" topOffset={insets.top + spacing.sm} />
+        <ToastHost isInSheet />
       </KeyboardAvoidingView>
     </Modal>
   );

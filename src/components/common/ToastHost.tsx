@@ -1,22 +1,33 @@
 import { useEffect, type ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 import { spacing } from '../../styles/tokens';
 import { resumeToast } from './toast';
 import { toastConfig } from './ToastMessage';
+import { useIsFrontToastHost } from './useIsFrontToastHost';
 
 /**
- * Shows toasts at the bottom of its parent view while its screen is in front. Placed in a screen's
- * content area, it clears the footer, the tab bar and the keyboard at any text size.
+ * Shows toasts in its parent view: above a sheet, or at the bottom of a screen's content area, where
+ * they clear the footer, the tab bar and the keyboard at any text size.
  */
-export function ToastHost(): ReactElement | null {
-  const isFocused = useIsScreenFocused();
+export function ToastHost({ isInSheet = false }: { isInSheet?: boolean }): ReactElement | null {
+  const insets = useSafeAreaInsets();
+  const isInFront = useIsFrontToastHost(isInSheet);
   useEffect(() => {
-    if (isFocused) {
+    if (isInFront) {
       resumeToast();
     }
-  }, [isFocused]);
-  return isFocused ? (
-    <Toast config={toastConfig} position="bottom" bottomOffset={spacing.md} avoidKeyboard={false} />
-  ) : null;
+  }, [isInFront]);
+  if (!isInFront) {
+    return null;
+  }
+  return (
+    <Toast
+      config={toastConfig}
+      position={isInSheet ? 'top' : 'bottom'}
+      topOffset={insets.top + spacing.sm}
+      bottomOffset={spacing.md}
+      avoidKeyboard={false}
+    />
+  );
 }

@@ -19,7 +19,7 @@ const LONG_DURATION_MS = 8000;
 /** Outlives its `ToastHost`, which unmounts with its screen or sheet. */
 let activeToast: ActiveToast | undefined;
 
-/** Shows the active toast, for its remaining time, in the `ToastHost` that mounted last. */
+/** Shows the active toast, for its remaining time, in the `ToastHost` that is in front. */
 export function resumeToast(): void {
   const toast = activeToast;
   if (toast && toast.expiresAtMs > Date.now()) {
