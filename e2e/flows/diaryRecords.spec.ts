@@ -49,15 +49,29 @@ test('an appointment names a saved provider', async ({ phone }) => {
   await expect(phone.getButton('Shoulder')).toContainText('Tomorrow, 09:00Physio Süd');
 });
 
-test('signed out, deleting a booked appointment still offers to cancel it', async ({ phone }) => {
-  await openSampleDiary(phone);
-  await phone.saveRecords({ appointments: [createBookedAppointment({ bookingId: 'booking' })] });
-  await openSection(phone, 'Appointments');
-  await phone.pressButton('Online booking');
+test.describe('signed out, when a booked appointment is deleted', () => {
+  test.beforeEach(async ({ phone }) => {
+    await openSampleDiary(phone);
+    await phone.saveRecords({ appointments: [createBookedAppointment({ bookingId: 'booking' })] });
+    await openSection(phone, 'Appointments');
+    await phone.pressButton('Online booking');
+    await phone.pressButton('Delete appointment');
+    await phone.getText('Cancel the booking too?').waitFor();
+  });
 
-  await phone.pressButton('Delete appointment');
+  test('keeping the booking deletes only the appointment', async ({ phone }) => {
+    await phone.pressButton('Keep booking');
 
-  await expect(phone.getText('Cancel the booking too?')).toBeVisible();
+    await expect(phone.getButton('Add appointment')).toBeVisible();
+    await expect(phone.getButton('Online booking')).toBeHidden();
+  });
+
+  test('closing the question deletes nothing', async ({ phone }) => {
+    await phone.pressButton(/^Close$/);
+
+    await phone.goBack();
+    await expect(phone.getButton('Online booking')).toBeVisible();
+  });
 });
 
 test('a new dose takes a vaccination off the due list', async ({ phone }) => {

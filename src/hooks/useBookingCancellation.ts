@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from '../components/common/ConfirmProvider';
+import { useAskQuestion, type ConfirmOptions } from '../components/common/ConfirmProvider';
 import { showErrorToast, showToast } from '../components/common/toast';
 import { hasErrorCode } from '../services/api/ApiError';
 import { getListMyBookingsQueryKey } from '../services/api/generated/api';
@@ -19,7 +19,7 @@ interface BookingCancellation {
   confirmCancellation(bookingId: string): Promise<boolean>;
   /**
    * Call before deleting `appointments`; it asks only if they include upcoming bookings.
-   * Resolves to false if the user chose to cancel and that failed, so nothing should be deleted.
+   * Resolves to false, so that nothing is deleted, if it gets no answer or the cancellation fails.
    */
   offerCancellation(appointments: readonly Appointment[]): Promise<boolean>;
 }
@@ -27,7 +27,7 @@ interface BookingCancellation {
 export function useBookingCancellation(): BookingCancellation {
   const { t } = useTranslation();
   const { clock } = useDevice();
-  const confirm = useConfirm();
+  const askQuestion = useAskQuestion();
   const dispatch = useAppDispatch();
   const queryClient = useQueryClient();
   const runSignedIn = useRunSignedIn();
@@ -52,26 +52,30 @@ export function useBookingCancellation(): BookingCancellation {
     }
   }
 
-  function showConfirmation(trigger: 'direct' | 'deletion', count: number): Promise<boolean> {
-    return confirm({
+  function createQuestion(trigger: 'direct' | 'deletion', count: number): ConfirmOptions {
+    return {
       title: t(`reception.cancellation.${trigger}.title`, { count }),
       message: t(`reception.cancellation.${trigger}.message`, { count }),
       confirmLabel: t('reception.cancellation.confirm', { count }),
       cancelLabel: t('reception.cancellation.keep', { count }),
       isDestructive: true,
-    });
+    };
   }
 
   return {
     isCancelling,
     confirmCancellation: async bookingId =>
-      (await showConfirmation('direct', 1)) && cancelBookings([bookingId]),
+      (await askQuestion(createQuestion('direct', 1))) === 'confirmed' &&
+      cancelBookings([bookingId]),
     offerCancellation: async appointments => {
       const ids = listCancellableAppointments(appointments, clock.getNow()).map(
         ({ bookingId }) => bookingId,
       );
-      const shouldCancel = ids.length > 0 && (await showConfirmation('deletion', ids.length));
-      return shouldCancel ? cancelBookings(ids) : true;
+      if (ids.length === 0) {
+        return true;
+      }
+      const answer = await askQuestion(createQuestion('deletion', ids.length));
+      return answer === 'confirmed' ? cancelBookings(ids) : answer === 'declined';
     },
   };
 }
