@@ -8,8 +8,9 @@ import {
   type TestAccount,
 } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
+import { runCommand } from '../support/operator';
 import type { LaunchOptions, Phone } from '../support/Phone';
-import { getProviderRow, savePractices } from '../support/providers';
+import { getProviderRow, openPractice, savePractices } from '../support/providers';
 import {
   bookFirstSlot,
   createSlots,
@@ -130,6 +131,24 @@ test('the alert for an accepted prescription names nothing, and a tap opens it',
   await expect(phone.getText(reply)).toBeVisible();
   const notifications = JSON.stringify(await listAlertNotifications(phone));
   expect(notifications).not.toMatch(new RegExp(`Ramipril|Anna|${practice.name}`));
+});
+
+test('a tap on the alert for a request at a removed practice offers to call it', async ({
+  phone,
+}) => {
+  const removedPractice = await createStaffedPractice();
+  await phone.launchApp({ notificationPermission: 'granted' });
+  await sendRequest(await signIn(phone), removedPractice);
+  await openPractice(phone, removedPractice.name);
+  await phone.goBack();
+  await phone.updateDevice({ isConnected: false });
+  await runCommand('remove-practice', removedPractice.id);
+  await phone.updateDevice({ isConnected: true });
+
+  await tapLatestNotification(phone);
+
+  await expect(phone.getText('These are its last known contact details.')).toBeVisible();
+  await expect(phone.getButton(/^Call$/)).toBeVisible();
 });
 
 test('a tap on the alert for a new request opens it in the console', async ({ phone }) => {

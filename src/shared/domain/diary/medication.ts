@@ -56,7 +56,7 @@ export const medicationInputSchema = z
       .default(1),
     stock: z.object({ units: stockUnitsSchema, countedAt: instantSchema }).nullable().default(null),
     packSize: stockUnitsSchema.min(1).nullable().default(null),
-    /** The last prescription request, until it is declined or withdrawn or a new pack is added. */
+    /** The last prescription request, until it fails, is withdrawn or a new pack is added. */
     refillRequestId: idSchema.nullable().default(null),
     refillRequestedAt: instantSchema.nullable().default(null),
   })

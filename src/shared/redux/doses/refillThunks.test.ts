@@ -1,5 +1,5 @@
 import { setUpDiary } from '../../../../dev/testing/diaryStore';
-import { mockApi } from '../../../../dev/testing/mockApi';
+import { createErrorReply, dropConnection, mockApi } from '../../../../dev/testing/mockApi';
 import {
   buildMedication,
   buildProfile,
@@ -65,4 +65,22 @@ test('reconciling clears the mark of a request that was declined while offline',
   await store.dispatch(reconcileRefillRequests());
 
   expect(listRequestedIds(store)).toEqual([]);
+});
+
+test('reconciling clears the mark of a request that the server has deleted', async () => {
+  mockApi({ 'GET /requests/request-1': () => createErrorReply(404, 'not_found') });
+  const store = await createStoreWithRequest();
+
+  await store.dispatch(reconcileRefillRequests());
+
+  expect(listRequestedIds(store)).toEqual([]);
+});
+
+test('reconciling keeps the mark while the server is unreachable', async () => {
+  mockApi({ 'GET /requests/request-1': dropConnection });
+  const store = await createStoreWithRequest();
+
+  await Promise.allSettled([store.dispatch(reconcileRefillRequests())]);
+
+  expect(listRequestedIds(store)).toEqual([medication.id]);
 });

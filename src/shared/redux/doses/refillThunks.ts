@@ -1,3 +1,4 @@
+import { hasErrorCode } from '../../../services/api/ApiError';
 import { getRequest } from '../../../services/api/generated/api';
 import type { RequestResponse } from '../../../services/api/generated/api.schemas';
 import { getLocalDate } from '../../domain/calendarDate';
@@ -23,16 +24,35 @@ export function markRefillsRequested(
   };
 }
 
-/** After a declined or withdrawn request, the refill warnings offer a new one. */
-export function applyRequestStatus(request: RequestResponse): AppThunk<Promise<void>> {
+/** Makes the refill warnings offer a new request. */
+function clearRefillRequest(requestId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    if (request.status !== 'declined' && request.status !== 'withdrawn') {
-      return;
-    }
     for (const { id, refillRequestId } of selectRecords(getState(), 'medications')) {
-      if (refillRequestId === request.id) {
+      if (refillRequestId === requestId) {
         await dispatch(updateRecord('medications', id, NO_REFILL_REQUEST));
       }
+    }
+  };
+}
+
+export function applyRequestStatus({ id, status }: RequestResponse): AppThunk<Promise<void>> {
+  return async dispatch => {
+    if (status === 'declined' || status === 'withdrawn') {
+      await dispatch(clearRefillRequest(id));
+    }
+  };
+}
+
+function reconcileRefillRequest(requestId: string): AppThunk<Promise<void>> {
+  return async dispatch => {
+    try {
+      await dispatch(applyRequestStatus(await getRequest(requestId)));
+    } catch (error) {
+      if (!hasErrorCode(error, 'not_found')) {
+        throw error;
+      }
+      // The request was deleted with its practice or its account.
+      await dispatch(clearRefillRequest(requestId));
     }
   };
 }
@@ -43,8 +63,6 @@ export function reconcileRefillRequests(): AppThunk<Promise<void>> {
     const requestIds = selectRefills(getState(), getLocalDate(services.clock.getNow()))
       .filter(({ requestDate }) => requestDate !== null)
       .flatMap(({ medication }) => medication.refillRequestId ?? []);
-    await Promise.all(
-      [...new Set(requestIds)].map(async id => dispatch(applyRequestStatus(await getRequest(id)))),
-    );
+    await Promise.all([...new Set(requestIds)].map(id => dispatch(reconcileRefillRequest(id))));
   };
 }
