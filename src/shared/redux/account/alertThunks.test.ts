@@ -135,3 +135,15 @@ test('a cancellation that is collected in the background ends the reminder of it
 
   expect(device.scheduledNotifications.map(({ data }) => data.recordId)).toEqual(['kept']);
 });
+
+test('a reminder that cannot be ended does not hold back later alerts', async () => {
+  const { services, store, listNotifications } = await setUpDevice([
+    buildAlert({ id: 'cancellation', kind: 'booking_cancelled_by_practice' }),
+    buildAlert({ id: 'answer' }),
+  ]);
+  services.notifications.replaceSchedule = () => Promise.reject(new Error('scheduling failed'));
+
+  await store.dispatch(collectAlerts());
+
+  expect(listNotifications()).toMatchObject([{ id: 'cancellation' }, { id: 'answer' }]);
+});

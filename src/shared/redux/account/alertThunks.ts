@@ -19,7 +19,8 @@ function completeAlert({ id, kind, subjectId }: AlertResponse): AppThunk<Promise
   return async (dispatch, _getState, { flushPersistedSlices }) => {
     if (kind === 'booking_cancelled_by_practice') {
       dispatch(bookingCancelled(subjectId));
-      await dispatch(applyReminderSchedule());
+      // `ReminderSync` retries and reports a failure, which must not hold back later alerts.
+      await Promise.allSettled([dispatch(applyReminderSchedule())]);
     }
     // Either of the two keeps the alert from being shown again.
     await Promise.all([flushPersistedSlices(), acknowledgeAlert(id)]);
