@@ -8,6 +8,8 @@ test.each([
   ['Gemeinschaftspraxis', 'Gemeinschafts-praxis'],
   ['kostenpflichtig', 'kostenpflichtig'],
   ['empfang@hausarztpraxis.example', 'empfang|@hausarztpraxis.example'],
+  ['www.hausarztpraxis.example', 'www.hausarztpraxis.example'],
+  ['in der Hausarztpraxis.', 'in der Hausarzt-praxis.'],
   ['16 mg/12,5 mg', '16 mg/|12,5 mg'],
   ['118 mg/dL', '118 mg/dL'],
 ])('breaks "%s" as "%s"', (text, expected) => {

@@ -9,6 +9,7 @@ const COMPOUND_BOUNDARIES = [
 ];
 /** Matches "16 mg/12,5 mg" and two joined words, but not "mg/dL" or "128/82". */
 const SEPARATING_SLASH = /([a-z]\/)(?=\d|[a-z]{4})/gi;
+const MAIL_OR_WEB_ADDRESS = /@|\.[a-z]{2}/;
 
 const UNITS = '[µmk]?g|ml|I[EU]|[kM]B|km|mmHg|mmol|°C|[Mm]in';
 const SHORT_MONTHS = 'Jan|Feb|Mar|März|Apr|Ma[iy]|Juni?|Juli?|Aug|Sept?|O[ck]t|Nov|De[cz]';
@@ -17,7 +18,7 @@ const SPACE_BEFORE_UNIT = new RegExp(`(\\d\\.?) (?=(?:${UNITS}|${SHORT_MONTHS})\
 
 function addBreaksToWord(word: string): string {
   // A hyphen would read as a part of an address.
-  if (word.includes('@') || word.includes('://')) {
+  if (MAIL_OR_WEB_ADDRESS.test(word)) {
     return word.replace('@', `${ZERO_WIDTH_SPACE}@`);
   }
   return COMPOUND_BOUNDARIES.reduce(

@@ -48,7 +48,7 @@ export function useFormEditor(savedForm: FormResponse | undefined): FormEditor {
 
   async function saveForm(update: FormOutput & { version: number }): Promise<string> {
     const pickedFile = getPickedFile(update.file);
-    setProgress(pickedFile && 0);
+    setProgress(pickedFile ? 0 : null);
     if (pickedFile) {
       const body = { ...update, id: itemId, file: await files.getUploadPart(pickedFile) };
       await saveItem({
