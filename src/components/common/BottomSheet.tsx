@@ -35,6 +35,8 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps): Rea
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      // The default is portrait, on an iPad too.
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}
     >
