@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { compareText } from '../../../shared/domain/compareText';
 import { createSearchText, matchesQuery } from '../../../shared/domain/diary/noteSearch';
 import type { TreatmentNote } from '../../../shared/domain/diary/treatmentNote';
 import { selectProfileRecords, selectProviders } from '../../../shared/redux/diary/selectors';
@@ -13,7 +14,7 @@ const selectSearchIndex = createSelector(
   (notes, providers) =>
     [...notes]
       .reverse()
-      .sort((first, second) => second.date.localeCompare(first.date))
+      .sort((first, second) => compareText(second.date, first.date))
       .map(note => {
         const provider = providers.find(({ id }) => id === note.providerId);
         const providerName = provider?.name ?? note.providerName;

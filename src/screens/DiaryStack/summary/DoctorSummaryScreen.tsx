@@ -8,6 +8,7 @@ import { Screen } from '../../../components/common/Screen';
 import { useNow } from '../../../hooks/useNow';
 import type { ScreenProps } from '../../../routes/rootStack';
 import { getLocalDate } from '../../../shared/domain/calendarDate';
+import { compareText } from '../../../shared/domain/compareText';
 import {
   getSummaryPeriod,
   SUMMARY_MONTH_COUNTS,
@@ -36,7 +37,7 @@ export function DoctorSummaryScreen({
   const period = useMemo(() => getSummaryPeriod(monthCount, today), [monthCount, today]);
   const notes = allNotes
     .filter(note => note.date >= period.from)
-    .sort((first, second) => second.date.localeCompare(first.date));
+    .sort((first, second) => compareText(second.date, first.date));
 
   function openPreview(): void {
     const noteIds = notes.map(note => note.id).filter(id => chosenNoteIds.includes(id));

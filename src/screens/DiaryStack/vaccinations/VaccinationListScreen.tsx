@@ -5,6 +5,7 @@ import { ListScreen } from '../../../components/common/ListScreen';
 import { useNow } from '../../../hooks/useNow';
 import type { ScreenProps } from '../../../routes/rootStack';
 import { getLocalDate } from '../../../shared/domain/calendarDate';
+import { compareText } from '../../../shared/domain/compareText';
 import { collectIds } from '../../../shared/domain/diary/references';
 import {
   listDueVaccinations,
@@ -31,7 +32,7 @@ export function VaccinationListScreen({
   const dueIds = collectIds(dueVaccinations);
   const otherVaccinations = vaccinations
     .filter(({ id }) => !dueIds.has(id))
-    .sort((first, second) => second.date.localeCompare(first.date));
+    .sort((first, second) => compareText(second.date, first.date));
   const addLabel = t('diary.vaccinations.add');
   const openForm = (): void => navigation.navigate('VaccinationForm', { profileId });
   return (
