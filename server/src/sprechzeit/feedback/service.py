@@ -26,11 +26,12 @@ def create_feedback(
     if body.practice_id:
         practice = get_practice(session, body.practice_id)
         require_staffed_feature(session, practice, "feedback", is_enabled=practice.feedback_enabled)
-        events.publish_new_feedback(list_staff_ids(session, practice.id))
     consume_quota(session, user.id, QuotaAction.FEEDBACK, settings.feedback_per_day)
     feedback = Feedback(**body.model_dump(by_alias=False), user_id=user.id)
     session.add(feedback)
     session.commit()
+    if body.practice_id:
+        events.publish_new_feedback(list_staff_ids(session, body.practice_id))
     return FeedbackResponse.model_validate(feedback)
 
 
