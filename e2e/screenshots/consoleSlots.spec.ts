@@ -9,6 +9,7 @@ import {
 import { fillDates, openConsole, openConsoleScreen } from '../support/console';
 import { test } from '../support/fixtures';
 import { fillFields } from '../support/forms';
+import { listBookings } from '../support/reception';
 
 test('slots', async ({ phone }) => {
   const { practice } = await createBusyPractice();
@@ -55,5 +56,18 @@ test('affected bookings while loading and after a failure', async ({ phone }) =>
     /\/practices\/.+\/bookings/,
     'console-affected-bookings',
     () => phone.pressButton('Add absence'),
+  );
+});
+
+test('bookings that the practice cancelled', async ({ phone }) => {
+  const { practice, patient } = await createBusyPractice();
+  const [booking] = await listBookings(patient);
+  await practice.staff.callApi('DELETE', `/bookings/${booking?.id}`);
+  await openConsole(phone, practice.staff);
+  await captureAfterPress(
+    phone,
+    /^Slots/,
+    'Cancelled by the practice',
+    'console-schedule-cancelled',
   );
 });

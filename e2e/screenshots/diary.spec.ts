@@ -77,6 +77,7 @@ test('appointments', async ({ phone }) => {
       }),
     ],
   });
+  await captureScreen(phone, 'diary-tab-booking-signed-out');
   await openSection(phone, 'Appointments');
   await captureScreen(phone, 'diary-appointment-list');
 

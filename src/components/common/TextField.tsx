@@ -70,6 +70,7 @@ export function TextField({
             styles.input,
             inputProps.multiline && [styles.multiline, { minHeight }],
             isLarge && styles.large,
+            !!trailing && styles.beforeButton,
           ]}
         />
         {!!unit && (

@@ -28,6 +28,7 @@ export const useInputStyles = createThemedStyles(({ colors }) => ({
   },
   multiline: { textAlignVertical: 'top' },
   large: { fontFamily: fontFamilies.bold, fontSize: 26, lineHeight: 40 },
+  beforeButton: { paddingRight: 0 },
   counter: { flexGrow: 1 },
   unit: { flexShrink: 0, paddingRight: spacing.md },
 }));

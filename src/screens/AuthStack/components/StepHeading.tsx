@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import type { IconName } from '../../../components/common/Icon';
 import { IconCircle } from '../../../components/common/IconCircle';
 import { IllustratedHeading } from '../../../components/common/IllustratedHeading';
+import { Text } from '../../../components/common/Text';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 
 interface StepHeadingProps {
   icon: IconName;
@@ -9,8 +11,12 @@ interface StepHeadingProps {
   message: string;
 }
 
-/** Lower than an illustration, so that the field below stays visible above the keyboard. */
+/** Stays low, so that the field below is visible above the keyboard. A narrow layout keeps only `message`. */
 export function StepHeading({ icon, title, message }: StepHeadingProps): ReactElement {
+  const isNarrow = useIsNarrow();
+  if (isNarrow) {
+    return <Text variant="secondary">{message}</Text>;
+  }
   return (
     <IllustratedHeading
       illustration={<IconCircle icon={icon} size={56} />}
