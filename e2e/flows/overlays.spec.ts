@@ -68,3 +68,18 @@ test('a tapped notification answers an open question with no', async ({ phone })
   await phone.pressButton('Back');
   await expect(phone.getField('Note')).toHaveValue('Knee is better');
 });
+
+test('a footer that is taller than the free height scrolls to its button', async ({ phone }) => {
+  await openSampleDiary(phone);
+  await phone.pressButton(/^Treatment notes/);
+  await phone.pressButton('Add note');
+  await phone.getField('Note').fill('Knee is better');
+  await phone.updateDevice({ storageFault: 'write' });
+  await phone.pressButton(/^Save$/);
+  await phone.page.setViewportSize({ width: 320, height: 160 });
+
+  await phone.getText('This could not be saved').hover();
+  await phone.page.mouse.wheel(0, 500);
+
+  await expect(phone.getButton(/^Save$/)).toBeInViewport({ ratio: 1 });
+});

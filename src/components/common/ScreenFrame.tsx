@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../styles/ThemeContext';
 import { MAX_CONTENT_WIDTH, spacing } from '../../styles/tokens';
@@ -39,7 +39,16 @@ export function ScreenFrame({
           {children}
           <ToastHost />
         </View>
-        {!!footer && <View style={styles.footer}>{footer}</View>}
+        {!!footer && (
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.footerViewport}
+            contentContainerStyle={styles.footer}
+          >
+            {footer}
+          </ScrollView>
+        )}
       </KeyboardAvoidingView>
     </View>
   );
@@ -49,6 +58,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   screenWithFooter: { backgroundColor: colors.surface },
   fill: { flex: 1 },
+  // Scrolls only if large text and the keyboard leave less height than the footer needs.
+  footerViewport: { flexGrow: 0 },
   footer: {
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
