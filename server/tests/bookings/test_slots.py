@@ -11,7 +11,7 @@ def build_slot_body(days=7, minutes=0, **values):
 
 
 @pytest.fixture
-def path(practice):
+def slots_url(practice):
     return f"/practices/{practice.id}/slots"
 
 
@@ -27,76 +27,78 @@ def path(practice):
     ],
 )
 def test_slots_of_one_label_must_not_overlap(
-    create_slot, staff_client, path, values, expected_status
+    create_slot, staff_client, slots_url, values, expected_status
 ):
     create_slot()
 
-    response = staff_client.post(path, json={"slots": [build_slot_body(**values)]})
+    response = staff_client.post(slots_url, json={"slots": [build_slot_body(**values)]})
 
     assert response.status_code == expected_status
 
 
-def test_overlap_within_a_batch_saves_nothing(staff_client, path):
+def test_overlap_within_a_batch_saves_nothing(staff_client, slots_url):
     slots = [build_slot_body(days=6), build_slot_body(), build_slot_body(minutes=5)]
 
-    response = staff_client.post(path, json={"slots": slots})
+    response = staff_client.post(slots_url, json={"slots": slots})
 
     assert get_error(response) == (409, "slot_overlap")
-    assert list_items(staff_client, path) == []
+    assert list_items(staff_client, slots_url) == []
 
 
-def test_past_slot_is_refused(staff_client, path):
-    response = staff_client.post(path, json={"slots": [build_slot_body(days=-1)]})
+def test_past_slot_is_refused(staff_client, slots_url):
+    response = staff_client.post(slots_url, json={"slots": [build_slot_body(days=-1)]})
 
     assert get_error(response) == (409, "slot_in_past")
 
 
 def test_bulk_creation_skips_unavailable_slots(
-    create_slot, create_absence, practice, staff_client, path
+    create_slot, create_absence, practice, staff_client, slots_url
 ):
     create_slot()
     absence_day = get_future_start(days=8).date()
     create_absence(practice, absence_day, absence_day)
     slots = [build_slot_body(days=days) for days in (-1, 7, 8, 9)]
 
-    response = staff_client.post(path, json={"slots": slots, "skipUnavailable": True})
+    response = staff_client.post(slots_url, json={"slots": slots, "skipUnavailable": True})
 
     assert response.json() == {"createdCount": 1, "skippedCount": 3}
 
 
-def test_preview_counts_the_slots(staff_client, path):
-    response = staff_client.post(f"{path}/preview", json={"slots": [build_slot_body()]})
+def test_preview_counts_the_slots(staff_client, slots_url):
+    response = staff_client.post(f"{slots_url}/preview", json={"slots": [build_slot_body()]})
 
     assert response.json() == {"createdCount": 1, "skippedCount": 0}
 
 
-def test_preview_saves_nothing(staff_client, path):
-    staff_client.post(f"{path}/preview", json={"slots": [build_slot_body()]}).raise_for_status()
+def test_preview_saves_nothing(staff_client, slots_url):
+    staff_client.post(
+        f"{slots_url}/preview", json={"slots": [build_slot_body()]}
+    ).raise_for_status()
 
-    assert list_items(staff_client, path) == []
+    assert list_items(staff_client, slots_url) == []
 
 
 @pytest.mark.parametrize(("slot_count", "expected_code"), [(5000, None), (5001, "too_many_slots")])
-def test_batch_has_at_most_5000_slots(staff_client, path, slot_count, expected_code):
+def test_batch_has_at_most_5000_slots(staff_client, slots_url, slot_count, expected_code):
     slots = [build_slot_body(minutes=15 * index, label="Ä" * 60) for index in range(slot_count)]
 
-    assert staff_client.post(path, json={"slots": slots}).json().get("code") == expected_code
+    assert staff_client.post(slots_url, json={"slots": slots}).json().get("code") == expected_code
 
 
 @pytest.mark.anyio
 async def test_simultaneous_batches_create_a_slot_once(
-    staff, create_token, create_async_client, path
+    staff, create_token, create_async_client, slots_url
 ):
     client = create_async_client(create_token(staff))
     body = {"slots": [build_slot_body()], "skipUnavailable": True}
 
-    responses = await asyncio.gather(*(client.post(path, json=body) for _ in range(10)))
+    responses = await asyncio.gather(*(client.post(slots_url, json=body) for _ in range(10)))
 
     assert sum(response.json()["createdCount"] for response in responses) == 1
 
 
 def test_public_list_has_only_bookable_slots(
-    client, create_slot, create_booking, create_absence, practice, path
+    client, create_slot, create_booking, create_absence, practice, slots_url
 ):
     create_slot(get_future_start(days=-1))
     create_booking(get_future_start(days=1))
@@ -104,24 +106,24 @@ def test_public_list_has_only_bookable_slots(
     create_absence(practice, absence_day, absence_day)
     free_slot = create_slot()
 
-    [slot] = list_items(client, path)
+    [slot] = list_items(client, slots_url)
 
     assert slot["id"] == str(free_slot.id)
 
 
-def test_public_slot_has_no_booking_fields(client, create_slot, path):
+def test_public_slot_has_no_booking_fields(client, create_slot, slots_url):
     create_slot()
 
-    [slot] = list_items(client, path)
+    [slot] = list_items(client, slots_url)
 
     assert set(slot) == {"id", "start", "minutes", "label"}
 
 
-def test_public_list_is_refused_while_booking_is_off(session, client, staff, practice, path):
+def test_public_list_is_refused_while_booking_is_off(session, client, staff, practice, slots_url):
     practice.booking_enabled = False
     session.commit()
 
-    assert get_error(client.get(path)) == (409, "feature_disabled")
+    assert get_error(client.get(slots_url)) == (409, "feature_disabled")
 
 
 def test_days_count_their_free_slots(client, create_slot, create_booking, practice):
@@ -135,23 +137,23 @@ def test_days_count_their_free_slots(client, create_slot, create_booking, practi
     ]
 
 
-def test_slot_after_midnight_belongs_to_the_german_date(client, create_slot, path):
+def test_slot_after_midnight_belongs_to_the_german_date(client, create_slot, slots_url):
     create_slot(datetime(2090, 7, 1, 22, 30, tzinfo=UTC))
 
-    assert list_items(client, path, date="2090-07-01") == []
-    assert len(list_items(client, path, date="2090-07-02")) == 1
+    assert list_items(client, slots_url, date="2090-07-01") == []
+    assert len(list_items(client, slots_url, date="2090-07-02")) == 1
 
 
 def test_slot_keeps_its_instant_across_a_clock_change(
-    time_machine, create_client, staff, practice, path
+    time_machine, create_client, staff, practice, slots_url
 ):
     time_machine.move_to(datetime(2027, 10, 25, 10, tzinfo=UTC))
     staff_client = create_client(staff)
     slots = [{"start": "2027-11-02T09:00:00+01:00", "minutes": 15}]
 
-    staff_client.post(path, json={"slots": slots})
+    staff_client.post(slots_url, json={"slots": slots})
 
-    for list_path in (path, f"/practices/{practice.id}/schedule"):
+    for list_path in (slots_url, f"/practices/{practice.id}/schedule"):
         [slot] = list_items(staff_client, list_path, date="2027-11-02")
         assert slot["start"] == "2027-11-02T08:00:00Z"
 

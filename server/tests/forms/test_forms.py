@@ -10,25 +10,25 @@ REVISED_CONTENT = PDF_CONTENT + b"%revised"
 
 
 @pytest.fixture
-def path(practice):
+def forms_url(practice):
     return f"/practices/{practice.id}/forms"
 
 
 @pytest.fixture
-def upload_form(staff_client, path):
+def upload_form(staff_client, forms_url):
     def _upload_form(content=PDF_CONTENT, file_name="form.pdf", **fields):
         files = {"file": (file_name, content)}
-        return staff_client.post(path, data={"title": "Form"} | fields, files=files)
+        return staff_client.post(forms_url, data={"title": "Form"} | fields, files=files)
 
     return _upload_form
 
 
 @pytest.fixture
-def edit_form(staff_client, path):
+def edit_form(staff_client, forms_url):
     def _edit_form(form, content=None, **fields):
         data = {"title": form["title"], "version": form["version"]} | fields
         files = {"file": ("form.pdf", content)} if content else None
-        return staff_client.put(f"{path}/{form['id']}", data=data, files=files)
+        return staff_client.put(f"{forms_url}/{form['id']}", data=data, files=files)
 
     return _edit_form
 
@@ -117,12 +117,12 @@ def test_file_that_is_lost_on_disk_is_not_found(client, create_form, settings):
     assert get_error(client.get(form["fileUrl"])) == (404, "not_found")
 
 
-def test_editing_changes_title_and_description(create_form, edit_form, staff_client, path):
+def test_editing_changes_title_and_description(create_form, edit_form, staff_client, forms_url):
     values = {"title": "Consent", "description": "Please sign."}
 
     edit_form(create_form(), **values)
 
-    [form] = list_items(staff_client, path)
+    [form] = list_items(staff_client, forms_url)
     assert {name: form[name] for name in values} == values
 
 
@@ -154,8 +154,8 @@ def test_edit_of_an_outdated_version_is_refused(create_form, edit_form, settings
     assert list_stored_contents(settings) == [REVISED_CONTENT]
 
 
-def test_deleting_removes_the_file(create_form, staff_client, settings, path):
-    staff_client.delete(f"{path}/{create_form()['id']}")
+def test_deleting_removes_the_file(create_form, staff_client, settings, forms_url):
+    staff_client.delete(f"{forms_url}/{create_form()['id']}")
 
     assert list_stored_contents(settings) == []
 

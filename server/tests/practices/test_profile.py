@@ -11,41 +11,41 @@ MONDAY_EVENING = "2027-01-11T19:00:00+01:00"
 
 
 @pytest.fixture
-def path(practice):
+def practice_url(practice):
     return f"/practices/{practice.id}"
 
 
 @pytest.fixture
-def put_profile(staff_client, path):
-    profile = staff_client.get(f"{path}/profile").json()
+def put_profile(staff_client, practice_url):
+    profile = staff_client.get(f"{practice_url}/profile").json()
     body = profile | {"version": profile["profileVersion"]}
-    return lambda **values: staff_client.put(path, json=body | values)
+    return lambda **values: staff_client.put(practice_url, json=body | values)
 
 
 @pytest.fixture
-def put_hours(staff_client, path):
+def put_hours(staff_client, practice_url):
     def _put_hours(*ranges, version=1):
         hours = [{"weekday": 1, "opens": opens, "closes": closes} for opens, closes in ranges]
         body = {"version": version, "hours": hours, "openOnPublicHolidays": False}
-        return staff_client.put(f"{path}/hours", json=body)
+        return staff_client.put(f"{practice_url}/hours", json=body)
 
     return _put_hours
 
 
-def test_profile_edit_reaches_the_detail(client, path, put_profile):
+def test_profile_edit_reaches_the_detail(client, practice_url, put_profile):
     values = {"notes": "Stufenlos erreichbar", "onCallPhone": "116 117", "postalCode": "50667"}
 
     put_profile(**values)
 
-    assert values.items() <= client.get(path).json().items()
+    assert values.items() <= client.get(practice_url).json().items()
 
 
-def test_feature_switch_reaches_the_detail(client, path, put_profile):
+def test_feature_switch_reaches_the_detail(client, practice_url, put_profile):
     features = dict.fromkeys(["requests", "forms", "waitingRoom", "feedback"], False)
 
     put_profile(features=features | {"booking": True})
 
-    assert client.get(path).json()["features"] == features | {"booking": True}
+    assert client.get(practice_url).json()["features"] == features | {"booking": True}
 
 
 def test_new_name_replaces_the_old_one_in_search(put_profile, search_names):
@@ -68,13 +68,13 @@ def test_new_town_replaces_the_old_suggestion(client, put_profile):
     assert get_names(client.get("/towns")) == ["Bonn"]
 
 
-def test_outdated_profile_edit_is_refused(client, path, put_profile):
+def test_outdated_profile_edit_is_refused(client, practice_url, put_profile):
     put_profile(name="First")
 
     response = put_profile(name="Second")
 
     assert get_error(response) == (409, "version_conflict")
-    assert client.get(path).json()["name"] == "First"
+    assert client.get(practice_url).json()["name"] == "First"
 
 
 def test_lock_returns_the_current_values_of_a_loaded_practice(session, practice, put_profile):
@@ -83,13 +83,13 @@ def test_lock_returns_the_current_values_of_a_loaded_practice(session, practice,
     assert lock_practice(session, practice.id).name == "Praxis am Rhein"
 
 
-def test_one_of_several_concurrent_edits_wins(client, path, create_token, staff):
+def test_one_of_several_concurrent_edits_wins(client, practice_url, create_token, staff):
     headers = build_headers(create_token(staff))
     body = {"version": 1, "hours": [], "openOnPublicHolidays": False}
 
     with ThreadPoolExecutor(4) as executor:
         responses = executor.map(
-            lambda _: client.put(f"{path}/hours", json=body, headers=headers), range(4)
+            lambda _: client.put(f"{practice_url}/hours", json=body, headers=headers), range(4)
         )
 
     assert sorted(response.status_code for response in responses) == [200, 409, 409, 409]
@@ -138,26 +138,29 @@ def test_profile_edit_does_not_outdate_an_hours_edit(put_profile, put_hours):
         ([("24:00", "24:00")], "validation_failed", "hours.0.opens"),
     ],
 )
-def test_invalid_hours_change_nothing(client, path, put_hours, ranges, code, field):
-    detail = client.get(path).json()
+def test_invalid_hours_change_nothing(client, practice_url, put_hours, ranges, code, field):
+    detail = client.get(practice_url).json()
 
     error = put_hours(*ranges).json()
 
     assert (error["code"], list(error["fields"])) == (code, [field])
-    assert client.get(path).json() == detail
+    assert client.get(practice_url).json() == detail
 
 
-def test_contacts_are_replaced_in_the_given_order(client, staff_client, path):
-    staff_client.put(f"{path}/contacts", json={"version": 1, "contacts": [{"name": "Old"}]})
+def test_contacts_are_replaced_in_the_given_order(client, staff_client, practice_url):
+    staff_client.put(f"{practice_url}/contacts", json={"version": 1, "contacts": [{"name": "Old"}]})
     contacts = [{"name": "Zoe", "role": "Empfang"}, {"name": "Adam", "phone": "0221 4710 100"}]
 
-    staff_client.put(f"{path}/contacts", json={"version": 2, "contacts": contacts})
+    staff_client.put(f"{practice_url}/contacts", json={"version": 2, "contacts": contacts})
 
-    assert [contact["name"] for contact in client.get(path).json()["contacts"]] == ["Zoe", "Adam"]
+    assert [contact["name"] for contact in client.get(practice_url).json()["contacts"]] == [
+        "Zoe",
+        "Adam",
+    ]
 
 
-def test_waiting_level_reaches_the_detail(client, staff_client, path):
-    status = staff_client.put(f"{path}/waiting-status", json={"level": "high"}).json()
+def test_waiting_level_reaches_the_detail(client, staff_client, practice_url):
+    status = staff_client.put(f"{practice_url}/waiting-status", json={"level": "high"}).json()
 
     assert status["level"] == "high"
-    assert client.get(path).json()["waitingStatus"] == status
+    assert client.get(practice_url).json()["waitingStatus"] == status

@@ -6,13 +6,13 @@ from tests.factories import advance_clock, get_error, list_alert_kinds, list_ite
 
 
 @pytest.fixture
-def path(practice):
+def staff_url(practice):
     return f"/practices/{practice.id}/staff"
 
 
 @pytest.fixture
-def invite_colleague(staff_client, inbox, path):
-    return lambda email: staff_client.post(f"{path}/invitations", json={"email": email})
+def invite_colleague(staff_client, inbox, staff_url):
+    return lambda email: staff_client.post(f"{staff_url}/invitations", json={"email": email})
 
 
 @pytest.fixture
@@ -58,31 +58,31 @@ def test_practice_name_stays_out_of_the_mail_headers(session, invite_colleague, 
     assert [mail.to for mail in inbox.mails] == ["ben@example.org"]
 
 
-def test_invitation_grants_nothing_before_it_is_accepted(invitation, patient_client, path):
-    assert patient_client.get(path).status_code == 403
+def test_invitation_grants_nothing_before_it_is_accepted(invitation, patient_client, staff_url):
+    assert patient_client.get(staff_url).status_code == 403
 
 
-def test_accepting_joins_the_team(invitation, patient, staff, patient_client, path):
+def test_accepting_joins_the_team(invitation, patient, staff, patient_client, staff_url):
     patient_client.post(f"/me/invitations/{invitation['id']}/accept")
 
-    team = patient_client.get(path).json()
+    team = patient_client.get(staff_url).json()
     assert [member["email"] for member in team["members"]] == [patient.email, staff.email]
 
 
-def test_accepting_removes_the_invitation(invitation, patient_client, path):
+def test_accepting_removes_the_invitation(invitation, patient_client, staff_url):
     patient_client.post(f"/me/invitations/{invitation['id']}/accept")
 
-    assert patient_client.get(path).json()["invitations"] == []
+    assert patient_client.get(staff_url).json()["invitations"] == []
 
 
-def test_declining_removes_the_invitation(invitation, patient_client, staff_client, path):
+def test_declining_removes_the_invitation(invitation, patient_client, staff_client, staff_url):
     patient_client.delete(f"/me/invitations/{invitation['id']}")
 
-    assert staff_client.get(path).json()["invitations"] == []
+    assert staff_client.get(staff_url).json()["invitations"] == []
 
 
-def test_revoked_invitation_cannot_be_accepted(invitation, patient_client, staff_client, path):
-    staff_client.delete(f"{path}/invitations/{invitation['id']}")
+def test_revoked_invitation_cannot_be_accepted(invitation, patient_client, staff_client, staff_url):
+    staff_client.delete(f"{staff_url}/invitations/{invitation['id']}")
 
     assert patient_client.post(f"/me/invitations/{invitation['id']}/accept").status_code == 404
 
@@ -102,10 +102,10 @@ def test_expired_invitation_loses_its_alert(session, invitation, patient_client,
 
 
 def test_removed_member_cannot_rejoin_with_an_earlier_invitation(
-    invitation, practice, patient, patient_client, staff_client, run_command, path
+    invitation, practice, patient, patient_client, staff_client, run_command, staff_url
 ):
     run_command("add-staff", patient.email, "--practice-id", practice.id)
-    staff_client.delete(f"{path}/{patient.id}").raise_for_status()
+    staff_client.delete(f"{staff_url}/{patient.id}").raise_for_status()
 
     response = patient_client.post(f"/me/invitations/{invitation['id']}/accept")
 
@@ -113,9 +113,9 @@ def test_removed_member_cannot_rejoin_with_an_earlier_invitation(
 
 
 def test_removal_revokes_the_invitations_that_the_member_sent(
-    invitation, practice, staff, create_user, create_client, patient_client, path
+    invitation, practice, staff, create_user, create_client, patient_client, staff_url
 ):
-    create_client(create_user(practice)).delete(f"{path}/{staff.id}").raise_for_status()
+    create_client(create_user(practice)).delete(f"{staff_url}/{staff.id}").raise_for_status()
 
     response = patient_client.post(f"/me/invitations/{invitation['id']}/accept")
 
@@ -123,9 +123,9 @@ def test_removal_revokes_the_invitations_that_the_member_sent(
 
 
 def test_removal_keeps_the_invitations_that_others_sent(
-    invitation, practice, create_user, staff_client, patient_client, path
+    invitation, practice, create_user, staff_client, patient_client, staff_url
 ):
-    staff_client.delete(f"{path}/{create_user(practice).id}").raise_for_status()
+    staff_client.delete(f"{staff_url}/{create_user(practice).id}").raise_for_status()
 
     assert len(list_items(patient_client, "/me/invitations")) == 1
 
