@@ -9,9 +9,8 @@ import { Screen } from '../../../components/common/Screen';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { ScreenProps } from '../../../routes/rootStack';
 import { createVitalsFile } from '../../../shared/redux/vitals/vitalsCsvThunks';
-import { selectHistoryStatus, selectProfileRecords } from '../../../shared/redux/diary/selectors';
+import { selectProfileRecords } from '../../../shared/redux/diary/selectors';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
-import { HistoryNotice } from '../components/HistoryNotice';
 import { usePickVitalsFile } from './usePickVitalsFile';
 
 export function VitalsTransferScreen({
@@ -22,7 +21,6 @@ export function VitalsTransferScreen({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [dialect, setDialect] = useState(useFormatter().language);
-  const isHistoryReady = useAppSelector(selectHistoryStatus) === 'ready';
   const count = useAppSelector(state => selectProfileRecords(state, 'readings', profileId).length);
   const pickFile = usePickVitalsFile(file =>
     navigation.replace('VitalsImport', { profileId, file }),
@@ -36,36 +34,32 @@ export function VitalsTransferScreen({
       >
         <Button label={t('daily.import.chooseFile')} icon="folder-open" onPress={pickFile} />
       </InfoCard>
-      {isHistoryReady ? (
-        <InfoCard
-          icon="exit-outline"
-          title={t('daily.export.title')}
-          text={count > 0 ? t('daily.export.introduction', { count }) : t('daily.export.empty')}
-        >
-          {count > 0 && (
-            <>
-              <Column role="radiogroup" aria-label={t('daily.export.format')}>
-                {(['de', 'en'] as const).map(value => (
-                  <OptionRow
-                    key={value}
-                    role="radio"
-                    label={t(`daily.export.dialects.${value}`)}
-                    description={t(`daily.export.examples.${value}`)}
-                    isChecked={value === dialect}
-                    onPress={() => setDialect(value)}
-                  />
-                ))}
-              </Column>
-              <FileButtons
-                shareVariant="tonal"
-                getFile={() => dispatch(createVitalsFile(profileId, dialect))}
-              />
-            </>
-          )}
-        </InfoCard>
-      ) : (
-        <HistoryNotice />
-      )}
+      <InfoCard
+        icon="exit-outline"
+        title={t('daily.export.title')}
+        text={count > 0 ? t('daily.export.introduction', { count }) : t('daily.export.empty')}
+      >
+        {count > 0 && (
+          <>
+            <Column role="radiogroup" aria-label={t('daily.export.format')}>
+              {(['de', 'en'] as const).map(value => (
+                <OptionRow
+                  key={value}
+                  role="radio"
+                  label={t(`daily.export.dialects.${value}`)}
+                  description={t(`daily.export.examples.${value}`)}
+                  isChecked={value === dialect}
+                  onPress={() => setDialect(value)}
+                />
+              ))}
+            </Column>
+            <FileButtons
+              shareVariant="tonal"
+              getFile={() => dispatch(createVitalsFile(profileId, dialect))}
+            />
+          </>
+        )}
+      </InfoCard>
     </Screen>
   );
 }
