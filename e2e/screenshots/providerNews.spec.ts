@@ -1,5 +1,6 @@
 import { createStaffedPractice } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
+import { captureLoadingAndError } from '../support/captureStates';
 import { test } from '../support/fixtures';
 import { openPractice } from '../support/providers';
 import { blockSocket } from '../support/reception';
@@ -25,4 +26,20 @@ test('news feed after a failure and after the last item is deleted', async ({ ph
   await phone.pressButton('Retry');
   await phone.getText('No news yet').waitFor();
   await captureScreen(phone, 'providers-news-empty');
+});
+
+test('news feed of an uncached practice, opened from an alert', async ({ phone }) => {
+  const { id: practiceId } = await createStaffedPractice();
+  const notification = {
+    id: 'alert',
+    channel: { id: 'alerts', name: 'Alerts' },
+    title: 'News from your practice',
+    body: '',
+    data: { source: 'alert', kind: 'news', practiceId },
+  };
+  await phone.launchApp();
+  await phone.page.getByRole('tablist').waitFor();
+  await captureLoadingAndError(phone, /\/news/, 'providers-news-uncached', () =>
+    phone.page.evaluate(tapped => window.preview.device.openNotification(tapped), notification),
+  );
 });

@@ -48,4 +48,7 @@ test('readings and doses that are still loading', async ({ phone }) => {
   await phone.goBack();
   await openSection(phone, 'Doctor’s summary');
   await captureScreen(phone, 'daily-summary-loading');
+  await phone.pressButton('Preview PDF');
+  await phone.page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+  await captureScreen(phone, 'daily-document-loading');
 });
