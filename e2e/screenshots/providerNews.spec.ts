@@ -1,3 +1,4 @@
+import type { LocalNotification } from '../../src/services/device/Notifications';
 import { createStaffedPractice } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
 import { captureLoadingAndError } from '../support/captureStates';
@@ -30,7 +31,7 @@ test('news feed after a failure and after the last item is deleted', async ({ ph
 
 test('news feed of an uncached practice, opened from an alert', async ({ phone }) => {
   const { id: practiceId } = await createStaffedPractice();
-  const notification = {
+  const notification: LocalNotification = {
     id: 'alert',
     channel: { id: 'alerts', name: 'Alerts' },
     title: 'News from your practice',
